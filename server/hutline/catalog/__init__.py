@@ -1,0 +1,1 @@
+"""The trek catalogue: its tables, HTTP views, importer and commands."""
