@@ -1,0 +1,118 @@
+import {
+  getDistanceM,
+  interpolatePoint,
+  METERS_PER_LATITUDE_DEGREE,
+  RADIANS_PER_DEGREE,
+  type GeoPoint,
+  type LatLon,
+} from '@/lib/geo/geo-point';
+import { locateKm, type KmRange, type LinePosition } from '@/lib/geo/line-queries';
+import type { RouteLine } from '@/lib/geo/route-line';
+import { clamp, interpolateNumber } from '@/lib/math';
+
+/** The point of one segment that is nearest to a target. */
+export interface Projection {
+  routeKm: number;
+  /** From the target to `point`. */
+  distanceM: number;
+  point: GeoPoint;
+  segmentIndex: number;
+}
+
+interface ProjectionQuery {
+  line: RouteLine;
+  target: LatLon;
+  /** The length of a longitude degree near the target, in latitude degrees. */
+  lonScale: number;
+  start: LinePosition;
+  end: LinePosition;
+}
+
+/** Covers rounding, and the difference between planar and great-circle distances. */
+const SEARCH_PADDING_M = 1;
+/** About 11 km. Further from the line the result is approximate, which keeps the search small. */
+const EXACT_RADIUS_DEG = 0.1;
+/** Distances this close are equal, as on the two legs of an out-and-back. */
+const TIE_TOLERANCE_M = 1e-6;
+
+/** Returns the nearest point of the line, or of its part within `rangeKm`. Ties go to the first. */
+export function projectPoint(line: RouteLine, point: LatLon, rangeKm?: KmRange): Projection {
+  return getNearestProjection(findCandidates(createQuery(line, point, rangeKm), 0));
+}
+
+/** Returns a projection for every segment within `marginM` of the nearest distance, unordered. */
+export function findNearProjections(line: RouteLine, point: LatLon, marginM: number): Projection[] {
+  const candidates = findCandidates(createQuery(line, point), marginM);
+  const maxDistanceM = getNearestProjection(candidates).distanceM + marginM;
+  return candidates.filter((candidate) => candidate.distanceM <= maxDistanceM);
+}
+
+function createQuery(line: RouteLine, target: LatLon, rangeKm?: KmRange): ProjectionQuery {
+  const startKm = rangeKm?.startKm ?? 0;
+  const endKm = Math.max(startKm, rangeKm?.endKm ?? Infinity);
+  return {
+    line,
+    target,
+    lonScale: Math.cos(clamp(target.lat, line.bbox[1], line.bbox[3]) * RADIANS_PER_DEGREE),
+    start: locateKm(line, startKm),
+    end: locateKm(line, endKm),
+  };
+}
+
+/** The segment with the nearest bounding box gives an upper bound for the search radius. */
+function findCandidates(query: ProjectionQuery, marginM: number): Projection[] {
+  const { line, target, start, end } = query;
+  const { tree, lonScale: treeLonScale } = line.getSegmentIndex();
+  const treeX = target.lon * treeLonScale;
+
+  function isInRange(segmentIndex: number): boolean {
+    return segmentIndex >= start.segmentIndex && segmentIndex <= end.segmentIndex;
+  }
+
+  const [nearestBoxIndex] = tree.neighbors(treeX, target.lat, 1, Infinity, isInRange);
+  const { point } = projectOntoSegment(query, nearestBoxIndex);
+  const radiusDeg =
+    Math.hypot((point.lon - target.lon) * query.lonScale, point.lat - target.lat) +
+    (marginM + SEARCH_PADDING_M) / METERS_PER_LATITUDE_DEGREE;
+  const treeStretch = Math.max(0, treeLonScale / query.lonScale - 1);
+  const treeRadius = radiusDeg + Math.min(radiusDeg, EXACT_RADIUS_DEG) * treeStretch;
+  return tree
+    .neighbors(treeX, target.lat, Infinity, treeRadius, isInRange)
+    .map((segmentIndex) => projectOntoSegment(query, segmentIndex));
+}
+
+function projectOntoSegment(query: ProjectionQuery, segmentIndex: number): Projection {
+  const { line, target, lonScale, start, end } = query;
+  const from = line.points[segmentIndex];
+  const to = line.points[segmentIndex + 1];
+  const segmentX = (to.lon - from.lon) * lonScale;
+  const segmentY = to.lat - from.lat;
+  const squaredLength = segmentX * segmentX + segmentY * segmentY;
+  const dotProduct =
+    (target.lon - from.lon) * lonScale * segmentX + (target.lat - from.lat) * segmentY;
+  const fraction = clamp(
+    squaredLength === 0 ? 0 : dotProduct / squaredLength,
+    segmentIndex === start.segmentIndex ? start.fraction : 0,
+    segmentIndex === end.segmentIndex ? end.fraction : 1,
+  );
+
+  const point = interpolatePoint(from, to, fraction);
+  const distancesKm = line.cumulativeDistancesKm;
+  return {
+    routeKm: interpolateNumber(distancesKm[segmentIndex], distancesKm[segmentIndex + 1], fraction),
+    distanceM: getDistanceM(target, point),
+    point,
+    segmentIndex,
+  };
+}
+
+function getNearestProjection(projections: Projection[]): Projection {
+  let nearest = projections[0];
+  for (let index = 1; index < projections.length; index++) {
+    const projection = projections[index];
+    const excessM = projection.distanceM - nearest.distanceM;
+    if (excessM > TIE_TOLERANCE_M) continue;
+    if (excessM < -TIE_TOLERANCE_M || projection.routeKm < nearest.routeKm) nearest = projection;
+  }
+  return nearest;
+}
