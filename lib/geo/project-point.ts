@@ -30,8 +30,8 @@ interface ProjectionQuery {
 
 /** Covers rounding, and the difference between planar and great-circle distances. */
 const SEARCH_PADDING_M = 1;
-/** About 11 km. Further from the line the result is approximate, which keeps the search small. */
-const EXACT_RADIUS_DEG = 0.1;
+/** Further from the line the result is approximate, which keeps the search small. */
+const EXACT_SEARCH_LIMIT_M = 10_000;
 /** Distances this close are equal, as on the two legs of an out-and-back. */
 const TIE_TOLERANCE_M = 1e-6;
 
@@ -70,12 +70,12 @@ function findCandidates(query: ProjectionQuery, marginM: number): Projection[] {
   }
 
   const [nearestBoxIndex] = tree.neighbors(treeX, target.lat, 1, Infinity, isInRange);
-  const { point } = projectOntoSegment(query, nearestBoxIndex);
+  const { point, distanceM } = projectOntoSegment(query, nearestBoxIndex);
+  const lonScale = distanceM <= EXACT_SEARCH_LIMIT_M ? query.lonScale : treeLonScale;
   const radiusDeg =
-    Math.hypot((point.lon - target.lon) * query.lonScale, point.lat - target.lat) +
+    Math.hypot((point.lon - target.lon) * lonScale, point.lat - target.lat) +
     (marginM + SEARCH_PADDING_M) / METERS_PER_LATITUDE_DEGREE;
-  const treeStretch = Math.max(0, treeLonScale / query.lonScale - 1);
-  const treeRadius = radiusDeg + Math.min(radiusDeg, EXACT_RADIUS_DEG) * treeStretch;
+  const treeRadius = radiusDeg * Math.max(1, treeLonScale / lonScale);
   return tree
     .neighbors(treeX, target.lat, Infinity, treeRadius, isInRange)
     .map((segmentIndex) => projectOntoSegment(query, segmentIndex));
