@@ -1,0 +1,83 @@
+import { describe, expect, it } from 'vitest';
+
+import { i18n } from '@/lib/i18n/i18n';
+
+import { createFormatter } from './formatter';
+
+const metric = createFormatter(i18n.getFixedT('en'), 'metric');
+const imperial = createFormatter(i18n.getFixedT('en'), 'imperial');
+const french = createFormatter(i18n.getFixedT('fr'), 'metric');
+
+describe('measures', () => {
+  it('formats 1,000 m as 3,281 ft', () => {
+    expect(imperial.formatElevation(1000)).toBe('3,281 ft');
+  });
+
+  it('formats 20 °C as 68 °F', () => {
+    expect(imperial.formatTemperature(20)).toBe('68 °F');
+  });
+
+  it('never prints a negative zero', () => {
+    expect(metric.formatTemperature(-0.2)).toBe('0 °C');
+  });
+
+  it.each([
+    [16.44, '16.4 km'],
+    [20, '20 km'],
+    [118.4, '118 km'],
+  ])('formats %d km as %s', (km, expectedText) => {
+    expect(metric.formatDistance(km)).toBe(expectedText);
+  });
+
+  it('uses a decimal comma in French', () => {
+    expect(french.formatDistance(16.4)).toBe('16,4 km');
+  });
+
+  it.each([
+    [148, '150 m'],
+    [997, '1 km'],
+    [1840, '1.8 km'],
+  ])('formats a short distance of %d m as %s', (metres, expectedText) => {
+    expect(metric.formatShortDistance(metres)).toBe(expectedText);
+  });
+
+  it.each([
+    [2700, '45 min'],
+    [3599, '1 h'],
+    [21_900, '6 h 05'],
+  ])('formats %d s as %s', (seconds, expectedText) => {
+    expect(metric.formatDuration(seconds)).toBe(expectedText);
+  });
+
+  it('translates file size units', () => {
+    expect(french.formatFileSize(1_250_000_000)).toBe('1,3 Go');
+  });
+});
+
+describe('dates', () => {
+  it.each([
+    ['2027-08-09', '2027-08-15', '9–15 Aug'],
+    ['2027-08-29', '2027-09-03', '29 Aug – 3 Sep'],
+    ['2027-08-09', '2027-08-09', '9 Aug'],
+  ])('formats %s to %s as %s', (startDate, endDate, expectedText) => {
+    expect(metric.formatDateRange(startDate, endDate)).toBe(expectedText);
+  });
+
+  it.each([
+    [[7], 'Jul'],
+    [[9, 7, 8], 'Jul–Sep'],
+    [[1, 2, 3, 11, 12], 'Nov–Mar'],
+    [[3, 4, 5, 10, 11], 'Mar–May, Oct–Nov'],
+    [[1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12], 'Jan–Dec'],
+  ])('formats months %j as %s', (months, expectedText) => {
+    expect(metric.formatMonthRanges(months)).toBe(expectedText);
+  });
+
+  it('translates day names', () => {
+    expect(french.formatDay('2027-08-11')).toBe('mer. 11 août');
+  });
+});
+
+it('translates country names', () => {
+  expect(french.formatCountry('SE')).toBe('Suède');
+});

@@ -1,0 +1,3 @@
+import type { map as english } from '@/lib/i18n/en/map';
+
+export const map: typeof english = {};

@@ -1,0 +1,3 @@
+import type { offline as english } from '@/lib/i18n/en/offline';
+
+export const offline: typeof english = {};

@@ -1,0 +1,5 @@
+export interface AppStateMonitor {
+  isForeground(): boolean;
+  /** Returns the function that unsubscribes. */
+  subscribe(listener: (isForeground: boolean) => void): () => void;
+}

@@ -1,0 +1,11 @@
+import { useStore } from 'zustand';
+
+import { useStores } from './stores-context';
+
+/** True if the device has no connection or the backend does not answer. */
+export function useIsOffline(): boolean {
+  return useStore(
+    useStores().network,
+    (state) => !state.isDeviceOnline || !state.isServerReachable,
+  );
+}

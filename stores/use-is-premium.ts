@@ -1,0 +1,7 @@
+import { useStore } from 'zustand';
+
+import { useStores } from './stores-context';
+
+export function useIsPremium(): boolean {
+  return useStore(useStores().entitlement, (state) => state.isPremium);
+}
