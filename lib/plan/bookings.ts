@@ -1,0 +1,33 @@
+import type { Booking, PlanData, PlanStage } from '@/lib/api/generated/types.gen';
+import { getStageDates } from '@/lib/plan/plan-dates';
+
+export type BookingMismatch = 'stop' | 'date';
+
+function isBookedStop(booking: Booking, stage: PlanStage): boolean {
+  if (booking.poiId !== null) return booking.poiId === stage.overnightPoiId;
+  return stage.overnightPoiId === null && booking.stopName === (stage.customStopName ?? '');
+}
+
+/** Compares a night's booking with its present stop and `date`. The stop takes precedence. */
+export function getBookingMismatch(stage: PlanStage, date: string | null): BookingMismatch | null {
+  const { booking } = stage;
+  if (booking === null) return null;
+  if (!isBookedStop(booking, stage)) return 'stop';
+  return booking.date !== null && booking.date !== date ? 'date' : null;
+}
+
+function listMatchingBookings(plan: PlanData): Booking[] {
+  const dates = getStageDates(plan);
+  return plan.stages.flatMap((stage, index) =>
+    stage.booking && getBookingMismatch(stage, dates[index]) === null ? [stage.booking] : [],
+  );
+}
+
+/** Returns the bookings that an edit kept but whose night it moved to another stop or date. */
+export function findDisplacedBookings(previousPlan: PlanData, nextPlan: PlanData): Booking[] {
+  const keptBookings = new Set(nextPlan.stages.map((stage) => stage.booking));
+  const matchingBookings = new Set(listMatchingBookings(nextPlan));
+  return listMatchingBookings(previousPlan).filter(
+    (booking) => keptBookings.has(booking) && !matchingBookings.has(booking),
+  );
+}

@@ -1,0 +1,40 @@
+import type { PlanStage } from '@/lib/api/generated/types.gen';
+
+/** `startKm` is set by `linkStages`. */
+export function createStage(id: string, endKm: number, overnightPoiId: string | null): PlanStage {
+  return {
+    id,
+    startKm: 0,
+    endKm,
+    overnightPoiId,
+    note: '',
+    restDayCount: 0,
+    customStopName: null,
+    booking: null,
+  };
+}
+
+/** Starts each stage where the previous one ends. Unchanged stages keep their identity. */
+export function linkStages(stages: readonly PlanStage[]): PlanStage[] {
+  return stages.map((stage, index) => {
+    const startKm = index === 0 ? 0 : stages[index - 1].endKm;
+    return stage.startKm === startKm ? stage : { ...stage, startKm };
+  });
+}
+
+/** Ends `stage` elsewhere. Its booking, note and rest days stay with the night. */
+export function relocateStageEnd(
+  stage: PlanStage,
+  endKm: number,
+  overnightPoiId: string | null,
+): PlanStage {
+  return { ...stage, endKm, overnightPoiId, customStopName: null };
+}
+
+export function getStageDistanceKm(stage: PlanStage): number {
+  return stage.endKm - stage.startKm;
+}
+
+export function hasOvernightStop(stage: PlanStage): boolean {
+  return stage.overnightPoiId !== null || stage.customStopName !== null;
+}
