@@ -1,0 +1,98 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/ui/app-text';
+import { IconButton } from '@/components/ui/icon-button';
+import { useKeyboardHeight } from '@/components/ui/use-keyboard-height';
+import { radii, spacing, useTheme } from '@/constants/theme';
+
+export interface ModalSheetContentProps {
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  /** Pinned under the scrolling content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function ModalSheetContent({
+  isOpen,
+  onClose,
+  title,
+  subtitle,
+  footer,
+  children,
+}: ModalSheetContentProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  const maxHeight = useSafeAreaFrame().height - insets.top - keyboardHeight - spacing.md;
+  const paddingBottom = Math.max(insets.bottom, spacing.lg);
+
+  return (
+    <View
+      role="dialog"
+      aria-label={title}
+      aria-hidden={!isOpen}
+      onAccessibilityEscape={onClose}
+      style={[{ maxHeight, paddingBottom }, !isOpen && styles.closing]}
+    >
+      <View style={[styles.handle, { backgroundColor: colors.controlBorder }]} />
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <AppText role="heading" variant="sheetTitle" numberOfLines={3}>
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="secondary" color="textMuted">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        <IconButton
+          icon="close"
+          label={t('common.close')}
+          variant="surface"
+          tone="textMuted"
+          onPress={onClose}
+        />
+      </View>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  closing: { pointerEvents: 'none' },
+  handle: {
+    alignSelf: 'center',
+    width: 38,
+    height: 5,
+    marginTop: spacing.sm,
+    borderRadius: radii.full,
+    opacity: 0.5,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+  titles: { flex: 1, paddingLeft: spacing.xs },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+});

@@ -1,0 +1,111 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetView,
+} from '@gorhom/bottom-sheet';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { BackHandler, Keyboard } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  ModalSheetContent,
+  type ModalSheetContentProps,
+} from '@/components/ui/modal-sheet-content';
+import { SheetBackground } from '@/components/ui/sheet-background';
+
+// The content's scroll view activates within this distance, so it wins over the sheet's pan.
+const PAN_ACTIVATION_OFFSET = 16;
+
+interface ModalSheetProps extends ModalSheetContentProps {
+  /** Disables closing by a swipe or a tap outside, which would lose what the hiker typed. */
+  hasUnsavedChanges?: boolean;
+}
+
+function ClosingBackdrop(
+  props: BottomSheetBackdropProps & { pressBehavior?: 'none' },
+): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      {...props}
+    />
+  );
+}
+
+function StaticBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <ClosingBackdrop pressBehavior="none" {...props} />;
+}
+
+/**
+ * A sheet as tall as its content. The content renders in a portal: it can use the stores and the
+ * router, but not a context or the URL parameters of the screen. It mounts anew on each opening.
+ */
+export function ModalSheet(props: ModalSheetProps): ReactElement {
+  const { isOpen, onClose, hasUnsavedChanges = false } = props;
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+
+  // The last open content stays on screen during the closing animation.
+  const [snapshot, setSnapshot] = useState({ props, isOpen, openCount: 0 });
+  if (isOpen && snapshot.props !== props) {
+    setSnapshot({ props, isOpen, openCount: snapshot.openCount + (snapshot.isOpen ? 0 : 1) });
+  } else if (!isOpen && snapshot.isOpen) {
+    setSnapshot({ ...snapshot, isOpen });
+  }
+
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    if (!isOpen) return;
+    const sheet = sheetRef.current;
+    Keyboard.dismiss();
+    isPresentedRef.current = true;
+    sheet?.present();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
+    return () => {
+      subscription.remove();
+      Keyboard.dismiss();
+      const wasPresented = isPresentedRef.current;
+      isPresentedRef.current = false;
+      if (wasPresented) sheet?.dismiss();
+    };
+  }, [isOpen]);
+
+  function handleAnimate(_fromIndex: number, toIndex: number): void {
+    if (toIndex !== -1 || !isPresentedRef.current) return;
+    isPresentedRef.current = false;
+    onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      key={snapshot.openCount}
+      ref={sheetRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      activeOffsetY={[-PAN_ACTIVATION_OFFSET, PAN_ACTIVATION_OFFSET]}
+      backdropComponent={hasUnsavedChanges ? StaticBackdrop : ClosingBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={null}
+      enablePanDownToClose={!hasUnsavedChanges}
+      keyboardBlurBehavior="restore"
+      stackBehavior="push"
+      topInset={insets.top}
+      onAnimate={handleAnimate}
+    >
+      <BottomSheetView>
+        <ModalSheetContent {...snapshot.props} isOpen={isOpen} />
+      </BottomSheetView>
+    </BottomSheetModal>
+  );
+}
