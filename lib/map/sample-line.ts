@@ -1,0 +1,59 @@
+import { bisectRight } from 'd3-array';
+
+import { RADIANS_PER_DEGREE, type LatLon } from '@/lib/geo/geo-point';
+import {
+  convertToScreen,
+  getDistanceOutside,
+  getWorldSize,
+  type Point,
+  type Viewport,
+} from '@/lib/map/viewport';
+
+export interface LineSample extends Point {
+  location: LatLon;
+}
+
+/** On screen, the line between two samples is this long, so it strays by half of it at most. */
+const VISIBLE_STEP = 2.5;
+/** Off screen, the step is this share of the distance to the viewport. */
+const OFFSCREEN_STEP_RATIO = 0.05;
+
+const worldLengthsCache = new WeakMap<readonly LatLon[], Float64Array>();
+
+/**
+ * Picks the points that shape the line in `viewport`, with their screen coordinates. After the
+ * first call for an array, the work depends on the line's length on screen, not on its point count.
+ * `points` must not be mutated afterwards.
+ */
+export function sampleLine(points: readonly LatLon[], viewport: Viewport): LineSample[] {
+  if (points.length < 2) return [];
+
+  const worldLengths = getCumulativeWorldLengths(points);
+  const worldSize = getWorldSize(viewport.zoom);
+  const samples: LineSample[] = [];
+  let index = 0;
+  while (index < points.length) {
+    const point = convertToScreen(viewport, points[index]);
+    samples.push({ x: point.x, y: point.y, location: points[index] });
+
+    const step = VISIBLE_STEP + getDistanceOutside(viewport, point) * OFFSCREEN_STEP_RATIO;
+    const stepEndIndex = bisectRight(worldLengths, worldLengths[index] + step / worldSize, index);
+    index = Math.max(index + 1, stepEndIndex - 1);
+  }
+  return samples;
+}
+
+function getCumulativeWorldLengths(points: readonly LatLon[]): Float64Array {
+  const cachedLengths = worldLengthsCache.get(points);
+  if (cachedLengths) return cachedLengths;
+
+  const latScale = 1 / Math.cos(points[points.length >> 1].lat * RADIANS_PER_DEGREE);
+  const lengths = new Float64Array(points.length);
+  for (let index = 1; index < points.length; index++) {
+    const deltaX = points[index].lon - points[index - 1].lon;
+    const deltaY = (points[index].lat - points[index - 1].lat) * latScale;
+    lengths[index] = lengths[index - 1] + Math.sqrt(deltaX * deltaX + deltaY * deltaY) / 360;
+  }
+  worldLengthsCache.set(points, lengths);
+  return lengths;
+}
