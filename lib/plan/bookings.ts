@@ -23,11 +23,16 @@ function listMatchingBookings(plan: PlanData): Booking[] {
   );
 }
 
+function getBookingKey(booking: Booking | null): string | null {
+  return booking && JSON.stringify([booking.date, booking.poiId, booking.stopName]);
+}
+
 /** Returns the bookings that an edit kept but whose night it moved to another stop or date. */
 export function findDisplacedBookings(previousPlan: PlanData, nextPlan: PlanData): Booking[] {
-  const keptBookings = new Set(nextPlan.stages.map((stage) => stage.booking));
-  const matchingBookings = new Set(listMatchingBookings(nextPlan));
-  return listMatchingBookings(previousPlan).filter(
-    (booking) => keptBookings.has(booking) && !matchingBookings.has(booking),
-  );
+  const keptKeys = new Set(nextPlan.stages.map((stage) => getBookingKey(stage.booking)));
+  const matchingKeys = new Set(listMatchingBookings(nextPlan).map(getBookingKey));
+  return listMatchingBookings(previousPlan).filter((booking) => {
+    const key = getBookingKey(booking);
+    return keptKeys.has(key) && !matchingKeys.has(key);
+  });
 }

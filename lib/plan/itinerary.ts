@@ -53,7 +53,7 @@ function findTerminusPoi(planRoute: PlanRoute, km: number): Poi | null {
 }
 
 function findClosedMonth(poi: Poi | null, date: string | null, stage: PlanStage): number | null {
-  if (poi === null || date === null) return null;
+  if (poi === null) return null;
   const months = getStayMonths(date, stage.restDayCount);
   return months.find((month) => getOpening(poi, [month]) === 'closed') ?? null;
 }

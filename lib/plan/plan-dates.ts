@@ -46,7 +46,8 @@ export function isRestDay(plan: Schedule, date: string): boolean {
 }
 
 /** Returns the months (1–12) of the night of `arrivalDate` and of its rest days' nights. */
-export function getStayMonths(arrivalDate: string, restDayCount: number): number[] {
+export function getStayMonths(arrivalDate: string | null, restDayCount: number): number[] {
+  if (arrivalDate === null) return [];
   const months = new Set([getMonth(arrivalDate)]);
   for (let offset = 1; offset <= restDayCount; offset++) {
     months.add(getMonth(addDays(arrivalDate, offset)));

@@ -25,8 +25,7 @@ export interface StagePoi {
 export function findStagePois(source: PoiSource, plan: PlanData, stageIndex: number): StagePoi[] {
   const stage = plan.stages[stageIndex];
   const { endKm } = plan.stages[stageIndex + 1] ?? stage;
-  const date = getStageDates(plan)[stageIndex];
-  const months = date === null ? [] : getStayMonths(date, stage.restDayCount);
+  const months = getStayMonths(getStageDates(plan)[stageIndex], stage.restDayCount);
 
   return findPoisInRange(source, { startKm: stage.startKm, endKm }).map((poi) => ({
     poi,

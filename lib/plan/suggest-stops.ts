@@ -1,0 +1,88 @@
+import type { PlanData, PlanStage, Poi } from '@/lib/api/generated/types.gen';
+import type { KmRange } from '@/lib/geo/line-queries';
+import { findCheapestBoundaries, type BoundaryCandidate } from '@/lib/plan/boundary-search';
+import { refuseEdit, type RefusedEdit } from '@/lib/plan/edit-result';
+import { getStageDates, getStayMonths } from '@/lib/plan/plan-dates';
+import { MIN_STAGE_KM } from '@/lib/plan/plan-limits';
+import { findPoisInRange, getOpening, isLodgingPoi, type PoiSource } from '@/lib/plan/plan-pois';
+import { getStageDistanceKm, linkStages, relocateStageEnd } from '@/lib/plan/plan-stage';
+
+/** `moved` and `unchanged` nights are at open lodging; the other two kept their stop. */
+export type NightOutcome = 'moved' | 'unchanged' | 'noLodging' | 'bookingKept';
+
+export interface Suggestion {
+  status: 'applied';
+  plan: PlanData;
+  targetKm: number;
+  /** One per night, so none for the last stage. */
+  outcomes: NightOutcome[];
+}
+
+/** `poi` is qualifying lodging, or null to keep the stage's present end. */
+type StopCandidate = BoundaryCandidate & { poi: Poi | null };
+
+const MIN_TARGET_FRACTION = 0.7;
+const MAX_TARGET_FRACTION = 1.3;
+
+function getOutcome(stage: PlanStage, poi: Poi | null): NightOutcome {
+  if (poi === null) return stage.booking ? 'bookingKept' : 'noLodging';
+  return poi.id === stage.overnightPoiId ? 'unchanged' : 'moved';
+}
+
+/**
+ * Moves the nights to open lodging that balances the days: fewest nights without lodging first,
+ * then the least squared deviation from the target. A night with a booking never moves.
+ */
+export function suggestStops(plan: PlanData, source: PoiSource): Suggestion | RefusedEdit {
+  if (plan.startDate === null) return refuseEdit('startDateRequired');
+
+  const { stages, sectionDistanceKm } = plan;
+  const dates = getStageDates(plan);
+  const targetKm = sectionDistanceKm / stages.length;
+  const minStageKm = Math.max(targetKm * MIN_TARGET_FRACTION, MIN_STAGE_KM);
+  const maxStageKm = targetKm * MAX_TARGET_FRACTION;
+  const maxKeptStageKm = Math.max(maxStageKm, ...stages.map(getStageDistanceKm));
+  // Exceeds any plan's total squared deviation, so the count of such nights is minimized first.
+  const noLodgingPenalty = sectionDistanceKm ** 2;
+
+  function listCandidates(stageIndex: number, startRange: KmRange): StopCandidate[] {
+    const stage = stages[stageIndex];
+    const candidates: StopCandidate[] = [
+      {
+        km: stage.endKm,
+        minStageKm: MIN_STAGE_KM,
+        maxStageKm: maxKeptStageKm,
+        penalty: noLodgingPenalty,
+        poi: null,
+      },
+    ];
+    const remainingStageCount = stages.length - 1 - stageIndex;
+    if (remainingStageCount === 0) return candidates;
+
+    const months = getStayMonths(dates[stageIndex], stage.restDayCount);
+    const minEndKm = sectionDistanceKm - remainingStageCount * maxKeptStageKm;
+    const endRange = {
+      startKm: Math.max(startRange.startKm + minStageKm, minEndKm),
+      endKm: startRange.endKm + maxStageKm,
+    };
+    for (const poi of findPoisInRange(source, endRange)) {
+      if (!isLodgingPoi(poi) || getOpening(poi, months) !== 'open') continue;
+      const candidate = { km: poi.routeKm, minStageKm, maxStageKm, penalty: 0, poi };
+      // The present stop goes first, so that it wins over other lodging at the same kilometre.
+      if (poi.id === stage.overnightPoiId) candidates.unshift(candidate);
+      else if (stage.booking === null) candidates.push(candidate);
+    }
+    return candidates;
+  }
+
+  const stops = findCheapestBoundaries({ stageCount: stages.length, targetKm, listCandidates });
+  const suggestedStages = stops.map(({ poi }, index) =>
+    poi ? relocateStageEnd(stages[index], poi.routeKm, poi.id) : stages[index],
+  );
+  return {
+    status: 'applied',
+    plan: { ...plan, stages: linkStages(suggestedStages) },
+    targetKm,
+    outcomes: stops.slice(0, -1).map(({ poi }, index) => getOutcome(stages[index], poi)),
+  };
+}
