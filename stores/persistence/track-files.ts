@@ -7,7 +7,7 @@ const TRACK_ID_PATTERN = /^[\w-]+$/;
 /** `<chunkIndex>.v<schemaVersion>.jsonl` */
 const CHUNK_FILE_SUFFIX = '.v1.jsonl';
 
-/** One line of a chunk file. A later row replaces an earlier row with the same offset. */
+/** One line of a chunk file. It supersedes the earlier rows with the same or a higher offset. */
 type PointRow = [
   offset: number,
   lat: number,
@@ -77,13 +77,15 @@ function parseRow(line: string): PointRow | null {
 
 function parseChunk(text: string): TrackPoint[] {
   const pointsByOffset: TrackPoint[] = [];
+  let pointCount = 0;
   for (const line of text.trimStart().split('\n')) {
     const row = parseRow(line);
     if (row === null) continue;
     const [offset, lat, lon, segmentIndex, t, altM, accM] = row;
     pointsByOffset[offset] = { t, lat, lon, altM, accM, segmentIndex };
+    pointCount = offset + 1;
   }
-  return pointsByOffset.filter(Boolean);
+  return pointsByOffset.slice(0, pointCount).filter(Boolean);
 }
 
 export function createTrackFiles(fileStore: FileStore): TrackFiles {
