@@ -24,6 +24,7 @@ export function Checkbox({
 }: CheckboxProps): ReactElement {
   return (
     <Touchable
+      hasHaptic
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}

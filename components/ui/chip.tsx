@@ -30,6 +30,7 @@ export function Chip({
   const contentColor = isSelected ? 'background' : 'text';
   return (
     <Touchable
+      hasHaptic={role !== 'button'}
       role={role}
       aria-label={label}
       aria-checked={role === 'button' ? undefined : isSelected}

@@ -88,6 +88,7 @@ export function ListRow({
         <Touchable
           role={isSelectable ? 'radio' : 'button'}
           aria-checked={isChecked}
+          hasHaptic={isSelectable}
           isDisabled={isDisabled}
           isBusy={isBusy}
           onPress={() => onPress()}

@@ -39,6 +39,7 @@ export function SegmentedControl<Value extends string | number>({
         return (
           <Touchable
             key={option.value}
+            hasHaptic
             role={optionRole}
             aria-selected={isTabList ? isSelected : undefined}
             aria-checked={isTabList ? undefined : isSelected}

@@ -41,6 +41,7 @@ export function Stepper({
       )}
       <View style={[styles.control, { backgroundColor: tints.textMuted }]}>
         <IconButton
+          hasHaptic
           icon="minus"
           label={t('ui.decrease', { label })}
           isDisabled={value <= min}
@@ -50,6 +51,7 @@ export function Stepper({
           {formatValue(value)}
         </AppText>
         <IconButton
+          hasHaptic
           icon="plus"
           label={t('ui.increase', { label })}
           isDisabled={value >= max}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import {
+  type GestureResponderEvent,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -7,11 +8,15 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useServices } from '@/stores/stores-context';
+
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled'> {
   style?: StyleProp<ViewStyle>;
   isDisabled?: boolean;
   /** Ignores presses without dimming the control. */
   isBusy?: boolean;
+  /** Plays the selection haptic on a press, as a control that changes a value does. */
+  hasHaptic?: boolean;
 }
 
 /** The base of every control: a button role and the shared pressed and disabled states. */
@@ -19,11 +24,21 @@ export function Touchable({
   style,
   isDisabled = false,
   isBusy = false,
+  hasHaptic = false,
+  onPress,
   ...pressableProps
 }: TouchableProps): ReactElement {
+  const { haptics } = useServices();
+
+  function handlePress(event: GestureResponderEvent): void {
+    if (hasHaptic) haptics.play('selection');
+    onPress?.(event);
+  }
+
   return (
     <Pressable
       role="button"
+      onPress={handlePress}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}

@@ -4,4 +4,5 @@ export const ui = {
   required: 'This cannot be empty.',
   loading: 'Loading',
   errorTitle: 'Something went wrong',
+  offline: 'You are offline. Everything saved on this phone still works.',
 };

@@ -6,4 +6,5 @@ export const ui: typeof english = {
   required: 'Ce champ ne peut pas être vide.',
   loading: 'Chargement',
   errorTitle: 'Un problème est survenu',
+  offline: 'Vous êtes hors ligne. Tout ce qui est sur ce téléphone reste disponible.',
 };
