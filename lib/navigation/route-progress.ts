@@ -1,0 +1,86 @@
+import { least } from 'd3-array';
+
+import { getBearingDeg, RADIANS_PER_DEGREE, type LatLon } from '@/lib/geo/geo-point';
+import { getPointAtKm } from '@/lib/geo/line-queries';
+import { findNearProjections } from '@/lib/geo/project-point';
+import type { RouteLine } from '@/lib/geo/route-line';
+import { getMatchCostM, matchPosition } from '@/lib/navigation/match-position';
+import { OFF_ROUTE_THRESHOLD_M } from '@/lib/navigation/off-route';
+import type { PlanRoute } from '@/lib/plan/plan-route';
+
+const LEG_SWITCH_RETREAT_KM = 0.2;
+/** Two legs this close are the same path. The neighbouring bend of a switchback is further. */
+const SAME_PATH_MARGIN_M = 20;
+/** Single segments of a recorded line point anywhere, so direction is taken over a window. */
+const DIRECTION_WINDOW_KM = 0.04;
+const MAX_OFF_PATH_STEP_KM = 0.5;
+const LOOP_WRAP_FRACTION = 0.9;
+
+export interface RouteProgress {
+  routeKm: number;
+  /** The highest `routeKm` on the current leg; null until the first fix on the path. */
+  furthestKm: number | null;
+}
+
+export interface ProgressUpdate {
+  progress: RouteProgress;
+  /** The distance to the line minus `lineToleranceM`. */
+  pathDistanceM: number;
+}
+
+export function createProgress(startKm: number): RouteProgress {
+  return { routeKm: startKm, furthestKm: null };
+}
+
+export function getLineBearingDeg(line: RouteLine, km: number): number {
+  return getBearingDeg(
+    getPointAtKm(line, km - DIRECTION_WINDOW_KM),
+    getPointAtKm(line, km + DIRECTION_WINDOW_KM),
+  );
+}
+
+/** Returns the kilometre at which the line passes `position` in the opposite direction, if any. */
+function findOppositeLegKm(line: RouteLine, position: LatLon, routeKm: number): number | null {
+  const bearingDeg = getLineBearingDeg(line, routeKm);
+  const oppositeCandidates = findNearProjections(line, position, SAME_PATH_MARGIN_M).filter(
+    (candidate) =>
+      Math.cos((getLineBearingDeg(line, candidate.routeKm) - bearingDeg) * RADIANS_PER_DEGREE) < 0,
+  );
+  const cheapest = least(oppositeCandidates, (candidate) => getMatchCostM(candidate, routeKm));
+  return cheapest?.routeKm ?? null;
+}
+
+function followPath(
+  line: RouteLine,
+  progress: RouteProgress,
+  position: LatLon,
+  routeKm: number,
+): RouteProgress {
+  const furthestKm = Math.max(progress.furthestKm ?? routeKm, routeKm);
+  if (furthestKm - routeKm < LEG_SWITCH_RETREAT_KM) return { routeKm, furthestKm };
+
+  const oppositeKm = findOppositeLegKm(line, position, routeKm);
+  if (oppositeKm === null) return { routeKm, furthestKm };
+  return { routeKm: oppositeKm, furthestKm: oppositeKm };
+}
+
+export function advanceProgress(
+  { line, lineToleranceM, isLoop }: Pick<PlanRoute, 'line' | 'lineToleranceM' | 'isLoop'>,
+  progress: RouteProgress,
+  position: LatLon,
+): ProgressUpdate {
+  const { routeKm, crossTrackDistanceM } = matchPosition(line, position, progress.routeKm);
+  const pathDistanceM = Math.max(0, crossTrackDistanceM - lineToleranceM);
+  const stepKm = routeKm - progress.routeKm;
+
+  // The hiker is approaching the start of a loop along its closing leg.
+  if (isLoop && stepKm > line.distanceKm * LOOP_WRAP_FRACTION) return { progress, pathDistanceM };
+
+  if (pathDistanceM <= OFF_ROUTE_THRESHOLD_M) {
+    return { progress: followPath(line, progress, position, routeKm), pathDistanceM };
+  }
+
+  // Away from the path, the nearest segment may belong to any day of the trek.
+  const isContinuous = Math.abs(stepKm) <= MAX_OFF_PATH_STEP_KM;
+  return { progress: isContinuous ? { ...progress, routeKm } : progress, pathDistanceM };
+}
