@@ -1,0 +1,84 @@
+import { greatest, least, sort } from 'd3-array';
+
+import type { Poi, Route, RouteStage } from '@/lib/api/generated/types.gen';
+import type { LoadedRoute } from '@/lib/catalog/loaded-route';
+import { findLinePasses } from '@/lib/custom-route/line-passes';
+import {
+  getGeometryFields,
+  getLineStats,
+  getLongestStageKm,
+  getStageStats,
+} from '@/lib/custom-route/route-fields';
+import type { LatLon } from '@/lib/geo/geo-point';
+import { getPointAtKm } from '@/lib/geo/line-queries';
+import type { Projection } from '@/lib/geo/project-point';
+import type { RouteLine } from '@/lib/geo/route-line';
+import { clamp } from '@/lib/math';
+import { MIN_STAGE_KM } from '@/lib/plan/plan-limits';
+import type { CustomRoute } from '@/lib/records/record-types';
+
+const PASS_MARGIN_M = 200;
+
+/** Two devices can each add a track for one route; the latest applies. */
+export function findExactTrack(
+  customRoutes: Record<string, CustomRoute>,
+  routeId: string,
+): CustomRoute | undefined {
+  const tracks = Object.values(customRoutes).filter((track) => track.baseRouteId === routeId);
+  return greatest(tracks, (track) => track.createdAt);
+}
+
+export function summarizeExactTrack(route: Route, exactTrack: CustomRoute): Route {
+  const { distanceKm, ascentM, descentM, profileM } = exactTrack;
+  return { ...route, distanceKm, ascentM, descentM, profileM, lineToleranceM: 0 };
+}
+
+/** Of the times that `track` passes `point`, returns the one nearest to `fraction` of its length. */
+export function locateOnTrack(track: RouteLine, point: LatLon, fraction: number): Projection {
+  const passes = findLinePasses(track, point, PASS_MARGIN_M);
+  const expectedKm = fraction * track.distanceKm;
+  return least(passes, (pass) => Math.abs(pass.routeKm - expectedKm)) ?? passes[0];
+}
+
+/**
+ * Replaces the line of `outline` with `track`, which must have the same direction and start.
+ * POIs and stages keep their ids and move to the track's kilometres, so that plans follow them as
+ * they do after a catalogue update.
+ */
+export function applyExactTrack(outline: LoadedRoute, track: RouteLine): LoadedRoute {
+  const pois = outline.pois.map((poi) => {
+    const { routeKm, distanceM } = locateOnTrack(track, poi, poi.routeKm / outline.distanceKm);
+    return { ...poi, routeKm, distanceFromLineM: Math.round(distanceM) };
+  });
+  const stageEndKms = locateStageEnds(outline, track, pois);
+  return {
+    ...outline,
+    ...getLineStats(track),
+    ...getGeometryFields(track),
+    pois: sort(pois, (poi) => poi.routeKm),
+    stages: outline.stages.map((stage, index) => ({
+      ...stage,
+      ...getStageStats(track, stageEndKms, index),
+    })),
+    longestStageKm: getLongestStageKm(stageEndKms),
+    lineToleranceM: 0,
+    source: 'exactTrack',
+  };
+}
+
+function locateStageEnds(outline: LoadedRoute, track: RouteLine, trackPois: Poi[]): number[] {
+  function locateStageEnd({ toPoiId, endKm }: RouteStage): number {
+    const poi = trackPois.find(({ id }) => id === toPoiId);
+    const endPoint = getPointAtKm(outline.line, endKm);
+    return (poi ?? locateOnTrack(track, endPoint, endKm / outline.distanceKm)).routeKm;
+  }
+
+  const endKms: number[] = [];
+  const nightStages = outline.stages.slice(0, -1);
+  for (const [index, stage] of nightStages.entries()) {
+    const minKm = (endKms[index - 1] ?? 0) + MIN_STAGE_KM;
+    const maxKm = track.distanceKm - (nightStages.length - index) * MIN_STAGE_KM;
+    endKms.push(clamp(locateStageEnd(stage), minKm, maxKm));
+  }
+  return [...endKms, track.distanceKm];
+}

@@ -1,0 +1,39 @@
+import type { PoiType } from '@/lib/api/generated/types.gen';
+import type { GpxWaypoint } from '@/lib/gpx/gpx-types';
+
+/** A viewpoint promises no bed, water or food, which makes it the safe type for the unknown. */
+const DEFAULT_POI_TYPE: PoiType = 'viewpoint';
+
+/**
+ * Matched against lower-case text without accents. The first match wins, so "Hut turnoff" and
+ * "No water" promise nothing, "Emergency hut" is a shelter and "Hut tent platforms" is a camp.
+ */
+const TYPE_PATTERNS: [PoiType, RegExp][] = [
+  ['viewpoint', /\b(no|not|non|kein) (camp|water|drink|potab|trinkwasser)|\b(ruine?s?|sauna)\b/],
+  ['viewpoint', /\b(junction|turn ?off|bifurcation|abzweig\w*|bivio|latrine)\b/],
+  ['water', /\b(drinking water|water (source|tank|tap|point)|potable|potabile|trinkwasser)\b/],
+  ['transport', /\b(bus|parking|car ?park|parkplatz|ferry|shuttle|navette)\b/],
+  ['camp', /\b(camp(s|ing|site|ground|eggio)?|acampada|tents?|bivouac|zeltplatz|campingplatz)\b/],
+  ['shelter', /\b(shelter|emergency|bothy|lean-to|abri|bivacco|biwak\w*|rastskydd|vindskydd)\b/],
+  ['hut', /\b(hut|cabin|refuge|refugio?|rifugio|cabane|capanna|koca)\b|(hutte|stugan?|hytt[ae])\b/],
+  ['lodging', /\b(lodging|accommodation|lodge|[hm]otel|hostel|inn|b&b|guest ?house|bunkhouse)\b/],
+  ['lodging', /\b(gite|auberge|albergo|albergue|pension|gasthof|gasthaus|fjallstation)\b/],
+  ['shop', /\b(shop|shopping|store|supermar\w+|grocery|resupply|bakery|epicerie|boulangerie)\b/],
+  ['transport', /\b(transport\w*|train|railway|airport|cable car|gare|bahnhof|telepherique)\b/],
+  ['water', /^(water|spring|source|eau|wasser|acqua|agua)\b|\b(fountain|fontaine|fuente|quelle)\b/],
+  ['viewpoint', /\b(viewpoint|scenic|summit|peak|mountain|lookout)\b/],
+];
+
+/** The category that the file's author chose outranks the name, and the name outranks the icon. */
+export function guessPoiType(waypoint: GpxWaypoint): PoiType {
+  for (const text of [waypoint.type, waypoint.name, waypoint.symbol]) {
+    const normalizedText = (text ?? '')
+      .normalize('NFD')
+      .replace(/\p{M}/gu, '')
+      .toLowerCase()
+      .replace(/_/g, ' ');
+    const match = TYPE_PATTERNS.find(([, pattern]) => pattern.test(normalizedText));
+    if (match) return match[0];
+  }
+  return DEFAULT_POI_TYPE;
+}

@@ -1,0 +1,101 @@
+import { max, sum } from 'd3-array';
+
+import {
+  buildTrackChains,
+  getChainDistanceKm,
+  getGapsM,
+  MAX_GAP_M,
+  type TrackChain,
+  type TrackPart,
+} from '@/lib/custom-route/track-chains';
+import { getDistanceM } from '@/lib/geo/geo-point';
+import { createRouteLine, type RouteLine } from '@/lib/geo/route-line';
+import { GpxError } from '@/lib/gpx/gpx-error';
+import type { GpxDocument, GpxLine, GpxPoint } from '@/lib/gpx/gpx-types';
+import { MIN_STAGE_KM } from '@/lib/plan/plan-limits';
+
+/** One way to read a GPX file as a single line. */
+export interface RouteCandidate {
+  /** The name of its first track. */
+  name: string | null;
+  line: RouteLine;
+  /** Where each of its tracks ends; the last value is `line.distanceKm`. */
+  trackEndKms: number[];
+  /** The longest straight line that was added between two tracks. */
+  maxGapM: number;
+  /** True for the candidate that joins every track in file order, across any gap. */
+  isWholeFile: boolean;
+}
+
+export const MAX_TRACK_COUNT = 1000;
+export const MAX_ROUTE_KM = 10_000;
+/** Gaps up to this share of the walked distance can be boat or bus transfers. */
+const MAX_TRANSFER_SHARE = 0.2;
+
+/** Returns at least one candidate, the most likely first. Throws `GpxError`. */
+export function findRouteCandidates(document: GpxDocument): RouteCandidate[] {
+  const parts = document.lines.flatMap(splitIntoParts);
+  if (parts.length === 0) throw new GpxError('noLine', 'document has no line of 2 or more points');
+  if (parts.length > MAX_TRACK_COUNT) {
+    const message = `track count must be at most ${MAX_TRACK_COUNT}, got ${parts.length}`;
+    throw new GpxError('tooManyTracks', message);
+  }
+
+  const chains = buildTrackChains(parts);
+  const candidates = chains.map((chain) => createCandidate(chain, false));
+  if (chains.length > 1 && hasOnlyTransferGaps(parts)) {
+    candidates.push(createCandidate(parts, true));
+  }
+
+  const validCandidates = candidates.filter(
+    ({ line }) => line.distanceKm >= MIN_STAGE_KM && line.distanceKm <= MAX_ROUTE_KM,
+  );
+  if (validCandidates.length > 0) return validCandidates;
+  const { distanceKm } = candidates[0].line;
+  throw new GpxError(
+    distanceKm < MIN_STAGE_KM ? 'tooShort' : 'tooLong',
+    `distanceKm must be within [${MIN_STAGE_KM}, ${MAX_ROUTE_KM}], got ${distanceKm}`,
+  );
+}
+
+/** Segments of one track stay together unless they are more than `MAX_GAP_M` apart. */
+function splitIntoParts({ name, points }: GpxLine, lineIndex: number): TrackPart[] {
+  const pointGroups: GpxPoint[][] = [];
+  let previous: GpxPoint | undefined;
+  for (const point of clearPlaceholderAltitudes(points)) {
+    const isNewPart =
+      !previous ||
+      (point.segmentIndex !== previous.segmentIndex && getDistanceM(previous, point) > MAX_GAP_M);
+    if (isNewPart) pointGroups.push([]);
+    pointGroups[pointGroups.length - 1].push(point);
+    previous = point;
+  }
+  return pointGroups
+    .filter((group) => group.length >= 2)
+    .map((group) => ({ name, lineIndex, line: createRouteLine(group) }));
+}
+
+/** Route editors without terrain data write 0 for every altitude. */
+function clearPlaceholderAltitudes(points: GpxPoint[]): GpxPoint[] {
+  const isPlaceholder = points.every((point) => point.altM === 0);
+  return isPlaceholder ? points.map((point) => ({ ...point, altM: null })) : points;
+}
+
+function hasOnlyTransferGaps(parts: TrackPart[]): boolean {
+  return sum(getGapsM(parts)) / 1000 <= getChainDistanceKm(parts) * MAX_TRANSFER_SHARE;
+}
+
+function createCandidate(chain: TrackChain, isWholeFile: boolean): RouteCandidate {
+  const line =
+    chain.length === 1 ? chain[0].line : createRouteLine(chain.flatMap((part) => part.line.points));
+  const trackEndKms: number[] = [];
+  let pointCount = 0;
+  for (const [index, part] of chain.entries()) {
+    pointCount += part.line.points.length;
+    if (part.lineIndex !== chain[index + 1]?.lineIndex) {
+      trackEndKms.push(line.cumulativeDistancesKm[pointCount - 1]);
+    }
+  }
+  const maxGapM = max(getGapsM(chain)) ?? 0;
+  return { name: chain[0].name, line, trackEndKms, maxGapM, isWholeFile };
+}

@@ -1,0 +1,51 @@
+import type { Poi } from '@/lib/api/generated/types.gen';
+import { getMaxStageCount, isValidStageRange, MAX_STAGE_COUNT } from '@/lib/plan/plan-limits';
+import { isOvernightPoi } from '@/lib/plan/plan-pois';
+
+/** An overnight POI ends a stage only if that stage is at least this share of the daily limit. */
+const MIN_DAILY_SHARE = 0.4;
+
+/** One stage per track. A track shorter than the minimum stage joins its neighbour. */
+export function getStageEndsFromTracks(trackEndKms: number[]): number[] {
+  const distanceKm = trackEndKms[trackEndKms.length - 1];
+  const endKms: number[] = [];
+  for (const endKm of trackEndKms) {
+    const startKm = endKms.at(-1) ?? 0;
+    if (isValidStageRange(startKm, endKm) && isValidStageRange(endKm, distanceKm)) {
+      endKms.push(endKm);
+    }
+  }
+  return [...endKms.slice(0, MAX_STAGE_COUNT - 1), distanceKm];
+}
+
+/**
+ * Ends each stage at the furthest overnight POI within `maxDailyKm`. Where there is none, the
+ * stage is an equal share of the remaining distance. `pois` must be ordered by routeKm.
+ */
+export function getStageEndsFromDailyLimit(
+  distanceKm: number,
+  maxDailyKm: number,
+  pois: Poi[],
+): number[] {
+  const overnightKms = pois
+    .filter((poi) => isOvernightPoi(poi) && isValidStageRange(poi.routeKm, distanceKm))
+    .map((poi) => poi.routeKm);
+
+  function getNextEndKm(startKm: number, stageIndex: number): number {
+    const remainingKm = distanceKm - startKm;
+    const availableCount = Math.min(MAX_STAGE_COUNT - stageIndex, getMaxStageCount(remainingKm));
+    const requiredCount = Math.ceil(remainingKm / maxDailyKm);
+    if (Math.min(requiredCount, availableCount) === 1) return distanceKm;
+    if (requiredCount >= availableCount) return startKm + remainingKm / availableCount;
+
+    const overnightKm = overnightKms.findLast((km) => km <= startKm + maxDailyKm) ?? 0;
+    const isFarEnough =
+      overnightKm - startKm >= maxDailyKm * MIN_DAILY_SHARE &&
+      isValidStageRange(startKm, overnightKm);
+    return isFarEnough ? overnightKm : startKm + remainingKm / requiredCount;
+  }
+
+  const endKms: number[] = [];
+  while (endKms.at(-1) !== distanceKm) endKms.push(getNextEndKm(endKms.at(-1) ?? 0, endKms.length));
+  return endKms;
+}

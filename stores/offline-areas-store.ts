@@ -1,0 +1,186 @@
+import pLimit from 'p-limit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { LoadedRoute } from '@/lib/catalog/loaded-route';
+import {
+  countMissingTiles,
+  createOfflineArea,
+  findRouteAreas,
+  isInProgress,
+  offlineAreaSchema,
+  type OfflineArea,
+} from '@/lib/offline/offline-area';
+import type { DeviceServices } from '@/services/device-services';
+
+import type { AccountStore } from './account-store';
+import type { EntitlementStore } from './entitlement-store';
+import { downloadArea } from './offline-areas/download-area';
+import { DownloadError, getDownloadFailure } from './offline-areas/download-error';
+import {
+  planDownload,
+  type DownloadDependencies,
+  type DownloadPlan,
+} from './offline-areas/plan-download';
+import { getAreaDirectory, readTileIndex, type TileIndex } from './offline-areas/tile-files';
+import type { VersionedStorage } from './persistence/versioned-storage';
+
+const KEY_PREFIX = 'offlineArea/';
+const INTERRUPTED = { status: 'failed', failure: 'interrupted' } as const;
+
+interface OfflineAreasState {
+  areas: OfflineArea[];
+  /** By area id. Filled by `loadTileIndex`, so that launching the app lists no directory. */
+  tileIndexes: Partial<Record<string, TileIndex>>;
+  load(): Promise<void>;
+  loadTileIndex(areaId: string): Promise<void>;
+  /** Pass a rejection to `getDownloadFailure`. */
+  estimateDownload(route: LoadedRoute): Promise<DownloadPlan>;
+  /** Starts, resumes or refreshes. Resolves when the area is ready or failed. Needs premium. */
+  downloadMap(route: LoadedRoute): Promise<void>;
+  pauseDownload(routeId: string): Promise<void>;
+  /** Deletes an unfinished download or refresh. A ready area stays. */
+  cancelDownload(routeId: string): Promise<void>;
+  deleteMap(routeId: string): Promise<void>;
+}
+
+export type OfflineAreasStore = StoreApi<OfflineAreasState>;
+
+interface Dependencies {
+  services: DeviceServices;
+  storage: VersionedStorage;
+  entitlement: EntitlementStore;
+  account: AccountStore;
+}
+
+export function createOfflineAreasStore({
+  services,
+  storage,
+  entitlement,
+  account,
+}: Dependencies): OfflineAreasStore {
+  const { fileStore } = services;
+  const enqueueDownload = pLimit(1);
+  let activeDownload: { areaId: string; abort(): Promise<void> } | undefined;
+
+  function getDownloadDependencies(): DownloadDependencies {
+    return { api: account.getState().api, fileStore };
+  }
+
+  return createStore<OfflineAreasState>((set, get) => {
+    function findArea(areaId: string): OfflineArea | undefined {
+      return get().areas.find(({ id }) => id === areaId);
+    }
+
+    function updateArea(areaId: string, changes: Partial<OfflineArea>): void {
+      set(({ areas }) => ({
+        areas: areas.map((area) => (area.id === areaId ? { ...area, ...changes } : area)),
+      }));
+      void storage.write(KEY_PREFIX + areaId, findArea(areaId));
+    }
+
+    function setTileIndex(areaId: string, tileIndex: TileIndex | undefined): void {
+      set(({ tileIndexes }) => ({ tileIndexes: { ...tileIndexes, [areaId]: tileIndex } }));
+    }
+
+    async function stopDownload(area: OfflineArea): Promise<void> {
+      if (area.status === 'queued') updateArea(area.id, INTERRUPTED);
+      else if (activeDownload?.areaId === area.id) await activeDownload.abort();
+    }
+
+    async function deleteArea(area: OfflineArea): Promise<void> {
+      await stopDownload(area);
+      set(({ areas }) => ({ areas: areas.filter(({ id }) => id !== area.id) }));
+      setTileIndex(area.id, undefined);
+      // After a kill during the deletion, the area is neither shown as ready nor orphaned.
+      await storage.write(KEY_PREFIX + area.id, { ...area, ...INTERRUPTED });
+      await fileStore.deletePath(getAreaDirectory(area.id));
+      await storage.remove(KEY_PREFIX + area.id);
+    }
+
+    async function runDownload(
+      areaId: string,
+      route: LoadedRoute,
+      signal: AbortSignal,
+    ): Promise<void> {
+      const { readyArea } = findRouteAreas(get().areas, route.id);
+      updateArea(areaId, { status: 'downloading' });
+      try {
+        const missingTileCount = await downloadArea(getDownloadDependencies(), {
+          areaId,
+          route,
+          signal,
+          onProgress: (changes) => updateArea(areaId, changes),
+        }).finally(() => setTileIndex(areaId, undefined));
+        if (readyArea && missingTileCount > countMissingTiles(readyArea)) {
+          throw new DownloadError('noCoverage', `refresh lacks ${missingTileCount} tiles`);
+        }
+      } catch (error) {
+        updateArea(areaId, { status: 'failed', failure: getDownloadFailure(error) });
+        return;
+      }
+      updateArea(areaId, { status: 'ready', downloadedAt: new Date().toISOString() });
+      if (readyArea) await deleteArea(readyArea);
+    }
+
+    async function startQueuedDownload(areaId: string, route: LoadedRoute): Promise<void> {
+      if (findArea(areaId)?.status !== 'queued') return;
+      const controller = new AbortController();
+      const completion = runDownload(areaId, route, controller.signal);
+      activeDownload = {
+        areaId,
+        abort() {
+          controller.abort();
+          return completion;
+        },
+      };
+      await completion;
+    }
+
+    return {
+      areas: [],
+      tileIndexes: {},
+
+      async load() {
+        const storedAreas = [...(await storage.readAll(KEY_PREFIX, offlineAreaSchema)).values()];
+        set({
+          areas: storedAreas.map((area) =>
+            isInProgress(area) ? { ...area, ...INTERRUPTED } : area,
+          ),
+        });
+      },
+
+      async loadTileIndex(areaId) {
+        setTileIndex(areaId, await readTileIndex(fileStore, areaId));
+      },
+
+      estimateDownload(route) {
+        const { pendingArea } = findRouteAreas(get().areas, route.id);
+        return planDownload(getDownloadDependencies(), route, pendingArea?.id);
+      },
+
+      async downloadMap(route) {
+        const { pendingArea } = findRouteAreas(get().areas, route.id);
+        if (!entitlement.getState().isPremium || (pendingArea && isInProgress(pendingArea))) return;
+        const area = pendingArea ?? createOfflineArea(services.createId(), route);
+        if (!pendingArea) set(({ areas }) => ({ areas: [...areas, area] }));
+        updateArea(area.id, { status: 'queued', failure: null });
+        await enqueueDownload(() => startQueuedDownload(area.id, route));
+      },
+
+      async pauseDownload(routeId) {
+        const { pendingArea } = findRouteAreas(get().areas, routeId);
+        if (pendingArea) await stopDownload(pendingArea);
+      },
+
+      async cancelDownload(routeId) {
+        const { pendingArea } = findRouteAreas(get().areas, routeId);
+        if (pendingArea) await deleteArea(pendingArea);
+      },
+
+      async deleteMap(routeId) {
+        const routeAreas = get().areas.filter((area) => area.routeId === routeId);
+        await Promise.all(routeAreas.map(deleteArea));
+      },
+    };
+  });
+}

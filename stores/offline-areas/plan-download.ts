@@ -1,0 +1,54 @@
+import { sum } from 'd3-array';
+
+import type { ApiClient } from '@/lib/api/api-client';
+import type { LoadedRoute } from '@/lib/catalog/loaded-route';
+import type { TileCoordinate, ZoomRange } from '@/lib/offline/corridor-tiles';
+import { getShortfallBytes, getZoomRange, listRouteTiles } from '@/lib/offline/offline-area';
+import type { FileStore } from '@/services/file-store';
+
+import { DownloadError } from './download-error';
+import { getTileFileName, readTileIndex } from './tile-files';
+
+export interface DownloadDependencies {
+  api: Pick<ApiClient, 'getTile' | 'getTileMetadata'>;
+  fileStore: FileStore;
+}
+
+export interface DownloadPlan extends ZoomRange {
+  attribution: string;
+  tileCount: number;
+  remainingTiles: TileCoordinate[];
+  storedBytes: number;
+  /** For `remainingTiles` only. */
+  estimatedBytes: number;
+  freeBytes: number | null;
+  /** Above 0, the download is refused. */
+  shortfallBytes: number;
+}
+
+/** Lists the tiles of `route` that the area `areaId`, if there is one yet, still lacks. */
+export async function planDownload(
+  { api, fileStore }: DownloadDependencies,
+  route: LoadedRoute,
+  areaId: string | undefined,
+): Promise<DownloadPlan> {
+  const metadata = await api.getTileMetadata();
+  if (!metadata.isAvailable) throw new DownloadError('unavailable', 'server has no tile source');
+
+  const zoomRange = getZoomRange(metadata);
+  const tiles = listRouteTiles(route, zoomRange);
+  const tileIndex = areaId === undefined ? undefined : await readTileIndex(fileStore, areaId);
+  const remainingTiles = tiles.filter((tile) => !tileIndex?.has(getTileFileName(tile)));
+  const estimatedBytes = remainingTiles.length * metadata.averageTileBytes;
+  const freeBytes = fileStore.getFreeBytes();
+  return {
+    ...zoomRange,
+    attribution: metadata.attribution,
+    tileCount: tiles.length,
+    remainingTiles,
+    storedBytes: sum(tileIndex?.values() ?? []),
+    estimatedBytes,
+    freeBytes,
+    shortfallBytes: getShortfallBytes(estimatedBytes, freeBytes),
+  };
+}

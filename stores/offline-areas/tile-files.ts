@@ -1,0 +1,43 @@
+import type { TileCoordinate } from '@/lib/offline/corridor-tiles';
+import type { FileStore } from '@/services/file-store';
+
+/** Image decoders detect the format from the content, so all formats share one extension. */
+const TILE_EXTENSION = '.tile';
+const TEMPORARY_EXTENSION = '.part';
+
+/** File sizes in bytes, by tile file name. */
+export type TileIndex = ReadonlyMap<string, number>;
+
+export function getAreaDirectory(areaId: string): string {
+  return `tiles/${areaId}`;
+}
+
+export function getTileFileName({ z, x, y }: TileCoordinate): string {
+  return `${z}-${x}-${y}${TILE_EXTENSION}`;
+}
+
+export function getTilePath(areaId: string, tile: TileCoordinate): string {
+  return `${getAreaDirectory(areaId)}/${getTileFileName(tile)}`;
+}
+
+export async function readTileIndex(fileStore: FileStore, areaId: string): Promise<TileIndex> {
+  const entries = await fileStore.listDirectory(getAreaDirectory(areaId));
+  return new Map(
+    entries
+      .filter(({ name, sizeBytes }) => name.endsWith(TILE_EXTENSION) && sizeBytes > 0)
+      .map(({ name, sizeBytes }) => [name, sizeBytes]),
+  );
+}
+
+/** Writes under a temporary name first, so that a kill never leaves a truncated tile. */
+export async function writeTile(
+  fileStore: FileStore,
+  areaId: string,
+  tile: TileCoordinate,
+  bytes: Uint8Array,
+): Promise<void> {
+  const path = getTilePath(areaId, tile);
+  const temporaryPath = `${path}${TEMPORARY_EXTENSION}`;
+  await fileStore.writeBytes(temporaryPath, bytes);
+  await fileStore.moveFile(temporaryPath, path);
+}

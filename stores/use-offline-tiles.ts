@@ -1,0 +1,43 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { findRouteAreas } from '@/lib/offline/offline-area';
+
+import { getTileFileName, getTilePath } from './offline-areas/tile-files';
+import { useStores } from './stores-context';
+import { useIsOffline } from './use-is-offline';
+
+export interface OfflineTiles {
+  /** Returns null for a tile that is not on the device. */
+  getTileUri(z: number, x: number, y: number): string | null;
+  minZoom: number;
+  maxZoom: number;
+  attribution: string;
+}
+
+/** Returns the route's ready area or, when offline, what an unfinished download has stored. */
+export function useOfflineTiles(routeId: string | undefined): OfflineTiles | null {
+  const { offlineAreas, services } = useStores();
+  const isOffline = useIsOffline();
+  const area = useStore(offlineAreas, ({ areas }) => {
+    const { readyArea, pendingArea } = findRouteAreas(areas, routeId);
+    return readyArea ?? (isOffline && pendingArea?.status === 'failed' ? pendingArea : undefined);
+  });
+  const tileIndex = useStore(offlineAreas, ({ tileIndexes }) => area && tileIndexes[area.id]);
+
+  useEffect(() => {
+    if (area && !tileIndex) void offlineAreas.getState().loadTileIndex(area.id);
+  }, [offlineAreas, area, tileIndex]);
+
+  if (!area) return null;
+  const { id: areaId, minZoom, maxZoom, attribution } = area;
+  return {
+    minZoom,
+    maxZoom,
+    attribution,
+    getTileUri(z, x, y) {
+      const isStored = tileIndex?.has(getTileFileName({ z, x, y }));
+      return isStored ? services.fileStore.getUri(getTilePath(areaId, { z, x, y })) : null;
+    },
+  };
+}
