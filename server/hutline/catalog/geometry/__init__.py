@@ -1,0 +1,1 @@
+"""Line measurement, track joining and point snapping."""

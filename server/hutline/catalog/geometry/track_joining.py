@@ -1,0 +1,125 @@
+"""Selects and orders the tracks that form a route's main line."""
+
+from dataclasses import dataclass, replace
+from functools import cached_property
+
+import numpy as np
+
+from hutline.catalog.geometry.line import (
+    Points,
+    get_distance_m,
+    get_distances_m,
+    get_segment_lengths_m,
+)
+
+# One day's track may end at a hut and the next begin across the village.
+JOIN_TOLERANCE_M = 250.0
+# The longest boat or bus transfer that is bridged by a straight line.
+MAX_GAP_M = 30_000.0
+
+
+@dataclass(frozen=True, eq=False)
+class Track:
+    label: str
+    points: Points
+    is_reversed: bool = False
+
+    @cached_property
+    def length_m(self) -> float:
+        return float(get_segment_lengths_m(self.points).sum())
+
+
+Chain = list[Track]
+
+
+def select_main_line(tracks: list[Track]) -> tuple[Chain, list[Track]]:
+    """Split one file's `tracks` into the main line, in walking order, and the omitted ones."""
+    main_line, *other_chains = _split_into_chains(tracks)
+    while extension := _find_extension(main_line, other_chains):
+        main_line, attached_chain = extension
+        other_chains.remove(attached_chain)
+    if sum(track.is_reversed for track in main_line) > len(main_line) / 2:
+        main_line = _reverse_chain(main_line)
+    return main_line, [track for chain in other_chains for track in chain]
+
+
+def join_in_order(chains: list[Chain]) -> Chain:
+    """Concatenate `chains`, reversing those that were drawn against the walking direction."""
+    joined = chains[0]
+    for index, chain in enumerate(chains[1:]):
+        pairs = [(joined, chain), (joined, _reverse_chain(chain))]
+        if index == 0:
+            pairs += [(_reverse_chain(before), after) for before, after in pairs]
+        before, after = min(pairs, key=lambda pair: max(get_gap_m(*pair), JOIN_TOLERANCE_M))
+        joined = before + after
+    return joined
+
+
+def get_gap_m(before: Chain, after: Chain) -> float:
+    return get_distance_m(before[-1].points[-1], after[0].points[0])
+
+
+def get_chain_points(chain: Chain) -> Points:
+    return np.concatenate([track.points for track in chain])
+
+
+def _reverse_chain(chain: Chain) -> Chain:
+    return [
+        replace(track, points=track.points[::-1], is_reversed=not track.is_reversed)
+        for track in reversed(chain)
+    ]
+
+
+def _split_into_chains(tracks: list[Track]) -> list[Chain]:
+    """Partition `tracks` into chains, the longest first."""
+    chains = []
+    while tracks:
+        chain = _find_longest_chain(tracks)
+        chains.append(chain)
+        tracks = [track for track in tracks if track not in chain]
+    return chains
+
+
+def _find_longest_chain(tracks: list[Track]) -> Chain:
+    """Return the longest subsequence in which each track starts where the previous one ends."""
+    starts = np.array([track.points[0] for track in tracks])
+    ends = np.array([track.points[-1] for track in tracks])
+    is_continuation = get_distances_m(starts[:, np.newaxis], ends) <= JOIN_TOLERANCE_M
+
+    chains: list[Chain] = []
+    for index, track in enumerate(tracks):
+        prefixes = [chains[before] for before in np.flatnonzero(is_continuation[index, :index])]
+        chains.append([*max(prefixes, key=_get_chain_length_m, default=[]), track])
+    return max(chains, key=_get_chain_length_m)
+
+
+def _get_chain_length_m(chain: Chain) -> float:
+    return sum(track.length_m for track in chain)
+
+
+def _find_extension(main_line: Chain, chains: list[Chain]) -> tuple[Chain, Chain] | None:
+    """Return `main_line` extended at either end across the smallest gap, and the chain used."""
+    line_points = get_chain_points(main_line)
+    candidates = []
+    for chain in chains:
+        orientations = (chain, _reverse_chain(chain))
+        pairs = [(main_line, oriented) for oriented in orientations]
+        pairs += [(oriented, main_line) for oriented in orientations]
+        before, after = min(pairs, key=lambda pair: get_gap_m(*pair))
+        candidates.append((get_gap_m(before, after), before + after, chain))
+
+    for gap_m, extended_line, chain in sorted(candidates, key=lambda candidate: candidate[0]):
+        if gap_m <= MAX_GAP_M and not _is_branch(chain, line_points, gap_m):
+            return extended_line, chain
+    return None
+
+
+def _is_branch(chain: Chain, line_points: Points, gap_m: float) -> bool:
+    """A variant has both ends on the line; a side trip leaves it away from the line's ends."""
+    end_distances_m = [
+        float(get_distances_m(line_points, end).min())
+        for end in (chain[0].points[0], chain[-1].points[-1])
+    ]
+    is_variant = max(end_distances_m) <= JOIN_TOLERANCE_M
+    is_side_trip = gap_m > JOIN_TOLERANCE_M and min(end_distances_m) < gap_m / 2
+    return is_variant or is_side_trip

@@ -1,0 +1,53 @@
+"""Reads routes from the database."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session, selectinload, undefer_group
+
+from hutline.catalog.errors import RouteNotFoundError
+from hutline.catalog.models import RouteRow
+from hutline.catalog.schemas import Route, RouteDetail, RoutePage
+from hutline.database import db
+
+ROUTES_QUERY = select(*(RouteRow.__table__.c[field_name] for field_name in Route.model_fields))
+ROUTE_DETAILS_QUERY = select(RouteRow).options(undefer_group("line"), selectinload("*"))
+
+
+def get_route_page(updated_since: datetime | None, limit: int) -> RoutePage:
+    query = ROUTES_QUERY.order_by(RouteRow.updated_at).limit(limit + 1)
+    if updated_since is not None:
+        query = query.where(RouteRow.updated_at > updated_since)
+    rows = db.session.execute(query).all()
+    routes = [Route.model_validate(row._asdict()) for row in rows[:limit]]
+    return RoutePage(
+        routes=routes,
+        has_more=len(rows) > limit,
+        next_updated_since=routes[-1].updated_at if routes else updated_since,
+    )
+
+
+def get_route_detail(route_id: UUID) -> RouteDetail:
+    """Return the route even if it is deleted, because plans may still use it."""
+    with _open_snapshot() as session:
+        row = session.scalar(ROUTE_DETAILS_QUERY.where(RouteRow.id == route_id))
+        if row is None:
+            raise RouteNotFoundError(f"no route has the id {route_id}")
+        return RouteDetail.model_validate(row, from_attributes=True)
+
+
+def list_active_route_details() -> list[RouteDetail]:
+    with _open_snapshot() as session:
+        rows = session.scalars(ROUTE_DETAILS_QUERY.where(~RouteRow.deleted))
+        return [RouteDetail.model_validate(row, from_attributes=True) for row in rows]
+
+
+@contextmanager
+def _open_snapshot() -> Iterator[Session]:
+    """A route spans four queries; a concurrent import must not show in only some of them."""
+    with Session(db.engine) as session:
+        session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+        yield session

@@ -1,0 +1,27 @@
+from uuid import UUID
+
+from apiflask import APIBlueprint, abort
+
+from hutline.catalog.errors import RouteNotFoundError
+from hutline.catalog.queries import get_route_detail, get_route_page
+from hutline.catalog.schemas import RouteDetail, RoutePage, RoutePageQuery
+
+blueprint = APIBlueprint("catalog", __name__)
+
+
+@blueprint.get("/routes")
+@blueprint.input(RoutePageQuery, location="query", arg_name="query")
+@blueprint.output(RoutePage)
+def list_routes(query: RoutePageQuery) -> RoutePage:
+    """List the routes that changed or were deleted after `updatedSince`."""
+    return get_route_page(query.updated_since, query.limit)
+
+
+@blueprint.get("/routes/<uuid:route_id>")
+@blueprint.output(RouteDetail)
+def get_route(route_id: UUID) -> RouteDetail:
+    """Get a route with its line, stages, POIs and weather, even if it is deleted."""
+    try:
+        return get_route_detail(route_id)
+    except RouteNotFoundError as error:
+        abort(404, str(error))
