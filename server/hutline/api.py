@@ -2,6 +2,7 @@ from apiflask import APIFlask
 
 from hutline import health
 from hutline.accounts import views as account_views
+from hutline.catalog import views as catalog_views
 from hutline.errors import render_error
 from hutline.openapi import process_document
 from hutline.sync import views as sync_views
@@ -23,6 +24,7 @@ def create_api() -> APIFlask:
 
     app.register_blueprint(health.blueprint)
     app.register_blueprint(account_views.blueprint)
+    app.register_blueprint(catalog_views.blueprint)
     app.register_blueprint(sync_views.blueprint)
     app.register_blueprint(tile_views.blueprint)
     return app

@@ -6,6 +6,7 @@ from flask_cors import CORS
 from flask_migrate import Migrate
 
 from hutline.api import create_api
+from hutline.catalog.commands import catalog_cli
 from hutline.config import Settings
 from hutline.database import db
 
@@ -26,4 +27,5 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     Compress(app)
     if settings.CORS_ORIGINS:
         CORS(app, origins=settings.CORS_ORIGINS)
+    app.cli.add_command(catalog_cli)
     return app

@@ -3,15 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import (
-    CheckConstraint,
-    DateTime,
-    Double,
-    ForeignKey,
-    Integer,
-    Text,
-    UniqueConstraint,
-)
+from sqlalchemy import CheckConstraint, Double, ForeignKey, Integer, Text, UniqueConstraint
 from sqlalchemy.dialects.postgresql import ARRAY, JSON
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -52,7 +44,7 @@ class RouteRow(Base):
     line_tolerance_m: Mapped[int]
     profile_m: Mapped[list[int]] = mapped_column(ARRAY(Integer, dimensions=1))
     # Unique and increasing in commit order, so that it serves as the change cursor.
-    updated_at: Mapped[datetime] = mapped_column(DateTime(timezone=True), unique=True)
+    updated_at: Mapped[datetime] = mapped_column(unique=True)
     deleted: Mapped[bool]
     geometry: Mapped[dict[str, object]] = mapped_column(JSON, deferred_group="line")
     cumulative_distances_km: Mapped[list[float]] = mapped_column(

@@ -1,31 +1,20 @@
 """The catalogue's wire format."""
 
-from datetime import UTC, datetime
 from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, PlainSerializer, WithJsonSchema
+from pydantic import Field
 
-from hutline.schemas import ApiModel
+from hutline.schemas import ApiModel, Timestamp, WithoutNul
 
 MAX_PAGE_SIZE = 1000
 
-
-def format_timestamp(value: datetime) -> str:
-    return value.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
-
-
-Timestamp = Annotated[
-    AwareDatetime,
-    PlainSerializer(format_timestamp, when_used="json"),
-    WithJsonSchema({"type": "string", "format": "date-time"}),
-]
 Month = Annotated[int, Field(ge=1, le=12)]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
-Name = Annotated[str, Field(min_length=1, max_length=120)]
-Note = Annotated[str, Field(max_length=1000)]
+Name = Annotated[str, Field(min_length=1, max_length=120), WithoutNul]
+Note = Annotated[str, Field(max_length=1000), WithoutNul]
 Position = tuple[float, float, float | None]
 
 

@@ -12,6 +12,7 @@ blueprint = APIBlueprint("catalog", __name__)
 @blueprint.get("/routes")
 @blueprint.input(RoutePageQuery, location="query", arg_name="query")
 @blueprint.output(RoutePage)
+@blueprint.doc(operation_id="listRoutes")
 def list_routes(query: RoutePageQuery) -> RoutePage:
     """List the routes that changed or were deleted after `updatedSince`."""
     return get_route_page(query.updated_since, query.limit)
@@ -19,6 +20,7 @@ def list_routes(query: RoutePageQuery) -> RoutePage:
 
 @blueprint.get("/routes/<uuid:route_id>")
 @blueprint.output(RouteDetail)
+@blueprint.doc(operation_id="getRoute")
 def get_route(route_id: UUID) -> RouteDetail:
     """Get a route with its line, stages, POIs and weather, even if it is deleted."""
     try:

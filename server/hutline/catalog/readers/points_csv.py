@@ -91,7 +91,7 @@ def _find_header(text: str) -> tuple[list[str], Iterator[tuple[int, list[str]]]]
             missing_in_row = [column for column in REQUIRED_COLUMNS if column not in columns]
             if not missing_in_row:
                 _check_unique_columns(columns, row_number)
-                return columns, (record for record in records if record[1] != cells)  # noqa: B023
+                return columns, (record for record in records if record[1] != cells)
             missing_columns = min(missing_columns, missing_in_row, key=len)
     raise RouteFileError(POINTS_FILE_NAME, f"the header row lacks {', '.join(missing_columns)}")
 
