@@ -174,7 +174,8 @@ export const planner: typeof english = {
     fixedBoundary: 'Le départ et l’arrivée se règlent dans « Sens, départ et arrivée ».',
     bookingWouldBeLost:
       'Une réservation serait perdue. Remettez d’abord l’une des nuits sur « À réserver ».',
-    noteTooLong: 'Les notes de ces nuits sont trop longues pour être réunies. Raccourcissez-en une.',
+    noteTooLong:
+      'Les notes de ces nuits sont trop longues pour être réunies. Raccourcissez-en une.',
     invalidSection: 'L’arrivée doit être au moins {{distance}} après le départ.',
     startDateRequired: 'Choisissez d’abord une date de départ.',
   },

@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { usePlanLabels } from '@/components/planner/use-plan-labels';
+import { useToast } from '@/components/ui/use-toast';
+import type { Booking } from '@/lib/api/generated/types.gen';
+import { findDisplacedBookings } from '@/lib/plan/bookings';
+import type { EditRefusal, EditResult } from '@/lib/plan/edit-result';
+import { MAX_STAGE_COUNT, MIN_STAGE_KM } from '@/lib/plan/plan-limits';
+import type { Plan } from '@/lib/records/record-types';
+import { getUndoSnapshots } from '@/stores/plans-store';
+import { useStores } from '@/stores/stores-context';
+import { useFormatter } from '@/stores/use-formatter';
+
+export interface PlanEditor {
+  /**
+   * Saves an edit and shows `successMessage`. Resolves to false when the edit was refused, the
+   * hiker declined to move a booked night, or the write failed.
+   */
+  applyEdit(result: EditResult, successMessage?: string): Promise<boolean>;
+  undoEdit(): Promise<void>;
+  canUndo: boolean;
+}
+
+/** `plan` is the resolved plan from `useLoadedPlan`. */
+export function usePlanEditor(plan: Plan): PlanEditor {
+  const { t } = useTranslation();
+  const { plans, records, services } = useStores();
+  const format = useFormatter();
+  const labels = usePlanLabels();
+  const showToast = useToast();
+  const canUndo = useStore(plans, (state) => getUndoSnapshots(state, plan).length > 0);
+
+  function explainRefusal(reason: EditRefusal): void {
+    services.haptics.play('warning');
+    const limits = { distance: format.formatDistance(MIN_STAGE_KM), maxDays: MAX_STAGE_COUNT };
+    showToast(t(`planner.refusal.${reason}`, limits));
+  }
+
+  async function confirmDisplacement(bookings: Booking[]): Promise<boolean> {
+    const count = bookings.length;
+    const isConfirmed = await services.dialogs.confirm({
+      title: t('planner.displaced.title', { count }),
+      message: t('planner.displaced.message', {
+        count,
+        bookings: bookings.map(labels.formatBooking).join('\n'),
+      }),
+      confirmLabel: t('planner.displaced.confirm'),
+      cancelLabel: t('common.cancel'),
+    });
+    if (!isConfirmed) return false;
+
+    // A sync may have replaced the plan while the dialog was open.
+    const isCurrent = records.plan.getState().items[plan.id]?.updatedAt === plan.updatedAt;
+    if (!isCurrent) showToast(t('planner.changedElsewhere'));
+    return isCurrent;
+  }
+
+  async function applyEdit(result: EditResult, successMessage?: string): Promise<boolean> {
+    if (result.status === 'refused') {
+      explainRefusal(result.reason);
+      return false;
+    }
+    if (JSON.stringify(result.plan) === JSON.stringify(plan)) return true;
+
+    const bookings = findDisplacedBookings(plan, result.plan);
+    if (bookings.length > 0 && !(await confirmDisplacement(bookings))) return false;
+    if (!(await plans.getState().savePlan(plan.id, result.plan))) return false;
+
+    services.haptics.play('success');
+    if (successMessage) showToast(successMessage);
+    return true;
+  }
+
+  async function undoEdit(): Promise<void> {
+    if (await plans.getState().undoEdit(plan.id)) showToast(t('planner.undone'));
+  }
+
+  return { applyEdit, undoEdit, canUndo };
+}
