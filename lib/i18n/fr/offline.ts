@@ -1,3 +1,87 @@
 import type { offline as english } from '@/lib/i18n/en/offline';
 
-export const offline: typeof english = {};
+export const offline: typeof english = {
+  title: 'Cartes hors ligne',
+  map: 'Carte hors ligne',
+  downloadMap: 'Télécharger la carte',
+  refreshMap: 'Actualiser la carte',
+  download: 'Télécharger',
+  pause: 'Pause',
+  resume: 'Reprendre',
+  refresh: 'Actualiser',
+  manage: 'Gérer les cartes hors ligne',
+  unknownRoute: 'Trek supprimé',
+  status: {
+    none: 'Pas de carte hors ligne',
+    queued: 'Carte en attente',
+    downloading: 'Carte {{percent}} %',
+    paused: 'Carte en pause',
+    failed: 'Carte incomplète',
+    ready: 'Carte hors ligne',
+    gaps: 'Carte partielle',
+    outdated: 'Carte à actualiser',
+  },
+  badge: {
+    none: 'Non téléchargée',
+    queued: 'En attente',
+    downloading: 'En cours',
+    paused: 'En pause',
+    failed: 'Incomplète',
+    ready: 'Prête',
+    gaps: 'Partielle',
+    outdated: 'À actualiser',
+  },
+  summary: {
+    none: 'Pas encore sur ce téléphone',
+    queued: 'En attente d’un autre téléchargement',
+    downloading: 'Téléchargement · {{percent}} %',
+    paused: 'En pause à {{percent}} %',
+    failed: 'Interrompue à {{percent}} %',
+    ready: 'Sur ce téléphone · {{size}}',
+    gaps: 'Sur ce téléphone, partielle · {{size}}',
+    outdated: 'Sur ce téléphone, à actualiser · {{size}}',
+  },
+  estimate: {
+    loading: 'Calcul de la taille',
+    size: 'Taille estimée',
+    freeSpace: 'Espace libre',
+    coverage:
+      'Couvre {{width}} de chaque côté du trek et fonctionne sans réseau. Préférez le Wi-Fi et laissez Hutline ouvert jusqu’à la fin.',
+    failedTitle: 'Téléchargement impossible',
+    noSpaceTitle: 'Espace insuffisant',
+    noSpace:
+      'Libérez {{shortfall}}, puis réessayez. Hutline laisse {{reserve}} libres pour que votre téléphone reste utilisable en chemin.',
+  },
+  progress: {
+    label: 'Téléchargement de la carte',
+    download: '{{percent}} % · déjà {{size}}',
+    refresh: 'Actualisation · {{percent}} %. Votre carte actuelle reste disponible jusqu’à la fin.',
+    tilesKept: 'La partie déjà téléchargée est conservée.',
+    mapKept: 'Votre carte actuelle reste inchangée.',
+  },
+  failure: {
+    interrupted: 'Le téléchargement est en pause.',
+    connection: 'Pas de connexion Internet. En Wi-Fi, vérifiez s’il faut vous identifier.',
+    server: 'Le service de cartes ne répond pas. Réessayez dans quelques minutes.',
+    storage: 'Ce téléphone manque d’espace. Libérez-en, puis réessayez.',
+    unavailable: 'Les cartes hors ligne sont indisponibles pour le moment.',
+    noCoverage: 'Le service de cartes ne couvre pas cette zone.',
+  },
+  downloadedOn: '{{size}} · téléchargée le {{date}}',
+  gapsNote:
+    'Il manque {{percent}} % de cette zone au service de cartes. La carte y est floue ou vide, mais votre itinéraire et votre position restent visibles.',
+  outdatedNote:
+    'L’itinéraire a changé depuis ce téléchargement. Actualisez la carte pour le couvrir en entier.',
+  expiredNote:
+    'Vos cartes fonctionnent toujours sans Premium. Il est nécessaire pour les actualiser ou en ajouter.',
+  offlineNote: 'Vous êtes hors ligne. Les cartes téléchargées fonctionnent.',
+  deleteTitle: 'Supprimer cette carte ?',
+  deleteMessage: 'Il vous faudra une connexion et Premium pour la télécharger à nouveau.',
+  deleteFailed: 'La carte n’a pas pu être entièrement supprimée.',
+  storage: { used: 'Cartes hors ligne', free: 'Espace libre' },
+  empty: {
+    title: 'Aucune carte hors ligne',
+    message: 'Ouvrez un trek et touchez « Télécharger la carte » pour la consulter sans réseau.',
+    action: 'Trouver un trek',
+  },
+};
