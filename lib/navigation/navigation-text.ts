@@ -21,13 +21,18 @@ export function formatDayTitle({ dayNumber, toName }: ItineraryDay, t: TFunction
 }
 
 /** "Day 3 to Stone Pass Hut", or without a plan "Morning hike". */
-export function formatActivityName(day: ItineraryDay | null, startedAt: Date, t: TFunction): string {
+export function formatActivityName(
+  day: ItineraryDay | null,
+  startedAt: Date,
+  t: TFunction,
+): string {
   if (day === null) {
     if (startedAt.getHours() < AFTERNOON_START_HOUR) return t('navigation.activityName.morning');
     if (startedAt.getHours() < EVENING_START_HOUR) return t('navigation.activityName.afternoon');
     return t('navigation.activityName.evening');
   }
-  if (day.toName === null) return t('common.dayNumber', { number: day.dayNumber });
+  const shortName = t('common.dayNumber', { number: day.dayNumber });
+  if (day.toName === null) return shortName;
   const name = t('navigation.activityName.day', { number: day.dayNumber, name: day.toName });
-  return name.slice(0, MAX_ACTIVITY_NAME_LENGTH);
+  return name.length <= MAX_ACTIVITY_NAME_LENGTH ? name : shortName;
 }

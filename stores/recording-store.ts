@@ -1,0 +1,152 @@
+import pLimit from 'p-limit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { DeviceServices } from '@/services/device-services';
+import type { LocationAccess } from '@/services/location';
+import type { NotificationAccess } from '@/services/notifier';
+
+import type { EntitlementStore } from './entitlement-store';
+import type { TrackFiles } from './persistence/track-files';
+import type { VersionedStorage } from './persistence/versioned-storage';
+import type { PlansStore } from './plans-store';
+import type { PlanDay, Recording } from './recording/recording';
+import { createRecordingOperations, type StopResult } from './recording/recording-operations';
+import { createRecordingStorage } from './recording/recording-storage';
+import { createTargetLoader } from './recording/target-loader';
+import type { RecordStores } from './records/record-stores';
+import type { RoutesStore } from './routes-store';
+
+/** After `noAccess`, `locationAccess` holds the reason. */
+export type StartResult = 'started' | 'noAccess' | 'failed';
+
+interface RecordingState {
+  /** The current owner's unfinished recording. */
+  recording: Recording | null;
+  locationAccess: LocationAccess;
+  notificationAccess: NotificationAccess;
+  /** Call after the records have loaded. A recording that was running resumes as paused. */
+  load(): Promise<void>;
+  refreshAccess(): Promise<void>;
+  /** `planDay` is null for a recording without a plan. */
+  start(planDay: PlanDay | null): Promise<StartResult>;
+  pause(): Promise<void>;
+  resume(): Promise<StartResult>;
+  stop(): Promise<StopResult>;
+}
+
+export type RecordingStore = StoreApi<RecordingState>;
+
+interface Dependencies {
+  services: DeviceServices;
+  storage: VersionedStorage;
+  tracks: TrackFiles;
+  records: RecordStores;
+  routes: RoutesStore;
+  plans: PlansStore;
+  entitlement: EntitlementStore;
+}
+
+export function createRecordingStore(dependencies: Dependencies): RecordingStore {
+  const { services, storage, tracks, records, routes } = dependencies;
+  const { location, notifier, appState } = services;
+  const recordingStorage = createRecordingStorage(storage, tracks);
+  const enqueue = pLimit(1);
+
+  return createStore<RecordingState>((set, get) => {
+    const operations = createRecordingOperations({
+      ...dependencies,
+      recordingStorage,
+      loadTarget: createTargetLoader(records, routes),
+      setRecording: (recording) => set({ recording }),
+    });
+
+    /** Runs `operation` after all earlier ones, on the recording as they left it. */
+    function runExclusive<T>(operation: (recording: Recording | null) => Promise<T>): Promise<T> {
+      return enqueue(() => operation(get().recording));
+    }
+
+    async function runWithAccess(
+      operation: (recording: Recording | null) => Promise<boolean>,
+    ): Promise<StartResult> {
+      set({ locationAccess: await location.requestAccess() });
+      if (get().locationAccess !== 'granted') return 'noAccess';
+      set({ notificationAccess: await notifier.requestAccess() });
+      return (await runExclusive(operation)) ? 'started' : 'failed';
+    }
+
+    function changeOwner(fromOwnerId: string | null, toOwnerId: string | null): Promise<void> {
+      return runExclusive(async (recording) => {
+        if (fromOwnerId === null || toOwnerId === null) {
+          if (recording) set({ recording: { ...recording, ownerId: toOwnerId } });
+          await recordingStorage.transferRecordings(fromOwnerId, toOwnerId);
+        } else if (recording) {
+          await operations.pause(recording);
+          set({ recording: null });
+        }
+        if (get().recording === null) await operations.restore();
+      });
+    }
+
+    function eraseOwner(ownerId: string): Promise<void> {
+      return runExclusive(async (recording) => {
+        if (recording) await operations.pause(recording);
+        set({ recording: null });
+        await recordingStorage.eraseRecordings(ownerId);
+      });
+    }
+
+    function saveRecording(): Promise<void> {
+      return runExclusive(async (recording) => {
+        if (recording) await operations.save(recording);
+      });
+    }
+
+    return {
+      recording: null,
+      locationAccess: 'undetermined',
+      notificationAccess: 'undetermined',
+
+      async load() {
+        location.setTrackingHandler((fixes) => {
+          const receivedAtMs = Date.now();
+          return runExclusive(async (recording) => {
+            if (recording?.status !== 'recording') return;
+            await operations.applyFixes(recording, fixes, receivedAtMs);
+          });
+        });
+        // Saving on the return to the foreground clears a full-disk error once space is freed.
+        appState.subscribe(() => void saveRecording());
+        records.owner.subscribe(({ ownerId, erasedOwnerId }, previous) => {
+          if (erasedOwnerId && erasedOwnerId !== previous.erasedOwnerId)
+            void eraseOwner(erasedOwnerId);
+          if (ownerId !== previous.ownerId) void changeOwner(previous.ownerId, ownerId);
+        });
+        await runExclusive(operations.restore);
+      },
+
+      async refreshAccess() {
+        set({
+          locationAccess: await location.getAccess(),
+          notificationAccess: await notifier.getAccess(),
+        });
+      },
+
+      start: (planDay) =>
+        runWithAccess(async (recording) => recording !== null || operations.start(planDay)),
+
+      pause: () =>
+        runExclusive(async (recording) => {
+          if (recording?.status === 'recording') await operations.pause(recording);
+        }),
+
+      resume: () =>
+        runWithAccess(async (recording) => {
+          if (recording === null || recording.status === 'stopped') return false;
+          return recording.status === 'recording' || operations.resume(recording);
+        }),
+
+      stop: () =>
+        runExclusive(async (recording) => (recording ? operations.stop(recording) : 'empty')),
+    };
+  });
+}
