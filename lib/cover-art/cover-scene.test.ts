@@ -1,0 +1,35 @@
+import { describe, expect, it } from 'vitest';
+
+import { LANDSCAPES } from '@/lib/catalog/route-traits';
+
+import { buildCoverScene } from './cover-scene';
+
+const PROFILE_M = [1000, 2400, 1300, 2100, 900];
+
+describe('buildCoverScene', () => {
+  it('is deterministic', () => {
+    expect(buildCoverScene(PROFILE_M, 'forest', 'a')).toEqual(
+      buildCoverScene(PROFILE_M, 'forest', 'a'),
+    );
+  });
+
+  it('varies with the seed', () => {
+    expect(buildCoverScene(PROFILE_M, 'forest', 'a')).not.toEqual(
+      buildCoverScene(PROFILE_M, 'forest', 'b'),
+    );
+  });
+
+  it('varies with the profile', () => {
+    expect(buildCoverScene(PROFILE_M, 'forest', 'a')).not.toEqual(
+      buildCoverScene([0, 500], 'forest', 'a'),
+    );
+  });
+
+  it.each(LANDSCAPES)('draws %s with finite coordinates from degenerate profiles', (landscape) => {
+    const scenes = [[], [500], [0, 0, 0], [-400, 8848]].map((profileM) =>
+      buildCoverScene(profileM, landscape, ''),
+    );
+
+    expect(JSON.stringify(scenes)).not.toMatch(/NaN|Infinity|undefined/);
+  });
+});
