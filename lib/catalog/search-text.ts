@@ -2,7 +2,7 @@ import type { Route } from '@/lib/api/generated/types.gen';
 
 const COMBINING_MARKS_AND_APOSTROPHES = /[\u0300-\u036f'’‘]/g;
 const SEPARATORS = /[\s\-–—,.:;/()"“”«»]+/;
-const MIN_ACRONYM_LENGTH = 3;
+const NON_CAPITALS = /[^A-Z]+/g;
 
 /** Letters that Unicode does not decompose into a base letter and an accent. */
 const LETTER_REPLACEMENTS: Record<string, string> = {
@@ -26,11 +26,9 @@ function normalizeText(text: string): string {
     .replace(REPLACED_LETTERS, (letter) => LETTER_REPLACEMENTS[letter]);
 }
 
-/** Includes the initials of the name, because hikers write "TMB" for "Tour du Mont Blanc". */
+/** Includes the capitals of the name, because hikers write "TMB" for "Tour du Mont Blanc". */
 export function createSearchText({ name, region }: Route, countryName: string): string {
-  const words = name.split(SEPARATORS);
-  const acronym =
-    words.length >= MIN_ACRONYM_LENGTH ? words.map((word) => word.charAt(0)).join('') : '';
+  const acronym = name.replace(NON_CAPITALS, '');
   return normalizeText(`${name} ${region} ${countryName} ${acronym}`);
 }
 
