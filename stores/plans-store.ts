@@ -1,7 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { PlanData, PlanStatusData } from '@/lib/api/generated/types.gen';
-import { zPlanData } from '@/lib/api/generated/zod.gen';
 import type { LoadedRoute } from '@/lib/catalog/loaded-route';
 import { createPlanData } from '@/lib/plan/create-plan';
 import type { Plan } from '@/lib/records/record-types';
@@ -49,8 +48,7 @@ export function createPlansStore({ services, records }: PlansDependencies): Plan
 
   return createStore<PlansState>((set, get) => {
     function writePlan(id: string, plan: PlanData, snapshots: PlanData[]): Promise<boolean> {
-      // Parsing strips `id` and `updatedAt`, which edits copy from the record.
-      const write = records.plan.getState().save(id, zPlanData.parse(plan));
+      const write = records.plan.getState().save(id, plan);
       const { updatedAt } = records.plan.getState().items[id];
       set({ undoHistories: { ...get().undoHistories, [id]: { updatedAt, snapshots } } });
       return write;
@@ -83,15 +81,7 @@ export function createPlansStore({ services, records }: PlansDependencies): Plan
         return getPlan(id) ? records.planStatus.getState().save(id, { status }) : false;
       },
 
-      async deletePlan(id) {
-        const { planStatus, checklistItem } = records;
-        const removals = [records.plan.getState().remove(id)];
-        if (planStatus.getState().items[id]) removals.push(planStatus.getState().remove(id));
-        for (const item of Object.values(checklistItem.getState().items)) {
-          if (item.planId === id) removals.push(checklistItem.getState().remove(item.id));
-        }
-        return (await Promise.all(removals)).every(Boolean);
-      },
+      deletePlan: (id) => records.plan.getState().remove(id),
     };
   });
 }

@@ -14,7 +14,7 @@ export type LoadedPlanState =
 
 /** `missing` when `planId` is undefined or names no live plan of the current owner. */
 export function useLoadedPlan(planId: string | undefined): LoadedPlanState {
-  const storedPlan = useRecord('plan', planId ?? '');
+  const storedPlan = useRecord('plan', planId);
   const routeState = useLoadedRoute(storedPlan?.routeId);
   const { fitness } = usePreferences();
 

@@ -3,7 +3,13 @@ import type { LoadedRoute } from '@/lib/catalog/loaded-route';
 import { refuseEdit, type EditResult } from '@/lib/plan/edit-result';
 import { isSameKm, isValidStageRange, KM_EPSILON } from '@/lib/plan/plan-limits';
 import { findPoisInRange, isOvernightPoi } from '@/lib/plan/plan-pois';
-import { orientKm, toPlanKm, toRouteKm, type PlanSection } from '@/lib/plan/plan-section';
+import {
+  isWholeRoute,
+  orientKm,
+  toPlanKm,
+  toRouteKm,
+  type PlanSection,
+} from '@/lib/plan/plan-section';
 import { createStage } from '@/lib/plan/plan-stage';
 import { absorbRemovedNights, replaceStages } from '@/lib/plan/removed-nights';
 
@@ -94,6 +100,7 @@ export function setSection(
   const section = createSection(route, choice);
   if (section === null) return refuseEdit('invalidSection');
   const { sectionDistanceKm } = section;
+  const finish = route.isLoop && isWholeRoute(section) ? choice.start : choice.finish;
 
   const previousFinishPoiId = findOvernightPoiId(route, getSectionChoice(plan).finish);
   const previousNights = plan.stages.map((stage, index) => ({
@@ -104,8 +111,8 @@ export function setSection(
   const nightAtFinish = previousNights.find(({ endKm }) => isSameKm(endKm, sectionDistanceKm));
   const stages = [
     nightAtFinish
-      ? { ...nightAtFinish, endKm: sectionDistanceKm, overnightPoiId: choice.finish.poiId }
-      : createStage(createId(), sectionDistanceKm, choice.finish.poiId),
+      ? { ...nightAtFinish, endKm: sectionDistanceKm, overnightPoiId: finish.poiId }
+      : createStage(createId(), sectionDistanceKm, finish.poiId),
   ];
 
   const removedNights: PlanStage[] = [];
