@@ -5,7 +5,9 @@ import { clamp } from '@/lib/math';
  * The camera as the UI thread animates it. Interpolating all three values linearly keeps the focal
  * point of a zoom still, which interpolating a zoom level would not.
  */
-export interface LiveCamera extends Point {
+export type LiveCamera = {
+  x: number;
+  y: number;
   /** World units per screen point. */
   resolution: number;
 }

@@ -1,1 +1,28 @@
-export const map = {};
+export const map = {
+  label: 'Map',
+  outline: 'Outline',
+  position: 'Your position',
+  start: 'Start',
+  finish: 'Finish',
+  startAndFinish: 'Start and finish',
+  night: 'Night {{number}}',
+  selectedPoint: 'Point selected on the profile',
+  recenter: 'Recentre the map',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  sheet: {
+    label: 'Panel height',
+    low: 'Collapsed',
+    middle: 'Half screen',
+    high: 'Expanded',
+  },
+  chart: {
+    profile: 'Elevation profile, from {{min}} to {{max}}',
+    noElevation: 'No elevation data',
+    elevationLegend: 'Elevation, {{unit}}',
+    speedLegend: 'Speed, {{speed}} average',
+    activity: 'Speed and elevation along the track',
+    noActivityData: 'This track is too short for a chart.',
+    comparison: 'Elevation profiles of {{names}}',
+  },
+};

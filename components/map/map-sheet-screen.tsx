@@ -1,0 +1,199 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import {
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type Animated from 'react-native-reanimated';
+import { useSharedValue, type AnimatedRef } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MapBackButton, MapButtonColumn } from '@/components/map/map-buttons';
+import { MapTopBar } from '@/components/map/map-top-bar';
+import type { RouteMapHandle } from '@/components/map/map-types';
+import { RouteMap, type RouteMapProps } from '@/components/map/route-map';
+import { SheetFooter } from '@/components/map/sheet-footer';
+import {
+  SHEET_POSITIONS,
+  SheetHandle,
+  SheetPositionContext,
+  type SheetPosition,
+} from '@/components/map/sheet-handle';
+import { useLayoutSize } from '@/components/map/use-layout-size';
+import { IconButton } from '@/components/ui/icon-button';
+import { SheetBackground } from '@/components/ui/sheet-background';
+import { spacing, TOUCH_TARGET_SIZE, useTheme } from '@/constants/theme';
+import { DEFAULT_MIDDLE_HEIGHT, getSheetHeights } from '@/lib/map/sheet-heights';
+
+/** The sheet waits for this much vertical travel, which leaves sideways drags to its content. */
+const SHEET_DRAG_THRESHOLD = 10;
+
+export interface MapSheetHandle extends RouteMapHandle {
+  snapTo(position: SheetPosition): void;
+}
+
+interface MapSheetScreenProps {
+  map: Omit<RouteMapProps, 'insets' | 'ref'>;
+  /** On the root of a tab there is no back button, and the tab bar covers the bottom safe area. */
+  isInTabs?: boolean;
+  /** Replaces the back button. */
+  topLeft?: ReactNode;
+  topRight?: ReactNode;
+  /** Floats under the top buttons. */
+  banner?: ReactNode;
+  /** Float above the sheet. Without them, a recentre button appears once the map has been moved. */
+  mapButtons?: ReactNode;
+  footer?: ReactNode;
+  /** The sheet's initial height: a share of the screen up to 1, and points above that. */
+  middleHeight?: number;
+  /** From `useAnimatedRef`, for the `scrollableRef` of a sortable list. */
+  scrollRef?: AnimatedRef<Animated.ScrollView>;
+  contentStyle?: StyleProp<ViewStyle>;
+  ref?: Ref<MapSheetHandle>;
+  children: ReactNode;
+}
+
+/** A full-bleed map under a sheet with three heights. The camera frames what is left visible. */
+export function MapSheetScreen({
+  map,
+  isInTabs = false,
+  topLeft,
+  topRight,
+  banner,
+  mapButtons,
+  footer,
+  middleHeight = DEFAULT_MIDDLE_HEIGHT,
+  scrollRef,
+  contentStyle,
+  ref,
+  children,
+}: MapSheetScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const safeArea = useSafeAreaInsets();
+  const bottomInset = isInTabs ? 0 : safeArea.bottom;
+  const [screenSize, handleScreenLayout] = useLayoutSize(useSafeAreaFrame());
+  const [topBarSize, handleTopBarLayout] = useLayoutSize({
+    width: screenSize.width,
+    height: safeArea.top + spacing.sm + (isInTabs ? 0 : TOUCH_TARGET_SIZE),
+  });
+  const [footerSize, handleFooterLayout] = useLayoutSize({ width: 0, height: bottomInset });
+  const footerHeight = footer ? footerSize.height : bottomInset;
+  const heights = getSheetHeights({
+    screenHeight: screenSize.height,
+    topBarHeight: topBarSize.height,
+    footerHeight,
+    middleHeight,
+  });
+
+  const mapRef = useRef<RouteMapHandle>(null);
+  const sheetRef = useRef<BottomSheet>(null);
+  const sheetTop = useSharedValue(screenSize.height - heights.middle);
+  const [position, setPosition] = useState<SheetPosition>('middle');
+  const [isMapMoved, setIsMapMoved] = useState(false);
+
+  function recenterMap(): void {
+    setIsMapMoved(false);
+    mapRef.current?.recenter();
+  }
+
+  function handleUserMove(): void {
+    setIsMapMoved(true);
+    map.onUserMove?.();
+  }
+
+  function handleSheetIndex(index: number): void {
+    if (index >= 0) setPosition(SHEET_POSITIONS[index]);
+  }
+
+  useImperativeHandle(ref, () => ({
+    recenter: recenterMap,
+    zoomBy: (zoomDelta, center) => mapRef.current?.zoomBy(zoomDelta, center),
+    snapTo: (nextPosition) => sheetRef.current?.snapToIndex(SHEET_POSITIONS.indexOf(nextPosition)),
+  }));
+
+  const mapInsets = {
+    // The buttons cover only the corners, so the map's own padding may reach between them.
+    top: Math.max(safeArea.top, Math.round(topBarSize.height) - spacing.lg),
+    right: 0,
+    bottom: position === 'low' ? heights.low : heights.middle,
+    left: 0,
+  };
+
+  return (
+    <View
+      style={[styles.screen, { backgroundColor: colors.background }]}
+      onLayout={handleScreenLayout}
+    >
+      <RouteMap {...map} ref={mapRef} insets={mapInsets} onUserMove={handleUserMove} />
+      <MapButtonColumn sheetTop={sheetTop} minSheetTop={screenSize.height - heights.middle}>
+        {mapButtons}
+        {!mapButtons && isMapMoved && (
+          <IconButton
+            variant="glass"
+            icon="fit-to-screen-outline"
+            label={t('map.recenter')}
+            onPress={recenterMap}
+          />
+        )}
+      </MapButtonColumn>
+      <MapTopBar
+        left={topLeft ?? (isInTabs ? null : <MapBackButton />)}
+        right={topRight}
+        banner={banner}
+        onLayout={handleTopBarLayout}
+      />
+      <SheetPositionContext value={position}>
+        <BottomSheet
+          ref={sheetRef}
+          index={SHEET_POSITIONS.indexOf('middle')}
+          snapPoints={[heights.low, heights.middle, heights.high]}
+          animatedPosition={sheetTop}
+          animateOnMount={false}
+          enableDynamicSizing={false}
+          activeOffsetY={[-SHEET_DRAG_THRESHOLD, SHEET_DRAG_THRESHOLD]}
+          keyboardBehavior="extend"
+          keyboardBlurBehavior="restore"
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          onAnimate={(_fromIndex, toIndex) => handleSheetIndex(toIndex)}
+          onChange={handleSheetIndex}
+        >
+          <BottomSheetScrollView
+            // The library forwards an Animated.ScrollView, but types its ref more narrowly.
+            ref={scrollRef as Ref<BottomSheetScrollViewMethods> | undefined}
+            keyboardShouldPersistTaps="handled"
+            showsVerticalScrollIndicator={false}
+          >
+            <View
+              style={[styles.content, contentStyle, { paddingBottom: footerHeight + spacing.xl }]}
+            >
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </SheetPositionContext>
+      {footer ? (
+        <SheetFooter bottomInset={bottomInset} onLayout={handleFooterLayout}>
+          {footer}
+        </SheetFooter>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.xxs },
+});

@@ -1,0 +1,51 @@
+import type { IconName } from '@/components/ui/icon';
+import type { Tone } from '@/constants/theme';
+import type { LatLon } from '@/lib/geo/geo-point';
+import type { HandleTrack } from '@/lib/map/snap-handle';
+
+export type MapLineStyle = 'route' | 'muted' | 'outline' | 'track' | 'guide';
+
+export interface MapLine {
+  id: string;
+  /** Measurements are cached per array: pass a new array after a change, and never mutate one. */
+  points: readonly LatLon[];
+  style: MapLineStyle;
+}
+
+/** Where markers overlap, the larger one shows. A `dot` has no symbol and always shows. */
+export type MapMarkerSize = 'dot' | 'small' | 'medium' | 'large';
+
+export interface MapMarker extends LatLon {
+  id: string;
+  icon?: IconName;
+  /** Up to three characters, shown when there is no icon. */
+  label?: string;
+  tone: Tone;
+  size?: MapMarkerSize;
+  accessibilityLabel: string;
+  onPress?: () => void;
+}
+
+export interface MapPosition extends LatLon {
+  accM: number | null;
+}
+
+/** A marker that the hiker drags along `line`, within `rangeKm`. */
+export interface MapHandle extends HandleTrack {
+  id: string;
+  icon: IconName;
+  tone: Tone;
+  accessibilityLabel: string;
+  /** Shown above the handle during a drag, and read by screen readers. */
+  valueText: string;
+  onDrag: (km: number) => void;
+  onDragEnd: () => void;
+  /** The screen reader's alternative to dragging. */
+  onStep: (direction: 1 | -1) => void;
+}
+
+export interface RouteMapHandle {
+  /** Returns to `camera`, and resumes following. */
+  recenter(): void;
+  zoomBy(zoomDelta: number, center?: LatLon): void;
+}

@@ -1,0 +1,124 @@
+import { useImperativeHandle, type ReactElement, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { DraggableHandles } from '@/components/map/draggable-handles';
+import {
+  styleAccuracyCircle,
+  styleLine,
+  styleMarker,
+  stylePositionMarker,
+} from '@/components/map/map-styles';
+import type {
+  MapHandle,
+  MapLine,
+  MapMarker,
+  MapPosition,
+  RouteMapHandle,
+} from '@/components/map/map-types';
+import { TileMap } from '@/components/map/tile-map/tile-map';
+import { useLayoutSize } from '@/components/map/use-layout-size';
+import { useMapCamera } from '@/components/map/use-map-camera';
+import { Pill } from '@/components/ui/pill';
+import { spacing, useTheme } from '@/constants/theme';
+import type { MapCamera } from '@/lib/map/camera-state';
+import type { MapInsets } from '@/lib/map/viewport';
+import { selectVisibleMarkers } from '@/lib/map/visible-markers';
+import type { PlatformMapProps } from '@/services/platform-map';
+import { usePlatformComponents } from '@/stores/stores-context';
+import { useIsOffline } from '@/stores/use-is-offline';
+import { useOfflineTiles } from '@/stores/use-offline-tiles';
+
+const NO_INSETS: MapInsets = { top: 0, right: 0, bottom: 0, left: 0 };
+/** Clears the scale bar, or the logo of a platform map. */
+const OUTLINE_LABEL_OFFSET = 34;
+
+export interface RouteMapProps {
+  /** The route whose downloaded tiles to show, if it has any. */
+  routeId?: string;
+  /** Bottom first. */
+  lines: MapLine[];
+  markers: MapMarker[];
+  position?: MapPosition | null;
+  camera: MapCamera;
+  insets?: MapInsets;
+  /** Blocks the map's own gestures, because iOS reports its camera only once it stops. */
+  handles?: MapHandle[];
+  onUserMove?: () => void;
+  ref?: Ref<RouteMapHandle>;
+}
+
+/** Fills its parent with the platform's map when that can load, and with TileMap otherwise. */
+export function RouteMap({
+  routeId,
+  lines,
+  markers,
+  position,
+  camera,
+  insets = NO_INSETS,
+  handles,
+  onUserMove,
+  ref,
+}: RouteMapProps): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const { PlatformMap } = usePlatformComponents();
+  const offlineTiles = useOfflineTiles(routeId);
+  const isOffline = useIsOffline();
+  const [size, handleLayout] = useLayoutSize(useSafeAreaFrame());
+  const [{ target, viewport }, cameraActions] = useMapCamera({ camera, size, insets });
+  useImperativeHandle(ref, () => cameraActions);
+
+  const dots = markers.filter((marker) => marker.size === 'dot');
+  const symbols = markers.filter((marker) => marker.size !== 'dot');
+  const visibleSymbols = selectVisibleMarkers(
+    symbols.map((marker) => styleMarker(marker, theme)),
+    viewport,
+  );
+  const rendererProps: PlatformMapProps = {
+    target,
+    viewport,
+    insets,
+    lines: lines.map((line) => styleLine(line, theme)),
+    markers: [
+      ...visibleSymbols,
+      ...dots.map((marker) => styleMarker(marker, theme)),
+      ...(position ? [stylePositionMarker(position, t('map.position'))] : []),
+    ],
+    accuracyCircle: position ? styleAccuracyCircle(position) : null,
+    isDark: theme.scheme === 'dark',
+    onViewportChange: cameraActions.setViewport,
+    onUserMove() {
+      cameraActions.markMovedByUser();
+      onUserMove?.();
+    },
+  };
+
+  return (
+    <View role="group" aria-label={t('map.label')} style={styles.map} onLayout={handleLayout}>
+      <View style={[styles.map, handles && styles.locked]}>
+        {PlatformMap && !offlineTiles && !isOffline ? (
+          <PlatformMap {...rendererProps} />
+        ) : (
+          <TileMap {...rendererProps} tileSource={offlineTiles} />
+        )}
+      </View>
+      {lines.some((line) => line.style === 'outline') && (
+        <Pill
+          variant="glass"
+          icon="vector-polyline"
+          label={t('map.outline')}
+          style={[styles.outlineLabel, { bottom: insets.bottom + OUTLINE_LABEL_OFFSET }]}
+        />
+      )}
+      {handles && <DraggableHandles handles={handles} viewport={viewport} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1, overflow: 'hidden' },
+  locked: { pointerEvents: 'box-only' },
+  outlineLabel: { position: 'absolute', left: spacing.lg, pointerEvents: 'none' },
+});

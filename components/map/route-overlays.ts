@@ -1,0 +1,96 @@
+import type { MapLine, MapMarker } from '@/components/map/map-types';
+import { POI_STYLES } from '@/components/ui/poi-style';
+import type { Poi } from '@/lib/api/generated/types.gen';
+import { getDistanceM, type LatLon } from '@/lib/geo/geo-point';
+import { getPointAtKm, sliceLine, type KmRange } from '@/lib/geo/line-queries';
+import type { RouteLine } from '@/lib/geo/route-line';
+import { i18n } from '@/lib/i18n/i18n';
+
+interface DrawableRoute {
+  line: RouteLine;
+  lineToleranceM: number;
+}
+
+const SAME_ENDPOINT_DISTANCE_M = 150;
+
+/** Builds the line of a route, or of its part within `rangeKm`. An outline gets its own style. */
+export function buildRouteLine(route: DrawableRoute, rangeKm?: KmRange): MapLine {
+  const { line, lineToleranceM } = route;
+  return {
+    id: 'route',
+    points: rangeKm ? sliceLine(line, rangeKm.startKm, rangeKm.endKm).points : line.points,
+    style: lineToleranceM > 0 ? 'outline' : 'route',
+  };
+}
+
+/** Builds one stage, highlighted over the rest of its route. */
+export function buildStageLines(route: DrawableRoute, stage: KmRange): MapLine[] {
+  return [
+    { id: 'whole-route', points: route.line.points, style: 'muted' },
+    buildRouteLine(route, stage),
+  ];
+}
+
+/** Builds a marker for each night. Pass `nightNumbers` when rest days leave gaps in 1, 2, 3. */
+export function buildNightMarkers(
+  line: RouteLine,
+  nightKms: readonly number[],
+  nightNumbers?: readonly number[],
+): MapMarker[] {
+  return nightKms.map((km, index) => {
+    const number = nightNumbers?.[index] ?? index + 1;
+    return {
+      ...pickLatLon(getPointAtKm(line, km)),
+      id: `night-${index}`,
+      label: String(number),
+      tone: 'info',
+      accessibilityLabel: i18n.t('map.night', { number }),
+    };
+  });
+}
+
+/** Builds start and finish markers, or one for a loop. List them before the night markers. */
+export function buildEndpointMarkers(points: readonly LatLon[]): MapMarker[] {
+  if (points.length === 0) return [];
+
+  const start = { ...pickLatLon(points[0]), id: 'start' };
+  const finish = { ...pickLatLon(points[points.length - 1]), id: 'finish' };
+  if (getDistanceM(start, finish) <= SAME_ENDPOINT_DISTANCE_M) {
+    const accessibilityLabel = i18n.t('map.startAndFinish');
+    return [{ ...start, icon: 'flag', tone: 'primary', accessibilityLabel }];
+  }
+  return [
+    { ...start, icon: 'play', tone: 'success', accessibilityLabel: i18n.t('map.start') },
+    { ...finish, icon: 'flag-checkered', tone: 'text', accessibilityLabel: i18n.t('map.finish') },
+  ];
+}
+
+export function buildPoiMarkers(pois: readonly Poi[], onPress?: (poi: Poi) => void): MapMarker[] {
+  return pois.map((poi) => ({
+    ...pickLatLon(poi),
+    ...POI_STYLES[poi.type],
+    id: `poi-${poi.id}`,
+    size: 'small',
+    accessibilityLabel: poi.name,
+    onPress: onPress && (() => onPress(poi)),
+  }));
+}
+
+/** Builds the dot that follows a finger on the elevation profile; none when `km` is null. */
+export function buildScrubMarkers(line: RouteLine, km: number | null): MapMarker[] {
+  return km === null ? [] : [buildDotMarker(getPointAtKm(line, km))];
+}
+
+export function buildDotMarker(location: LatLon): MapMarker {
+  return {
+    ...pickLatLon(location),
+    id: 'dot',
+    tone: 'text',
+    size: 'dot',
+    accessibilityLabel: i18n.t('map.selectedPoint'),
+  };
+}
+
+function pickLatLon({ lat, lon }: LatLon): LatLon {
+  return { lat, lon };
+}
