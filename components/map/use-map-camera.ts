@@ -24,7 +24,10 @@ export function useMapCamera(request: CameraRequest): [CameraState, CameraAction
     recenter: () => setState((current) => createCameraState(current.request)),
     zoomBy: (zoomDelta, center) => setState((current) => zoomCamera(current, zoomDelta, center)),
     setViewport: (viewport) => setState((current) => ({ ...current, viewport })),
-    markMovedByUser: () => setState((current) => ({ ...current, isMovedByUser: true })),
+    markMovedByUser: () =>
+      setState((current) =>
+        current.isMovedByUser ? current : { ...current, isMovedByUser: true },
+      ),
   };
   return [state, actions];
 }

@@ -41,7 +41,12 @@ export function projectPoint(line: RouteLine, point: LatLon, rangeKm?: KmRange):
 }
 
 /** Returns a projection for every segment within `marginM` of the nearest distance, unordered. */
-export function findNearProjections(line: RouteLine, point: LatLon, marginM: number, rangeKm?: KmRange): Projection[] {
+export function findNearProjections(
+  line: RouteLine,
+  point: LatLon,
+  marginM: number,
+  rangeKm?: KmRange,
+): Projection[] {
   const candidates = findCandidates(createQuery(line, point, rangeKm), marginM);
   const maxDistanceM = getNearestProjection(candidates).distanceM + marginM;
   return candidates.filter((candidate) => candidate.distanceM <= maxDistanceM);

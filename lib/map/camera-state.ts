@@ -14,8 +14,7 @@ import { clamp } from '@/lib/math';
 
 /** The map moves whenever the value changes. A gesture suspends `follow` until it is recentred. */
 export type MapCamera =
-  | { kind: 'fit'; bbox: Bbox }
-  | { kind: 'center' | 'follow'; center: LatLon; zoom?: number };
+  { kind: 'fit'; bbox: Bbox } | { kind: 'center' | 'follow'; center: LatLon; zoom?: number };
 
 export interface CameraRequest {
   camera: MapCamera;

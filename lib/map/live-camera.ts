@@ -10,7 +10,7 @@ export type LiveCamera = {
   y: number;
   /** World units per screen point. */
   resolution: number;
-}
+};
 
 export interface ZoomRange {
   minZoom: number;

@@ -3,7 +3,12 @@ import { least } from 'd3-array';
 import type { KmRange } from '@/lib/geo/line-queries';
 import { findNearProjections } from '@/lib/geo/project-point';
 import type { RouteLine } from '@/lib/geo/route-line';
-import { convertFromScreen, getMetersPerPoint, type Point, type Viewport } from '@/lib/map/viewport';
+import {
+  convertFromScreen,
+  getMetersPerPoint,
+  type Point,
+  type Viewport,
+} from '@/lib/map/viewport';
 import { clamp } from '@/lib/math';
 
 export interface HandleTrack {

@@ -57,7 +57,9 @@ export function TileMap({
             <TileLayer source={tileSource} viewport={drawnViewport} />
           </CameraLayer>
         )}
-        {isDark && tileSource && <View style={[styles.dimmer, { backgroundColor: colors.scrim }]} />}
+        {isDark && tileSource && (
+          <View style={[styles.dimmer, { backgroundColor: colors.scrim }]} />
+        )}
         <CameraLayer camera={camera} drawnViewport={drawnViewport}>
           <LineLayer lines={lines} viewport={drawnViewport} hasGrid={!tileSource} />
         </CameraLayer>

@@ -1,0 +1,65 @@
+import { AppleMaps } from 'expo-maps';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { convertFromAppleCamera, convertToAppleCamera } from '@/lib/map/native-camera';
+
+import {
+  buildCircles,
+  buildPolylines,
+  convertToCoordinates,
+  parseCameraEvent,
+  pressMarker,
+  type NativeMapProps,
+} from './native-map-props';
+import { useNativeCamera } from './use-native-camera';
+
+const UI_SETTINGS: AppleMaps.MapUISettings = {
+  compassEnabled: false,
+  myLocationButtonEnabled: false,
+  scaleBarEnabled: false,
+  togglePitchEnabled: false,
+};
+
+export function AppleMap({
+  target,
+  viewport,
+  lines,
+  markers,
+  accuracyCircle,
+  isDark,
+  onViewportChange,
+}: NativeMapProps): ReactElement {
+  // SwiftUI draws the map under the system bars, but frames its camera inside the safe area.
+  const padding = useSafeAreaInsets();
+  const mapRef = useRef<AppleMaps.MapView>(null);
+  const cameraPosition = useNativeCamera(
+    target,
+    convertToAppleCamera(target, padding),
+    (position) => mapRef.current?.setCameraPosition(position),
+  );
+
+  return (
+    <AppleMaps.View
+      ref={mapRef}
+      style={StyleSheet.absoluteFill}
+      cameraPosition={cameraPosition}
+      colorScheme={isDark ? AppleMaps.MapColorScheme.DARK : AppleMaps.MapColorScheme.LIGHT}
+      uiSettings={UI_SETTINGS}
+      properties={{ elevation: AppleMaps.MapStyleElevation.FLAT, selectionEnabled: false }}
+      polylines={buildPolylines(lines, viewport, 1)}
+      circles={buildCircles(accuracyCircle)}
+      annotations={markers.map((marker) => ({
+        id: marker.id,
+        coordinates: convertToCoordinates(marker),
+        icon: marker.image,
+        backgroundColor: marker.color,
+      }))}
+      onAnnotationClick={({ id }) => pressMarker(markers, id)}
+      onCameraMove={(event) =>
+        onViewportChange(convertFromAppleCamera(parseCameraEvent(event), target, padding))
+      }
+    />
+  );
+}

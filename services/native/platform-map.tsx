@@ -1,0 +1,43 @@
+import Constants from 'expo-constants';
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import type { PlatformMapProps } from '@/services/platform-map';
+
+import { AppleMap } from './map/apple-map';
+import { GoogleMap } from './map/google-map';
+import { useMarkerImages } from './map/use-marker-images';
+
+/** expo-maps draws nothing on earlier versions. */
+const MIN_IOS_VERSION = 17;
+
+/** On Android, mounting a map without an API key crashes the app. */
+export function isNativeMapSupported(): boolean {
+  return Platform.OS === 'ios'
+    ? parseInt(Platform.Version, 10) >= MIN_IOS_VERSION
+    : Constants.expoConfig?.extra?.hasGoogleMapsKey === true;
+}
+
+export function NativePlatformMap({ markers, ...mapProps }: PlatformMapProps): ReactElement {
+  const { imageMarkers, canvases } = useMarkerImages(markers);
+
+  // A camera event does not say whether a gesture caused it, so the touches are watched here.
+  return (
+    <View testID="native-map" style={styles.map} onTouchMove={() => mapProps.onUserMove()}>
+      {canvases}
+      {Platform.OS === 'ios' ? (
+        // This provider measures the safe area of the map's own view.
+        <SafeAreaProvider>
+          <AppleMap {...mapProps} markers={imageMarkers} />
+        </SafeAreaProvider>
+      ) : (
+        <GoogleMap {...mapProps} markers={imageMarkers} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+});
