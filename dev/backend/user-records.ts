@@ -1,0 +1,125 @@
+import type {
+  PullResponse,
+  PushResponse,
+  PushResult,
+  RestoredParent,
+  SyncRecord,
+} from '@/lib/api/generated/types.gen';
+import { getParentKey } from '@/lib/records/record-relations';
+import { isLaterVersion, isSameVersion } from '@/lib/records/record-version';
+
+import { HttpError } from './http-error';
+import { validateRecord } from './validate-record';
+
+const MAX_PAGE_JSON_LENGTH = 512 * 1024;
+
+/** One user's records, with the conflict and deletion rules of the real server. */
+export interface UserRecords {
+  listRecords(): SyncRecord[];
+  getRevision(): number;
+  push(records: unknown[], since: string | null): PushResponse;
+  pull(since: string | null, limit: number): PullResponse;
+}
+
+function getRowKey({ type, id }: { type: string; id: string }): string {
+  return `${type}/${id}`;
+}
+
+function asParent({ type, id }: SyncRecord): RestoredParent | null {
+  return type === 'plan' || type === 'activity' || type === 'customRoute' ? { type, id } : null;
+}
+
+/** Parents come first, and the latest of several versions of one record. */
+function compareForWriting(a: SyncRecord, b: SyncRecord): number {
+  const parentOrder = Number(asParent(b) !== null) - Number(asParent(a) !== null);
+  return parentOrder || Number(isLaterVersion(b, a)) - Number(isLaterVersion(a, b));
+}
+
+export function createUserRecords(userId: string): UserRecords {
+  /** In ascending order of revision. */
+  const rows = new Map<string, { record: SyncRecord; revision: number }>();
+  const restorations = new Map<string, { parent: RestoredParent; revision: number }>();
+  let revision = 0;
+
+  function formatCursor(cursorRevision: number): string {
+    return `${userId}.${cursorRevision}`;
+  }
+
+  function parseCursor(cursor: string): number {
+    const cursorRevision = Number(cursor.split('.')[1]);
+    const isValid = cursor === formatCursor(cursorRevision) && cursorRevision <= revision;
+    if (!isValid) throw new HttpError(400, 'invalidCursor');
+    return cursorRevision;
+  }
+
+  function storeRecord(record: SyncRecord): void {
+    const key = getRowKey(record);
+    const parent = asParent(record);
+    revision += 1;
+    if (parent && !record.deleted && rows.get(key)?.record.deleted) {
+      restorations.set(key, { parent, revision });
+    }
+    rows.delete(key);
+    rows.set(key, { record, revision });
+
+    if (!parent || !record.deleted) return;
+    for (const [childKey, row] of rows) {
+      const parentKey = getParentKey(row.record);
+      if (parentKey && getRowKey(parentKey) === key) rows.delete(childKey);
+    }
+  }
+
+  function writeRecord(record: SyncRecord): PushResult {
+    const parentKey = getParentKey(record);
+    if (parentKey) {
+      const parent = rows.get(getRowKey(parentKey))?.record;
+      if (!parent) return { status: 'rejected', reason: 'parentMissing', detail: parentKey.id };
+      if (parent.deleted) return { status: 'stale', winner: parent };
+    }
+    const current = rows.get(getRowKey(record))?.record;
+    if (current && isLaterVersion(current, record)) return { status: 'stale', winner: current };
+    if (!current || !isSameVersion(current, record)) storeRecord(record);
+    return { status: 'applied' };
+  }
+
+  return {
+    listRecords: () => [...rows.values()].map(({ record }) => record),
+    getRevision: () => revision,
+
+    push(values, since) {
+      const initialRevision = revision;
+      const results: PushResult[] = [];
+      const validRecords: { record: SyncRecord; index: number }[] = [];
+      values.map(validateRecord).forEach((outcome, index) => {
+        if ('status' in outcome) results[index] = outcome;
+        else validRecords.push({ record: outcome, index });
+      });
+      validRecords.sort((a, b) => compareForWriting(a.record, b.record));
+      for (const { record, index } of validRecords) results[index] = writeRecord(record);
+
+      const hasRestored = [...restorations.values()].some((row) => row.revision > initialRevision);
+      const isUpToDate = since === formatCursor(initialRevision) && !hasRestored;
+      return { results, cursor: isUpToDate ? formatCursor(revision) : null };
+    },
+
+    pull(since, limit) {
+      const sinceRevision = since === null ? 0 : parseCursor(since);
+      const changedRows = [...rows.values()].filter((row) => row.revision > sinceRevision);
+
+      const records: SyncRecord[] = [];
+      let jsonLength = 0;
+      for (const { record } of changedRows.slice(0, limit)) {
+        if (jsonLength > MAX_PAGE_JSON_LENGTH) break;
+        jsonLength += JSON.stringify(record).length;
+        records.push(record);
+      }
+
+      const hasMore = records.length < changedRows.length;
+      const endRevision = hasMore ? changedRows[records.length - 1].revision : revision;
+      const restoredParents = [...restorations.values()]
+        .filter((row) => row.revision > sinceRevision && row.revision <= endRevision)
+        .map(({ parent }) => parent);
+      return { records, restoredParents, cursor: formatCursor(endRevision), hasMore };
+    },
+  };
+}

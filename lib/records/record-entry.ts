@@ -1,0 +1,77 @@
+import { z } from 'zod';
+
+import type {
+  ChecklistItemData,
+  PlanData,
+  RejectionReason,
+  SyncRecord,
+} from '@/lib/api/generated/types.gen';
+import {
+  zActivityRecord,
+  zChecklistItemData,
+  zChecklistItemRecord,
+  zCustomRouteRecord,
+  zPlanData,
+  zPlanRecord,
+  zPlanStatusRecord,
+  zPreferencesRecord,
+  zRejectionReason,
+  zSavedRouteRecord,
+} from '@/lib/api/generated/zod.gen';
+
+/** Every record but a track chunk, whose points are stored in files. */
+export type LocalRecord = Exclude<SyncRecord, { type: 'trackChunk' }>;
+
+/** Unsynced plan edits that lost to a later version from another device. */
+export interface PlanConflict {
+  /** The `mutationId` of the losing version. */
+  id: string;
+  plan: PlanData;
+  checklistItems: ChecklistItemData[];
+}
+
+/** A record and its sync state. They share one stored value, so one write saves and queues. */
+export interface RecordEntry {
+  record: LocalRecord;
+  /** A `provisional` record is uploaded only if the account has no version of it. */
+  status: 'pending' | 'provisional' | 'synced';
+  /** Why the server rejected the record or its track. Neither is uploaded while this is set. */
+  failureReason: RejectionReason | null;
+  /** The first track chunk that is not uploaded yet, or null if none is due. */
+  nextChunkIndex: number | null;
+  /** True if this device dropped the children for a deletion that did not take effect. */
+  needsChildDownload: boolean;
+  conflicts: PlanConflict[];
+}
+
+export const localRecordSchema = z.discriminatedUnion('type', [
+  zActivityRecord,
+  zChecklistItemRecord,
+  zCustomRouteRecord,
+  zPlanRecord,
+  zPlanStatusRecord,
+  zPreferencesRecord,
+  zSavedRouteRecord,
+]);
+
+export const recordEntrySchema: z.ZodType<RecordEntry> = z.object({
+  record: localRecordSchema,
+  status: z.enum(['pending', 'provisional', 'synced']),
+  failureReason: zRejectionReason.nullable(),
+  nextChunkIndex: z.int().nullable(),
+  needsChildDownload: z.boolean(),
+  conflicts: z.array(
+    z.object({ id: z.string(), plan: zPlanData, checklistItems: z.array(zChecklistItemData) }),
+  ),
+});
+
+export function createRecordEntry(record: LocalRecord, status: RecordEntry['status']): RecordEntry {
+  return {
+    record,
+    status,
+    failureReason: null,
+    nextChunkIndex: null,
+    needsChildDownload: false,
+    conflicts: [],
+  };
+}

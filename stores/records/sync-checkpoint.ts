@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+import type { VersionedStorage } from '@/stores/persistence/versioned-storage';
+
+const checkpointSchema = z.object({
+  /** Every change up to this cursor is stored on the device. */
+  cursor: z.string().nullable(),
+  lastSyncedAt: z.iso.datetime().nullable(),
+});
+
+export type SyncCheckpoint = z.infer<typeof checkpointSchema>;
+
+export function getCheckpointKey(userId: string): string {
+  return `sync/${userId}`;
+}
+
+export async function readCheckpoint(
+  storage: VersionedStorage,
+  userId: string,
+): Promise<SyncCheckpoint> {
+  const checkpoint = await storage.read(getCheckpointKey(userId), checkpointSchema);
+  return checkpoint ?? { cursor: null, lastSyncedAt: null };
+}

@@ -1,0 +1,89 @@
+import type { ApiClient } from '@/lib/api/api-client';
+import { SignedOutError } from '@/lib/api/api-errors';
+import type { TrackChunkData } from '@/lib/api/generated/types.gen';
+import type { RecordTables, RecordTransaction } from '@/lib/records/record-tables';
+import type { TrackFiles } from '@/stores/persistence/track-files';
+import type { VersionedStorage } from '@/stores/persistence/versioned-storage';
+import type { RecordStores } from '@/stores/records/record-stores';
+import {
+  getCheckpointKey,
+  readCheckpoint,
+  type SyncCheckpoint,
+} from '@/stores/records/sync-checkpoint';
+
+/**
+ * One account's data as a sync run sees it. Once the session ends, every access throws, so a run
+ * in flight can neither read nor write the next account's records.
+ */
+export interface SyncContext {
+  api: ApiClient;
+  signal: AbortSignal;
+  getTables(): RecordTables;
+  commit(operation: (transaction: RecordTransaction) => void): Promise<void>;
+  getCursor(): string | null;
+  /** Rejects while an earlier write is only in memory, or a restart would skip that change. */
+  saveCheckpoint(changes: Partial<SyncCheckpoint>): Promise<void>;
+  readChunk: TrackFiles['readChunk'];
+  writeChunk(chunk: TrackChunkData): Promise<void>;
+}
+
+export interface SyncContextOptions {
+  api: ApiClient;
+  records: RecordStores;
+  storage: VersionedStorage;
+  tracks: TrackFiles;
+  userId: string;
+  /** Aborts when the session of `userId` ends. */
+  signal: AbortSignal;
+}
+
+export async function createSyncContext({
+  api,
+  records,
+  storage,
+  tracks,
+  userId,
+  signal,
+}: SyncContextOptions): Promise<SyncContext> {
+  let checkpoint = await readCheckpoint(storage, userId);
+
+  function assertSessionActive(): void {
+    if (signal.aborted) throw new SignedOutError();
+  }
+
+  return {
+    api,
+    signal,
+    readChunk: tracks.readChunk,
+    getCursor: () => checkpoint.cursor,
+
+    getTables() {
+      assertSessionActive();
+      return records.database.getState().tables;
+    },
+
+    async commit(operation) {
+      assertSessionActive();
+      await records.database.getState().commit(operation);
+    },
+
+    async saveCheckpoint(changes) {
+      await storage.retryFailedWrites();
+      const { failedWriteCount } = storage.status.getState();
+      if (failedWriteCount > 0) {
+        throw new Error(`failedWriteCount must be 0 at a checkpoint, got ${failedWriteCount}`);
+      }
+      assertSessionActive();
+      checkpoint = { ...checkpoint, ...changes };
+      await storage.write(getCheckpointKey(userId), checkpoint);
+    },
+
+    async writeChunk({ parentId, chunkIndex, points }) {
+      assertSessionActive();
+      await tracks.writeChunk(parentId, chunkIndex, points);
+      records.trackRevisions.setState((revisions) => ({
+        [parentId]: (revisions[parentId] ?? 0) + 1,
+      }));
+    },
+  };
+}
