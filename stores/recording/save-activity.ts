@@ -1,8 +1,9 @@
-import { extent, sum } from 'd3-array';
+import { extent } from 'd3-array';
 
 import { getActivityStats } from '@/lib/activity/activity-stats';
 import { getTrackPoints } from '@/lib/activity/live-track';
 import type { ActivityData } from '@/lib/api/generated/types.gen';
+import { getTrackedKm } from '@/lib/navigation/default-day';
 import { isPlanCompleted } from '@/lib/plan/plan-status';
 import type { PlansStore } from '@/stores/plans-store';
 import type { RecordStores } from '@/stores/records/record-stores';
@@ -45,9 +46,7 @@ export async function saveActivity(
   const target = await loadTarget(recording.planDay);
   if (target === null || activity.planId === null) return true;
 
-  const trackedKm = sum(Object.values(records.activity.getState().items), (item) =>
-    item.planId === activity.planId ? item.distanceKm : 0,
-  );
+  const trackedKm = getTrackedKm(activity.planId, Object.values(records.activity.getState().items));
   if (isPlanCompleted(target.planRoute.line.distanceKm, trackedKm)) {
     await plans.getState().setPlanStatus(activity.planId, 'done');
   }

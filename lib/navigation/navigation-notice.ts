@@ -1,0 +1,77 @@
+import type { Poi } from '@/lib/api/generated/types.gen';
+import type { LatLon } from '@/lib/geo/geo-point';
+import { getCourse, getCourseToLine, type Course } from '@/lib/navigation/compass';
+import { findNearbyStop } from '@/lib/navigation/current-day';
+import { isWeakFix } from '@/lib/navigation/fix-filter';
+import type { FixSequence } from '@/lib/navigation/fix-sequence';
+import type { Guidance } from '@/lib/navigation/guidance';
+import { ON_ROUTE_THRESHOLD_M, START_ARMING_DISTANCE_M } from '@/lib/navigation/off-route';
+import type { ItineraryDay } from '@/lib/plan/itinerary';
+import type { PlanRoute } from '@/lib/plan/plan-route';
+
+const SIGNAL_TIMEOUT_MS = 60_000;
+
+/** The one message that Navigate shows over the map. */
+export type NavigationNotice =
+  | { kind: 'paused' | 'interrupted' | 'waitingForGps' | 'weakGps' }
+  | { kind: 'offRoute' | 'farFromRoute'; course: Course }
+  | { kind: 'approachingStop'; stop: Poi; course: Course }
+  | { kind: 'leavingStop'; stop: Poi; stopCourse: Course; course: Course }
+  | { kind: 'dayFinished'; day: ItineraryDay };
+
+interface RunningRecording {
+  sequence: FixSequence;
+  hasAlerts: boolean;
+  lastSignalAtMs: number;
+}
+
+export interface GuidedRoute {
+  planRoute: PlanRoute;
+  guidance: Guidance;
+}
+
+export function getNoticeBeforeStart(
+  { line, lineToleranceM }: PlanRoute,
+  position: LatLon,
+): NavigationNotice | null {
+  const course = getCourseToLine(position, line);
+  const isFar = course.distanceM - lineToleranceM > START_ARMING_DISTANCE_M;
+  return isFar ? { kind: 'farFromRoute', course } : null;
+}
+
+function getRouteNotice(
+  { sequence, hasAlerts }: RunningRecording,
+  { planRoute, guidance }: GuidedRoute,
+  position: LatLon,
+): NavigationNotice | null {
+  const { day, isDayFinished } = guidance;
+  const { status } = sequence.state.offRoute;
+  const course = getCourseToLine(position, planRoute.line);
+  const stop = findNearbyStop(day, position);
+
+  if (stop === null && status === 'unarmed') return { kind: 'farFromRoute', course };
+  if (stop === null && status === 'offRoute')
+    return hasAlerts ? { kind: 'offRoute', course } : null;
+  if (isDayFinished) return { kind: 'dayFinished', day };
+  if (stop === null) return null;
+
+  const stopCourse = getCourse(position, stop);
+  if (stop === day.overnightPoi) return { kind: 'approachingStop', stop, course: stopCourse };
+  const isOnPath = course.distanceM - planRoute.lineToleranceM <= ON_ROUTE_THRESHOLD_M;
+  return isOnPath ? null : { kind: 'leavingStop', stop, stopCourse, course };
+}
+
+/** `route` is null for a recording without a plan. */
+export function getNoticeWhileRecording(
+  recording: RunningRecording,
+  route: GuidedRoute | null,
+  nowMs: number,
+): NavigationNotice | null {
+  const latestFix = recording.sequence.history.at(-1)?.fix;
+  const isSignalLost = nowMs - recording.lastSignalAtMs >= SIGNAL_TIMEOUT_MS;
+  if (isSignalLost || (latestFix && isWeakFix(latestFix))) return { kind: 'weakGps' };
+
+  const position = recording.sequence.state.filter.lastAcceptedFix;
+  if (position === null) return { kind: 'waitingForGps' };
+  return route && getRouteNotice(recording, route, position);
+}

@@ -1,0 +1,113 @@
+import { range } from 'd3-array';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import { buildLineThrough, buildTarget } from '@/__tests__/support/navigation-factories';
+import { buildLoadedRoute, getRoutePosition } from '@/__tests__/support/route-factories';
+
+import { advanceProgress, createProgress } from './route-progress';
+
+const OUT_AND_BACK = buildLineThrough([[0], [5], [0]]);
+const LOOP = buildLineThrough([[0], [2.5], [2.5, 2500], [0, 2500], [0, 10]]);
+/** Ten legs of 200 m, 30 m apart, so one bend is 0.23 km. */
+const SWITCHBACKS = buildLineThrough(
+  range(10).flatMap((leg) => (leg % 2 ? [200, 0] : [0, 200]).map((eastM) => [leg * 0.03, eastM])),
+);
+
+function trackRouteKms(line, positions, { startKm = 0, isLoop = false } = {}) {
+  let progress = createProgress(startKm);
+  return positions.map((position) => {
+    const route = { line, lineToleranceM: 0, isLoop };
+    progress = advanceProgress(route, progress, getRoutePosition(...position)).progress;
+    return progress.routeKm;
+  });
+}
+
+/** Positions 10 m apart, both ends included. */
+function buildWalk(fromKm, toKm) {
+  const stepCount = Math.round(Math.abs(toKm - fromKm) * 100);
+  return range(stepCount + 1).map((step) => [fromKm + ((toKm - fromKm) * step) / stepCount, 0]);
+}
+
+function addNoise(positions, noiseM) {
+  const offset = fc.integer({ min: -noiseM, max: noiseM });
+  const offsets = fc.sample(fc.tuple(offset, offset), { seed: 1, numRuns: positions.length });
+  return positions.map(([routeKm, eastM], index) => [
+    routeKm + offsets[index][0] / 1000,
+    eastM + offsets[index][1],
+  ]);
+}
+
+describe('advanceProgress', () => {
+  it('stays at km 2 of an out-and-back during a long rest', () => {
+    const rest = addNoise(Array(720).fill([2, 0]), 15);
+
+    expect(trackRouteKms(OUT_AND_BACK, [...buildWalk(0, 2), ...rest]).at(-1)).toBeCloseTo(2, 1);
+  });
+
+  it('switches to the return leg after a turn 50 m early', () => {
+    const positions = [...buildWalk(0, 4.95), ...buildWalk(4.95, 4.7)];
+
+    expect(trackRouteKms(OUT_AND_BACK, positions).at(-1)).toBeCloseTo(5.3, 3);
+  });
+
+  it('stays on the outward leg after 190 m of backward progress', () => {
+    const positions = [...buildWalk(0, 2), ...buildWalk(2, 1.81)];
+
+    expect(trackRouteKms(OUT_AND_BACK, positions).at(-1)).toBeCloseTo(1.81, 3);
+  });
+
+  it('returns to the outward leg when the hiker turns around a second time', () => {
+    const positions = [...buildWalk(0, 2), ...buildWalk(2, 1.5), ...buildWalk(1.5, 2)];
+
+    expect(trackRouteKms(OUT_AND_BACK, positions).at(-1)).toBeCloseTo(2, 3);
+  });
+
+  it('does not count a first fix behind the start of the day as backward progress', () => {
+    expect(trackRouteKms(OUT_AND_BACK, [[2.5]], { startKm: 3 })[0]).toBeCloseTo(2.5, 3);
+  });
+
+  it('goes backward where the line runs one way only', () => {
+    const positions = [...buildWalk(0, 2), ...buildWalk(2, 1)];
+
+    expect(trackRouteKms(LOOP, positions).at(-1)).toBeCloseTo(1, 3);
+  });
+
+  it('never jumps more than one bend of switchbacks 30 m apart with 15 m of noise', () => {
+    const positions = range(10).flatMap((leg) =>
+      range(0, 201, 5).map((eastM) => [leg * 0.03, leg % 2 ? 200 - eastM : eastM]),
+    );
+
+    const routeKms = trackRouteKms(SWITCHBACKS, addNoise(positions, 15));
+
+    const jumpsKm = routeKms.slice(1).map((routeKm, index) => Math.abs(routeKm - routeKms[index]));
+    expect(Math.max(...jumpsKm)).toBeLessThan(0.23);
+  });
+
+  it('counts from the other end of a reversed route', () => {
+    const route = buildLoadedRoute({ stageEndKms: [10] });
+    const { line } = buildTarget({ route, direction: 'reverse' }).planRoute;
+
+    expect(trackRouteKms(line, [[4]])[0]).toBeCloseTo(6, 3);
+  });
+
+  it('stays at km 0 while the hiker approaches a loop along its closing leg', () => {
+    const positions = [
+      [0, 500],
+      [0, 300],
+      [0, 100],
+    ];
+
+    expect(trackRouteKms(LOOP, positions, { isLoop: true })).toEqual([0, 0, 0]);
+  });
+
+  it('ignores a distant part of the route while off the path', () => {
+    expect(trackRouteKms(LOOP, [[1, 3000]])).toEqual([0]);
+  });
+
+  it('keeps advancing on a variant that runs beside the path', () => {
+    const positions = buildWalk(0, 2).map(([routeKm]) => [routeKm, 300]);
+
+    expect(trackRouteKms(buildLineThrough([[0], [5]]), positions).at(-1)).toBeCloseTo(2, 2);
+  });
+});
