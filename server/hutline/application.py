@@ -1,17 +1,31 @@
 from pathlib import Path
 
+import sqlalchemy.exc
 from apiflask import APIFlask
+from celery.exceptions import OperationalError as BrokerError
+from flask import Response
 from flask_compress import Compress
 from flask_cors import CORS
 from flask_migrate import Migrate
+from werkzeug.middleware.proxy_fix import ProxyFix
 
+from hutline.accounts.authentication import jwt_manager
+from hutline.accounts.commands import accounts_cli
+from hutline.accounts.rate_limits import limiter
 from hutline.api import create_api
 from hutline.catalog.commands import catalog_cli
 from hutline.config import Settings
 from hutline.database import db
+from hutline.errors import render_outage
+from hutline.mail import mail
+from hutline.notices import init_socketio
+from hutline.sync.commands import sync_cli
+from hutline.task_queue import init_celery
+from hutline.tiles.extension import init_tile_source
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
-MAX_REQUEST_BYTES = 8 * 1024 * 1024
+MAX_REQUEST_BYTES = 8_000_000
+CORS_MAX_AGE_SEC = 7200
 
 
 def create_app(settings: Settings | None = None) -> APIFlask:
@@ -19,13 +33,42 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     app = create_api()
     app.config.update(
         settings.model_dump(),
-        SQLALCHEMY_DATABASE_URI=settings.DATABASE_URL,
         MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES,
+        SQLALCHEMY_DATABASE_URI=settings.DATABASE_URL,
+        # hide_parameters keeps addresses and tracks out of logged database errors.
+        SQLALCHEMY_ENGINE_OPTIONS={"pool_pre_ping": True, "hide_parameters": True},
+        RATELIMIT_STORAGE_URI=settings.REDIS_URL or "memory://",
+        RATELIMIT_IN_MEMORY_FALLBACK_ENABLED=True,
+        RATELIMIT_HEADERS_ENABLED=True,
     )
+
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
-    Compress(app)
-    if settings.CORS_ORIGINS:
-        CORS(app, origins=settings.CORS_ORIGINS)
-    app.cli.add_command(catalog_cli)
+    jwt_manager.init_app(app)
+    limiter.init_app(app)
+    mail.init_app(app)
+    init_celery(app, settings.REDIS_URL)
+    init_socketio(app, settings.REDIS_URL)
+    init_tile_source(app, settings)
+    configure_http(app, settings)
+
+    for command_group in (accounts_cli, catalog_cli, sync_cli):
+        app.cli.add_command(command_group)
     return app
+
+
+def configure_http(app: APIFlask, settings: Settings) -> None:
+    Compress(app)
+    app.after_request(disable_caching_by_default)
+    for error_type in (sqlalchemy.exc.OperationalError, sqlalchemy.exc.TimeoutError, BrokerError):
+        app.register_error_handler(error_type, render_outage)
+    if settings.CORS_ORIGINS:
+        CORS(app, origins=settings.CORS_ORIGINS, max_age=CORS_MAX_AGE_SEC)
+    if proxy_count := settings.TRUSTED_PROXY_COUNT:
+        app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count)  # type: ignore[method-assign]
+
+
+def disable_caching_by_default(response: Response) -> Response:
+    """Keep tokens and records out of a phone's HTTP cache, which outlives a sign-out."""
+    response.headers.setdefault("Cache-Control", "no-store")
+    return response

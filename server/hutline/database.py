@@ -1,8 +1,10 @@
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import datetime
 
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import DateTime, MetaData, Text
-from sqlalchemy.orm import DeclarativeBase, registry
+from sqlalchemy.orm import DeclarativeBase, Session, registry
 
 CONSTRAINT_NAMING_CONVENTION = {
     "pk": "pk_%(table_name)s",
@@ -21,3 +23,11 @@ class Base(DeclarativeBase):
 
 
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+
+
+@contextmanager
+def open_snapshot() -> Iterator[Session]:
+    """Open a session whose queries all see the same committed state."""
+    with Session(db.engine) as session:
+        session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+        yield session

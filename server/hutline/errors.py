@@ -4,7 +4,7 @@ from enum import StrEnum
 from http import HTTPStatus
 
 from apiflask import HTTPError
-from flask import Response, jsonify
+from flask import Response, current_app, jsonify
 from pydantic import Field
 
 from hutline.schemas import ApiModel
@@ -73,3 +73,9 @@ def render_error(error: HTTPError) -> Response:
     response.headers.update(error.headers)
     response.content_type = "application/json"
     return response
+
+
+def render_outage(error: Exception) -> Response:
+    """Answer 503 when PostgreSQL or Redis is unreachable or overloaded."""
+    current_app.logger.error("A backing service is unavailable", exc_info=error)
+    return render_error(HTTPError(HTTPStatus.SERVICE_UNAVAILABLE))

@@ -1,7 +1,7 @@
 """The envelope of each synced record type: its id, its version and its parent."""
 
 from datetime import datetime
-from typing import Annotated, Literal, NamedTuple, Self
+from typing import Annotated, Literal, NamedTuple, Self, get_args
 from uuid import UUID
 
 from pydantic import AfterValidator, Field, TypeAdapter, model_validator
@@ -13,6 +13,9 @@ from hutline.sync.preference_schemas import PreferencesData, SavedRouteData
 from hutline.sync.track_schemas import ActivityData, CustomRouteData, TrackChunkData
 
 UUID_PATTERN = "[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}"
+
+ParentType = Literal["plan", "activity", "customRoute"]
+PARENT_TYPES = get_args(ParentType)
 
 
 class RecordKey(NamedTuple):

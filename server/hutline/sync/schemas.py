@@ -7,7 +7,7 @@ from pydantic import Field, PlainValidator, ValidationError
 from typing_extensions import TypeAliasType
 
 from hutline.schemas import ApiModel
-from hutline.sync.record_schemas import SyncRecord, record_adapter
+from hutline.sync.record_schemas import ParentType, SyncRecord, record_adapter
 
 MAX_BATCH_SIZE = 500
 
@@ -77,7 +77,7 @@ class PullQuery(ApiModel):
 
 
 class RestoredParent(ApiModel):
-    type: Literal["plan", "activity", "customRoute"]
+    type: ParentType
     id: str
 
 

@@ -1,21 +1,28 @@
-from apiflask import APIBlueprint, abort
+from apiflask import APIBlueprint
 
+from hutline.accounts.authentication import get_principal, require_token
+from hutline.sync.pull import get_changes
+from hutline.sync.push import apply_batch
 from hutline.sync.schemas import PullQuery, PullResponse, PushRequest, PushResponse
 
 blueprint = APIBlueprint("sync", __name__)
 
 
 @blueprint.post("/sync")
+@require_token
 @blueprint.input(PushRequest, arg_name="body")
 @blueprint.output(PushResponse)
 @blueprint.doc(operation_id="pushRecords", security="BearerAuth", responses=[400, 413])
 def push_records(body: PushRequest) -> PushResponse:
-    abort(501)
+    """Merge a batch of records. The later updatedAt wins, then the greater mutationId."""
+    return apply_batch(get_principal(), body)
 
 
 @blueprint.get("/sync")
+@require_token
 @blueprint.input(PullQuery, location="query", arg_name="query")
 @blueprint.output(PullResponse)
 @blueprint.doc(operation_id="pullRecords", security="BearerAuth", responses=[400])
 def pull_records(query: PullQuery) -> PullResponse:
-    abort(501)
+    """Get one page of the records that changed after the cursor."""
+    return get_changes(get_principal(), query.since, query.limit)

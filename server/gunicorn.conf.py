@@ -1,0 +1,16 @@
+"""gunicorn reads this file from its working directory.
+
+It must not import hutline: each worker applies gevent's patches before it loads the application.
+"""
+
+import os
+
+wsgi_app = "hutline:create_app()"
+worker_class = "gevent"
+# Without Redis, change notices and rate limits exist in one process only.
+workers = int(os.environ.get("WEB_CONCURRENCY", "2")) if os.environ.get("REDIS_URL") else 1
+# Open WebSockets make every graceful shutdown last this long. It equals the app's request timeout.
+graceful_timeout = 15
+# Longer than the idle timeout of common proxies, so that they never reuse a closing connection.
+keepalive = 75
+control_socket_disable = True

@@ -1,0 +1,84 @@
+"""Resolves a bearer token to its user and session."""
+
+from collections.abc import Callable
+from typing import Any, NamedTuple, TypeVar
+from uuid import UUID
+
+from flask import Response
+from flask_jwt_extended import JWTManager, decode_token, get_current_user, jwt_required
+from flask_jwt_extended.exceptions import JWTExtendedException
+from jwt import PyJWTError
+from sqlalchemy import bindparam, func, select
+
+from hutline.accounts.errors import InvalidTokenError
+from hutline.accounts.models import DeviceSessionRow, UserRow
+from hutline.database import db
+from hutline.errors import render_error
+
+SESSION_ID_CLAIM = "sid"
+
+View = TypeVar("View", bound=Callable[..., object])
+
+jwt_manager = JWTManager()
+
+
+class Principal(NamedTuple):
+    """The authenticated user, as of the start of the request."""
+
+    session_id: UUID
+    user_id: UUID
+    email: str
+    is_editor: bool
+    sync_epoch: UUID
+    sync_revision: int
+
+
+PRINCIPAL_QUERY = (
+    select(
+        DeviceSessionRow.id.label("session_id"),
+        DeviceSessionRow.user_id,
+        UserRow.email,
+        UserRow.is_editor,
+        UserRow.sync_epoch,
+        UserRow.sync_revision,
+    )
+    .join(UserRow)
+    .where(DeviceSessionRow.id == bindparam("session_id"), DeviceSessionRow.expires_at > func.now())
+)
+
+
+def find_principal(claims: dict[str, Any]) -> Principal | None:
+    # Not db.session, which would hold its connection through a slow upload or tile fetch.
+    with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        row = connection.execute(PRINCIPAL_QUERY, {"session_id": claims[SESSION_ID_CLAIM]}).first()
+    return Principal(**row._asdict()) if row else None
+
+
+def authenticate_token(token: str) -> Principal | None:
+    try:
+        return find_principal(decode_token(token))
+    except (JWTExtendedException, PyJWTError):
+        return None
+
+
+def require_token(view: View) -> View:
+    """`jwt_required`, keeping the view's type."""
+    protected_view: View = jwt_required()(view)
+    return protected_view
+
+
+def get_principal() -> Principal:
+    """Return the principal of a request that passed `require_token`."""
+    principal: Principal = get_current_user()
+    return principal
+
+
+def render_token_error(*_details: object) -> Response:
+    return render_error(InvalidTokenError())
+
+
+jwt_manager.user_lookup_loader(lambda _header, claims: find_principal(claims))
+jwt_manager.unauthorized_loader(render_token_error)
+jwt_manager.invalid_token_loader(render_token_error)
+jwt_manager.expired_token_loader(render_token_error)
+jwt_manager.user_lookup_error_loader(render_token_error)
