@@ -1,3 +1,56 @@
 import type { checklist as english } from '@/lib/i18n/en/checklist';
 
-export const checklist: typeof english = {};
+export const checklist: typeof english = {
+  newItem: 'Nouvel élément',
+  placeholder: 'À emporter ou à faire',
+  add: 'Ajouter l’élément',
+  editTitle: 'Modifier l’élément',
+  item: 'Élément',
+  options: 'Options pour {{text}}',
+  progress: '{{doneCount}} sur {{itemCount}}',
+  refusal: {
+    empty: 'Saisissez ce que vous voulez ajouter.',
+    tooLong: 'Limitez-vous à {{maxLength}} caractères.',
+    full: 'Une liste contient {{maxCount}} éléments. Supprimez-en un pour en ajouter.',
+  },
+  packingLists: 'Partir d’une liste type',
+  itemCount_one: '{{count}} élément',
+  itemCount_other: '{{count}} éléments',
+  added_one: '{{count}} élément ajouté',
+  added_other: '{{count}} éléments ajoutés',
+  packingList: { huts: 'De refuge en refuge', camping: 'Bivouac' },
+  packingItems: {
+    common: [
+      'Carte papier et boussole',
+      'Veste et pantalon imperméables',
+      'Polaire, bonnet et gants',
+      'Chaussettes et sous-vêtements de rechange',
+      'Crème solaire, lunettes et chapeau',
+      'Trousse de secours et pansements',
+      'Sifflet et couverture de survie',
+      'Lampe frontale',
+      'Batterie externe et câble',
+      'Gourdes',
+      'En-cas pour la journée',
+      'Trousse de toilette et petite serviette',
+      'Papiers, assurance et permis',
+      'Laisser l’itinéraire à un proche',
+    ],
+    huts: [
+      'Drap de sac',
+      'Bouchons d’oreilles',
+      'Espèces pour les refuges',
+      'Confirmations de réservation',
+    ],
+    camping: [
+      'Tente, arceaux et sardines',
+      'Sac de couchage',
+      'Matelas',
+      'Réchaud, gaz et briquet',
+      'Popote, tasse et cuillère',
+      'Repas pour chaque jour, plus un',
+      'Filtre à eau ou pastilles',
+      'Petite pelle et sac-poubelle',
+    ],
+  },
+};

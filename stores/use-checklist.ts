@@ -1,0 +1,8 @@
+import { getPlanChecklist } from '@/lib/checklist';
+import type { ChecklistItem } from '@/lib/records/record-types';
+
+import { useRecords } from './use-records';
+
+export function useChecklist(planId: string): ChecklistItem[] {
+  return getPlanChecklist(useRecords('checklistItem'), planId);
+}
