@@ -1,1 +1,31 @@
-export const premium = {};
+export const premium = {
+  name: 'Hutline Premium',
+  tagline: 'For the days with no signal.',
+  feature: {
+    offlineMaps: { title: 'Offline maps', text: 'The whole trek on your phone' },
+    alerts: { title: 'Off-route alert', text: 'A sound when you leave the path' },
+    suggest: { title: 'Suggested nights', text: 'Even days that end at open huts' },
+  },
+  period: { month: 'Monthly', year: 'Yearly' },
+  pricePerPeriod: { month: '{{price}} a month', year: '{{price}} a year' },
+  saving: 'Save {{percent}}%',
+  renewalTerms:
+    '{{pricePerPeriod}}, renewed automatically unless you cancel in your store account at least 24 hours before.',
+  buy: 'Buy Premium',
+  restore: 'Restore',
+  restorePurchases: 'Restore purchases',
+  terms: 'Terms',
+  manage: 'Manage subscription',
+  invitation: 'Offline maps, off-route alerts and suggested nights',
+  active: 'Active',
+  activeUntil: 'Paid until {{date}}',
+  expiredOn: 'Ended on {{date}}. Your maps stay on this phone.',
+  purchased: 'Welcome to Premium',
+  restored: 'Premium is restored',
+  nothingToRestore: 'This store account has no active subscription',
+  loadingPrices: 'Loading prices',
+  error: {
+    unreachable: 'The store cannot be reached. Check your connection and try again.',
+    failed: 'The purchase did not go through. Check your payment method and try again.',
+  },
+};

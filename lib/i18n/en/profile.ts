@@ -1,1 +1,22 @@
-export const profile = {};
+export const profile = {
+  hiking: 'Your hiking',
+  preferences: 'Trek preferences',
+  dayRange: '{{minDays}}–{{maxDays}} days',
+  fitness: 'Fitness',
+  fitnessHint: 'Sets your walking times.',
+  fitnessDetail: {
+    low: 'A quarter slower than signposted times',
+    medium: 'Signposted times',
+    high: 'A little faster than signposted times',
+  },
+  offlineMaps: 'Offline maps',
+  display: 'Display',
+  units: 'Units',
+  unitSystem: { metric: 'Metric', imperial: 'Imperial' },
+  unitDetail: { metric: 'km, m, °C', imperial: 'mi, ft, °F' },
+  appearance: 'Appearance',
+  appearanceSetting: { system: 'System', light: 'Light', dark: 'Dark' },
+  subscription: 'Subscription',
+  about: 'About',
+  version: 'Hutline {{version}}',
+};

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { CoverArt } from '@/components/ui/cover-art';
+import { Screen } from '@/components/ui/screen';
+import { radii } from '@/constants/theme';
+
+import { SafetyNotice } from './safety-notice';
+
+export function SafetyScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('legal.safety.title')}>
+      <CoverArt landscape="glaciers" seed="safety" style={styles.cover} />
+      <SafetyNotice />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ cover: { height: 160, borderRadius: radii.card } });

@@ -1,0 +1,97 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import type { PreferencesData } from '@/lib/api/generated/types.gen';
+import { zFitness, zUnits } from '@/lib/api/generated/zod.gen';
+import { PREFERENCES_ID } from '@/lib/preferences';
+import { useStores } from '@/stores/stores-context';
+import { useFormatter } from '@/stores/use-formatter';
+import { usePreferences } from '@/stores/use-preferences';
+
+import { SelectRow } from './select-row';
+
+const APPEARANCE_SETTINGS = ['system', 'light', 'dark'] as const;
+
+export function SettingsSections(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormatter();
+  const router = useRouter();
+  const { records, settings } = useStores();
+  const preferences = usePreferences();
+  const appearance = useStore(settings, (state) => state.appearance);
+  const { minDays, maxDays, months } = preferences;
+  const summaryParts = [
+    minDays === maxDays
+      ? t('common.dayCount', { count: minDays })
+      : t('profile.dayRange', { minDays, maxDays }),
+    format.formatMonthRanges(months),
+  ];
+
+  function updatePreferences(changes: Partial<PreferencesData>): void {
+    void records.preferences.getState().save(PREFERENCES_ID, { ...preferences, ...changes });
+  }
+
+  return (
+    <>
+      <ListGroup title={t('profile.hiking')}>
+        <ListRow
+          icon="tune-variant"
+          tone="success"
+          title={t('profile.preferences')}
+          subtitle={summaryParts.filter(Boolean).join(' · ')}
+          hasChevron
+          onPress={() => router.push('/preferences')}
+        />
+        <SelectRow
+          icon="hiking"
+          tone="success"
+          title={t('profile.fitness')}
+          hint={t('profile.fitnessHint')}
+          options={zFitness.options.map((value) => ({
+            value,
+            label: t(`common.fitness.${value}`),
+            subtitle: t(`profile.fitnessDetail.${value}`),
+          }))}
+          value={preferences.fitness}
+          onChange={(fitness) => updatePreferences({ fitness })}
+        />
+        <ListRow
+          icon="map-check-outline"
+          tone="success"
+          title={t('profile.offlineMaps')}
+          hasChevron
+          onPress={() => router.push('/offline-maps')}
+        />
+      </ListGroup>
+      <ListGroup title={t('profile.display')}>
+        <SelectRow
+          icon="ruler"
+          tone="info"
+          title={t('profile.units')}
+          options={zUnits.options.map((value) => ({
+            value,
+            label: t(`profile.unitSystem.${value}`),
+            subtitle: t(`profile.unitDetail.${value}`),
+          }))}
+          value={preferences.units}
+          onChange={(units) => updatePreferences({ units })}
+        />
+        <SelectRow
+          icon="theme-light-dark"
+          tone="info"
+          title={t('profile.appearance')}
+          options={APPEARANCE_SETTINGS.map((value) => ({
+            value,
+            label: t(`profile.appearanceSetting.${value}`),
+          }))}
+          value={appearance}
+          onChange={(value) => settings.getState().update({ appearance: value })}
+        />
+      </ListGroup>
+    </>
+  );
+}
