@@ -6,7 +6,7 @@ interface NetworkState {
   isDeviceOnline: boolean;
   /** False after a request got no valid response. Always true for a guest, who sends none. */
   isServerReachable: boolean;
-  load(): Promise<void>;
+  startMonitoring(): void;
   setServerReachable(isServerReachable: boolean): void;
 }
 
@@ -17,9 +17,10 @@ export function createNetworkStore({ services }: { services: DeviceServices }): 
     isDeviceOnline: true,
     isServerReachable: true,
 
-    async load() {
+    startMonitoring() {
       services.network.subscribe((isDeviceOnline) => set({ isDeviceOnline }));
-      set({ isDeviceOnline: await services.network.isOnline() });
+      // Not awaited: on iOS the first answer can take 5 s, which would hold the splash screen.
+      void services.network.isOnline().then((isDeviceOnline) => set({ isDeviceOnline }));
     },
 
     setServerReachable: (isServerReachable) => set({ isServerReachable }),

@@ -17,6 +17,8 @@ export interface DateFormatter {
   formatDateRange(startDate: DateInput, endDate: DateInput): string;
   /** "15:40", in the device's time zone. */
   formatTime(time: DateInput): string;
+  /** "Mon 9 Aug · 08:12–15:31", with both days if they differ. */
+  formatTimeRange(startTime: DateInput, endTime: DateInput): string;
   /** "August 2027" */
   formatMonthAndYear(date: DateInput): string;
   /** `month` is 1–12. The result is capitalized, for use as a label. */
@@ -67,6 +69,14 @@ export function createDateFormatter(language: Language): DateFormatter {
       if (start.isSame(end, 'day')) return end.format('D MMM');
       if (start.isSame(end, 'month')) return `${start.format('D')}–${end.format('D MMM')}`;
       return `${start.format('D MMM')} – ${end.format('D MMM')}`;
+    },
+
+    formatTimeRange(startTime, endTime) {
+      const start = parseDate(startTime);
+      const end = parseDate(endTime);
+      const pattern = 'ddd D MMM · HH:mm';
+      if (start.isSame(end, 'day')) return `${start.format(pattern)}–${end.format('HH:mm')}`;
+      return `${start.format(pattern)} – ${end.format(pattern)}`;
     },
 
     formatMonth(month, style = 'long') {

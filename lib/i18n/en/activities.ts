@@ -1,1 +1,17 @@
-export const activities = {};
+export const activities = {
+  emptyTitle: 'No activities yet',
+  emptyMessage: 'Each walk you record appears here with its track.',
+  record: 'Record a walk',
+  count_one: '{{count}} activity',
+  count_other: '{{count}} activities',
+  movingTime: 'Moving time',
+  name: 'Name',
+  renameTitle: 'Rename activity',
+  openPlan: 'Open plan',
+  exportGpx: 'Export GPX',
+  deleteTitle: 'Delete “{{name}}”?',
+  deleteMessage: 'Its track and figures are deleted for good.',
+  missingTitle: 'This activity is gone',
+  missingMessage: 'It was deleted here or on another device.',
+  incompleteTrack: 'The whole track is not on this phone yet. It arrives with the next sync.',
+};

@@ -1,1 +1,22 @@
-export const plans = {};
+export const plans = {
+  emptyTitle: 'No plans yet',
+  emptyMessage: 'Pick a trek and plan it night by night.',
+  discover: 'Discover treks',
+  importGpx: 'Import a GPX file',
+  newPlan: 'New plan',
+  upcoming: 'Upcoming',
+  done: 'Done',
+  noDate: 'No date yet',
+  countdown: {
+    today: 'Starts today',
+    tomorrow: 'Starts tomorrow',
+    days: 'Starts in {{value}} days',
+    weeks: 'Starts in {{value}} weeks',
+    months: 'Starts in {{value}} months',
+  },
+  dayOfTotal: 'Day {{dayNumber}} of {{dayCount}}',
+  today: 'Today: {{description}}',
+  restDay: 'rest day',
+  deleteTitle: 'Delete “{{title}}”?',
+  deleteMessage: 'Its stages, bookings and checklist are deleted. Recorded activities stay.',
+};

@@ -1,3 +1,20 @@
 import type { activities as english } from '@/lib/i18n/en/activities';
 
-export const activities: typeof english = {};
+export const activities: typeof english = {
+  emptyTitle: 'Aucune activité',
+  emptyMessage: 'Chaque marche enregistrée apparaît ici avec sa trace.',
+  record: 'Enregistrer une marche',
+  count_one: '{{count}} activité',
+  count_other: '{{count}} activités',
+  movingTime: 'En mouvement',
+  name: 'Nom',
+  renameTitle: 'Renommer l’activité',
+  openPlan: 'Ouvrir le projet',
+  exportGpx: 'Exporter en GPX',
+  deleteTitle: 'Supprimer « {{name}} » ?',
+  deleteMessage: 'Sa trace et ses chiffres seront définitivement supprimés.',
+  missingTitle: 'Cette activité n’existe plus',
+  missingMessage: 'Elle a été supprimée ici ou sur un autre appareil.',
+  incompleteTrack:
+    'La trace n’est pas encore entière sur ce téléphone. Elle arrivera à la prochaine synchronisation.',
+};

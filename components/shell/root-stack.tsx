@@ -1,0 +1,39 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { RootSiblingParent } from 'react-native-root-siblings';
+import { useStore } from 'zustand';
+
+import { useTheme } from '@/constants/theme';
+import { useStores } from '@/stores/stores-context';
+
+import { StorageBanner } from './storage-banner';
+
+export function RootStack(): ReactElement {
+  const { colors, scheme } = useTheme();
+  const isOnboarded = useStore(useStores().settings, (state) => state.isOnboarded);
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  const navigationColors = { ...baseTheme.colors, background: colors.background };
+
+  return (
+    <ThemeProvider value={{ ...baseTheme, colors: navigationColors }}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <RootSiblingParent>
+        <BottomSheetModalProvider>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Protected guard={isOnboarded}>
+              <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
+            </Stack.Protected>
+            <Stack.Protected guard={!isOnboarded}>
+              <Stack.Screen name="onboarding" />
+            </Stack.Protected>
+            {/* Not a native modal, which would cover the toasts. */}
+            <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
+          </Stack>
+        </BottomSheetModalProvider>
+        <StorageBanner />
+      </RootSiblingParent>
+    </ThemeProvider>
+  );
+}
