@@ -1,0 +1,13 @@
+import { spawnSync } from 'node:child_process';
+
+import { getDatabaseUrl } from './database';
+
+const { status } = spawnSync(
+  'poetry',
+  ['-C', 'server', 'run', 'pytest', ...process.argv.slice(2)],
+  {
+    stdio: 'inherit',
+    env: { ...process.env, DATABASE_URL: getDatabaseUrl() },
+  },
+);
+process.exitCode = status ?? 1;
