@@ -1,0 +1,32 @@
+import { act, renderRouter, screen } from 'expo-router/testing-library';
+import { TextInput } from 'react-native';
+
+import { AppProviders } from '@/components/shell/app-providers';
+import type { DatePickerProps } from '@/services/date-picker';
+
+import { createDevice, restartDevice, type Device } from './device';
+
+/** Pick a date with `fireEvent.changeText(screen.getByLabelText('Date picker'), '2027-08-09')`. */
+function TextDatePicker({ value, onConfirm }: DatePickerProps) {
+  return <TextInput aria-label="Date picker" defaultValue={value} onChangeText={onConfirm} />;
+}
+
+/** Renders the real routes on `device`. The router switches Jest to fake timers. */
+export async function renderApp(initialUrl: string, device?: Device) {
+  const { stores, services } = device ?? (await createDevice());
+  const platformComponents = { PlatformMap: null, DatePicker: TextDatePicker };
+  const dependencies = { stores, platformComponents };
+  renderRouter('./app', {
+    initialUrl,
+    wrapper: ({ children }) => <AppProviders dependencies={dependencies}>{children}</AppProviders>,
+  });
+  await act(() => jest.advanceTimersByTimeAsync(50));
+  return { stores, services };
+}
+
+/** Unmounts the app and starts it again with nothing but the device's stored data. */
+export async function restartApp(initialUrl: string, device: Device) {
+  await act(() => jest.advanceTimersByTimeAsync(0));
+  screen.unmount();
+  return renderApp(initialUrl, await restartDevice(device));
+}
