@@ -1,0 +1,69 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MapSheetScreen } from '@/components/map/map-sheet-screen';
+import { MapSheetSkeleton } from '@/components/map/map-sheet-skeleton';
+import type { MapLine } from '@/components/map/map-types';
+import { buildDotMarker, buildEndpointMarkers } from '@/components/map/route-overlays';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Screen } from '@/components/ui/screen';
+import { splitTrackSegments } from '@/lib/activity/track-segments';
+import type { TrackPoint } from '@/lib/api/generated/types.gen';
+import { getBbox, type LatLon } from '@/lib/geo/geo-point';
+import type { Activity } from '@/lib/records/record-types';
+import { useActivityTrack } from '@/stores/use-activity-track';
+import { useRecord } from '@/stores/use-records';
+
+import { ActivityDetails } from './activity-details';
+
+const SHEET_HEIGHT_FRACTION = 0.62;
+
+function ActivityMap({
+  activity,
+  points,
+}: {
+  activity: Activity;
+  points: TrackPoint[];
+}): ReactElement {
+  const [scrubLocation, setScrubLocation] = useState<LatLon | null>(null);
+  const lines = splitTrackSegments(points).map((segment, index): MapLine => ({
+    id: `segment-${index}`,
+    points: segment,
+    style: 'route',
+  }));
+  const scrubMarkers = scrubLocation ? [buildDotMarker(scrubLocation)] : [];
+  const markers = [...buildEndpointMarkers(points), ...scrubMarkers];
+  return (
+    <MapSheetScreen
+      map={{ lines, markers, camera: { kind: 'fit', bbox: getBbox(points) } }}
+      middleHeight={SHEET_HEIGHT_FRACTION}
+    >
+      <ActivityDetails activity={activity} points={points} onScrub={setScrubLocation} />
+    </MapSheetScreen>
+  );
+}
+
+export function ActivityScreen({ activityId }: { activityId: string }): ReactElement {
+  const { t } = useTranslation();
+  const activity = useRecord('activity', activityId);
+  const points = useActivityTrack(activityId);
+
+  if (!activity) {
+    return (
+      <Screen>
+        <EmptyState
+          landscape="forest"
+          title={t('activities.missingTitle')}
+          message={t('activities.missingMessage')}
+        />
+      </Screen>
+    );
+  }
+  if (points === null) return <MapSheetSkeleton middleHeight={SHEET_HEIGHT_FRACTION} />;
+  if (points.length > 0) return <ActivityMap activity={activity} points={points} />;
+  return (
+    <Screen>
+      <ActivityDetails activity={activity} points={points} />
+    </Screen>
+  );
+}

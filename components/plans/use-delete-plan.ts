@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Plan } from '@/lib/records/record-types';
+import { useStores } from '@/stores/stores-context';
+
+/** Returns `deletePlan`, which asks first and resolves to whether the hiker confirmed. */
+export function useDeletePlan(): (plan: Plan) => Promise<boolean> {
+  const { t } = useTranslation();
+  const { plans, services } = useStores();
+
+  return async ({ id, title }) => {
+    const isConfirmed = await services.dialogs.confirm({
+      title: t('plans.deleteTitle', { title }),
+      message: t('plans.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      cancelLabel: t('common.cancel'),
+      isDestructive: true,
+    });
+    if (isConfirmed) void plans.getState().deletePlan(id);
+    return isConfirmed;
+  };
+}

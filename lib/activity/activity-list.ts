@@ -1,0 +1,22 @@
+import { descending, groups, sum } from 'd3-array';
+
+import { toCalendarDate } from '@/lib/calendar-date';
+import type { Activity } from '@/lib/records/record-types';
+
+export type ActivityTotals = Pick<Activity, 'distanceKm' | 'movingSec' | 'ascentM'>;
+
+export function sumActivities(activities: readonly Activity[]): ActivityTotals {
+  return {
+    distanceKm: sum(activities, ({ distanceKm }) => distanceKm),
+    movingSec: sum(activities, ({ movingSec }) => movingSec),
+    ascentM: sum(activities, ({ ascentM }) => ascentM),
+  };
+}
+
+/** Groups by the local month of `startedAt`. The latest month and activity come first. */
+export function groupActivitiesByMonth(activities: readonly Activity[]): Activity[][] {
+  const sortedActivities = [...activities].sort((a, b) => descending(a.startedAt, b.startedAt));
+  return groups(sortedActivities, ({ startedAt }) => toCalendarDate(startedAt).slice(0, 7)).map(
+    ([, monthActivities]) => monthActivities,
+  );
+}
