@@ -1,6 +1,5 @@
 """Builds a route's line from track files or from the rows of an outline."""
 
-from itertools import pairwise
 from pathlib import Path
 
 import numpy as np
@@ -17,7 +16,6 @@ from hutline.catalog.geometry.track_joining import (
     MAX_GAP_M,
     Chain,
     get_chain_points,
-    get_gap_m,
     join_in_order,
     select_main_line,
 )
@@ -39,10 +37,7 @@ def get_row_point(row: PointRow) -> Points:
 def build_track_line(paths: list[Path], messages: list[str]) -> RouteLine:
     """Join the main lines of `paths` in order, and append what was done to `messages`."""
     chain = join_in_order([_read_main_line(path, messages) for path in paths])
-    for before, after in pairwise(chain):
-        if (gap_m := get_gap_m([before], [after])) > MAX_GAP_M:
-            cause = f"starts {gap_m / 1000:.0f} km from the end of {before.label}"
-            raise RouteFileError(after.label, f"{cause}; the limit is {MAX_GAP_M / 1000:.0f} km")
+    _check_gaps(chain)
     if len(chain) > 1:
         messages.append(f"joined {len(chain)} consecutive tracks")
     messages.extend(f"reversed {track.label}" for track in chain if track.is_reversed)
@@ -103,6 +98,20 @@ def _read_main_line(path: Path, messages: list[str]) -> Chain:
         for track in omitted_tracks
     )
     return main_line
+
+
+def _check_gaps(chain: Chain) -> None:
+    previous_point = chain[0].points[0]
+    for track in chain:
+        lengths_m = get_segment_lengths_m(np.vstack((previous_point, track.points)))
+        if lengths_m.max() > MAX_GAP_M:
+            lon, lat, _ = track.points[lengths_m.argmax()]
+            cause = (
+                f"the point at lat {lat:g}, lon {lon:g} is {lengths_m.max() / 1000:.0f} km "
+                f"from the previous one; the limit is {MAX_GAP_M / 1000:.0f} km"
+            )
+            raise RouteFileError(track.label, cause)
+        previous_point = track.points[-1]
 
 
 def _compact_points(points: Points) -> Points:
