@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { PlanConflict } from '@/lib/records/record-entry';
 import type { RecordKey } from '@/lib/records/record-relations';
+import type { UnresolvedConflict } from '@/lib/sync/sync-summary';
 import { queueFailedRecord } from '@/lib/sync/upload-queue';
 
 import { getCheckpointKey, readCheckpoint } from './records/sync-checkpoint';
@@ -19,8 +19,8 @@ interface SyncState extends SyncProgress {
   syncNow(): Promise<void>;
   retryRecord(key: RecordKey): Promise<void>;
   /** Saves the losing edits as a new plan whose id is `conflict.id`. */
-  keepConflictCopy(planId: string, conflict: PlanConflict, title: string): Promise<void>;
-  discardConflict(planId: string, conflictId: string): Promise<void>;
+  keepConflictCopy(conflict: UnresolvedConflict, title: string): Promise<void>;
+  discardConflict(conflict: UnresolvedConflict): Promise<void>;
 }
 
 export type SyncStore = StoreApi<SyncState>;
@@ -65,8 +65,9 @@ export function createSyncStore(dependencies: SyncDependencies): SyncStore {
         await get().syncNow();
       },
 
-      async keepConflictCopy(planId, { id, plan, checklistItems }, title) {
-        if (id in records.plan.getState().items) return get().discardConflict(planId, id);
+      async keepConflictCopy(conflict, title) {
+        const { id, plan, checklistItems } = conflict;
+        if (id in records.plan.getState().items) return get().discardConflict(conflict);
 
         const stages = plan.stages.map((stage) => ({ ...stage, id: services.createId() }));
         const results = await Promise.all([
@@ -75,10 +76,10 @@ export function createSyncStore(dependencies: SyncDependencies): SyncStore {
             records.checklistItem.getState().save(services.createId(), { ...item, planId: id }),
           ),
         ]);
-        if (results.every(Boolean)) await get().discardConflict(planId, id);
+        if (results.every(Boolean)) await get().discardConflict(conflict);
       },
 
-      async discardConflict(planId, conflictId) {
+      async discardConflict({ planId, id: conflictId }) {
         await commit((transaction) => {
           const entry = transaction.getEntry({ type: 'plan', id: planId });
           if (!entry) return;

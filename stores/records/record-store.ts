@@ -8,6 +8,7 @@ import {
   type EditContext,
 } from '@/lib/records/local-edits';
 import type { LocalRecord } from '@/lib/records/record-entry';
+import type { RecordTransaction } from '@/lib/records/record-tables';
 import type { RecordDataByType, RecordItem, RecordType } from '@/lib/records/record-types';
 
 import type { RecordDatabase } from './record-database';

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { SignInScreen } from '@/components/account/sign-in-screen';
+
+export default function CreateAccountRoute(): ReactElement {
+  return <SignInScreen initialMode="createAccount" />;
+}

@@ -1,0 +1,3 @@
+import { DeleteAccountScreen } from '@/components/account/delete-account-screen';
+
+export default DeleteAccountScreen;

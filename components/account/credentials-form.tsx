@@ -1,0 +1,122 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useOpenTerms } from '@/components/legal/use-open-terms';
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { spacing } from '@/constants/theme';
+import type { LoginRequest } from '@/lib/api/generated/types.gen';
+import { useStores } from '@/stores/stores-context';
+
+import { EmailField, FormErrorBanner, PasswordField } from './form-fields';
+import { createAccountSchema, signInSchema } from './form-schemas';
+import { useAccountForm } from './use-account-form';
+
+export type SignInMode = 'signIn' | 'createAccount';
+
+interface CredentialsFormProps {
+  mode: SignInMode;
+  defaultValues: LoginRequest;
+  onChangeMode(mode: SignInMode, values: LoginRequest): void;
+}
+
+function LegalNotice(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const openTerms = useOpenTerms();
+  return (
+    <View>
+      <AppText variant="secondary" color="textMuted" align="center">
+        {t('account.access.agreement')}
+      </AppText>
+      <View style={styles.links}>
+        <Button
+          variant="plain"
+          size="small"
+          tone="textMuted"
+          label={t('legal.terms.title')}
+          onPress={openTerms}
+        />
+        <Button
+          variant="plain"
+          size="small"
+          tone="textMuted"
+          label={t('legal.privacy.title')}
+          onPress={() => router.push('/privacy')}
+        />
+      </View>
+    </View>
+  );
+}
+
+export function CredentialsForm({
+  mode,
+  defaultValues,
+  onChangeMode,
+}: CredentialsFormProps): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { account } = useStores();
+  const isNewAccount = mode === 'createAccount';
+  const otherMode = isNewAccount ? 'signIn' : 'createAccount';
+  const { control, errorMessage, getValues, isSubmitting, setFocus, submitForm } = useAccountForm({
+    schema: isNewAccount ? createAccountSchema : signInSchema,
+    defaultValues,
+    sendRequest: (values) => account.getState()[mode](values),
+  });
+
+  function openPasswordReset(): void {
+    router.navigate({ pathname: '/account/reset-password', params: { email: getValues('email') } });
+  }
+
+  return (
+    <>
+      <EmailField
+        control={control}
+        name="email"
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <PasswordField
+        control={control}
+        name="password"
+        isNew={isNewAccount}
+        onSubmitEditing={submitForm}
+      />
+      {!isNewAccount && (
+        <Button
+          variant="plain"
+          size="small"
+          label={t('account.access.forgotPassword')}
+          style={styles.forgotPassword}
+          onPress={openPasswordReset}
+        />
+      )}
+      <FormErrorBanner message={errorMessage} />
+      <View style={styles.actions}>
+        <Button label={t(`account.${mode}`)} isBusy={isSubmitting} onPress={submitForm} />
+        <View style={styles.links}>
+          <AppText variant="secondary" color="textMuted">
+            {t(isNewAccount ? 'account.access.hasAccount' : 'account.access.noAccount')}
+          </AppText>
+          <Button
+            variant="plain"
+            size="small"
+            label={t(`account.${otherMode}`)}
+            isDisabled={isSubmitting}
+            onPress={() => onChangeMode(otherMode, getValues())}
+          />
+        </View>
+        {isNewAccount && <LegalNotice />}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  forgotPassword: { alignSelf: 'flex-end', marginTop: -spacing.lg, marginBottom: -spacing.sm },
+  actions: { gap: spacing.sm },
+  links: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center' },
+});
