@@ -31,7 +31,10 @@ interface OfflineAreasState {
   areas: OfflineArea[];
   /** By area id. Filled by `loadTileIndex`, so that launching the app lists no directory. */
   tileIndexes: Partial<Record<string, TileIndex>>;
+  /** As of the last `measureFreeSpace` or change to an area. Null if unknown. */
+  freeBytes: number | null;
   load(): Promise<void>;
+  measureFreeSpace(): void;
   loadTileIndex(areaId: string): Promise<void>;
   /** Pass a rejection to `getDownloadFailure`. */
   estimateDownload(route: LoadedRoute): Promise<DownloadPlan>;
@@ -74,6 +77,7 @@ export function createOfflineAreasStore({
     function updateArea(areaId: string, changes: Partial<OfflineArea>): void {
       set(({ areas }) => ({
         areas: areas.map((area) => (area.id === areaId ? { ...area, ...changes } : area)),
+        freeBytes: fileStore.getFreeBytes(),
       }));
       void storage.write(KEY_PREFIX + areaId, findArea(areaId));
     }
@@ -95,6 +99,7 @@ export function createOfflineAreasStore({
       await storage.write(KEY_PREFIX + area.id, { ...area, ...INTERRUPTED });
       await fileStore.deletePath(getAreaDirectory(area.id));
       await storage.remove(KEY_PREFIX + area.id);
+      get().measureFreeSpace();
     }
 
     async function runDownload(
@@ -139,6 +144,8 @@ export function createOfflineAreasStore({
     return {
       areas: [],
       tileIndexes: {},
+      freeBytes: null,
+      measureFreeSpace: () => set({ freeBytes: fileStore.getFreeBytes() }),
 
       async load() {
         const storedAreas = [...(await storage.readAll(KEY_PREFIX, offlineAreaSchema)).values()];
@@ -159,9 +166,10 @@ export function createOfflineAreasStore({
       },
 
       async downloadMap(route) {
-        const { pendingArea } = findRouteAreas(get().areas, route.id);
+        const { pendingArea, readyArea } = findRouteAreas(get().areas, route.id);
         if (!entitlement.getState().isPremium || (pendingArea && isInProgress(pendingArea))) return;
-        const area = pendingArea ?? createOfflineArea(services.createId(), route);
+        const createdAt = readyArea?.createdAt ?? new Date().toISOString();
+        const area = pendingArea ?? createOfflineArea(services.createId(), route, createdAt);
         if (!pendingArea) set(({ areas }) => ({ areas: [...areas, area] }));
         updateArea(area.id, { status: 'queued', failure: null });
         await enqueueDownload(() => startQueuedDownload(area.id, route));

@@ -5,8 +5,8 @@ import {
   type RouteAreas,
 } from '@/lib/offline/offline-area';
 
-export type MapStatus =
-  'none' | 'queued' | 'downloading' | 'paused' | 'failed' | 'ready' | 'gaps' | 'outdated';
+type PendingStatus = 'queued' | 'downloading' | 'paused' | 'failed';
+export type MapStatus = 'none' | PendingStatus | 'ready' | 'gaps' | 'outdated';
 
 /** Describes the map that the hiker would see offline, so a ready area outranks its refresh. */
 export function getMapStatus(
@@ -19,6 +19,7 @@ export function getMapStatus(
   return isOutdated ? 'outdated' : 'ready';
 }
 
-function getPendingStatus(area: OfflineArea): MapStatus {
-  return area.failure === 'interrupted' ? 'paused' : area.status;
+export function getPendingStatus({ status, failure }: OfflineArea): PendingStatus {
+  if (status === 'queued' || status === 'downloading') return status;
+  return failure === 'interrupted' ? 'paused' : 'failed';
 }

@@ -37,6 +37,8 @@ export const offlineAreaSchema = z.object({
   storedTileCount: z.int(),
   status: z.enum(['queued', 'downloading', 'ready', 'failed']),
   failure: downloadFailureSchema.nullable(),
+  /** Of the route's first area, so that a refresh keeps its position in the list. */
+  createdAt: z.iso.datetime(),
   downloadedAt: z.iso.datetime().nullable(),
 });
 
@@ -49,7 +51,7 @@ export interface RouteAreas {
   pendingArea: OfflineArea | undefined;
 }
 
-export function createOfflineArea(id: string, route: LoadedRoute): OfflineArea {
+export function createOfflineArea(id: string, route: LoadedRoute, createdAt: string): OfflineArea {
   return {
     id,
     routeId: route.id,
@@ -63,6 +65,7 @@ export function createOfflineArea(id: string, route: LoadedRoute): OfflineArea {
     storedTileCount: 0,
     status: 'queued',
     failure: null,
+    createdAt,
     downloadedAt: null,
   };
 }

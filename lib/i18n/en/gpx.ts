@@ -5,7 +5,8 @@ export const gpx = {
   chooseAnotherFile: 'Choose another file',
   pickFailed: 'That file couldn’t be opened. Save it to this phone and try again.',
   unknownAscent: 'Unknown',
-  noElevation: 'This file has no heights, so ascent is unknown and walking times assume flat ground.',
+  noElevation:
+    'This file has no heights, so ascent is unknown and walking times assume flat ground.',
   gapNote: 'The tracks don’t all meet. Gaps of up to {{distance}} are joined by a straight line.',
   error: {
     tooLarge: {
@@ -118,7 +119,8 @@ export const gpx = {
     matchTitle: 'This track follows the trek',
     matchMessage:
       'Your places, nights and bookings move onto it, and off-route alerts start at {{distance}}.',
-    reversedNote: 'The file runs the other way, so it has been turned round. Plans keep their direction.',
+    reversedNote:
+      'The file runs the other way, so it has been turned round. Plans keep their direction.',
     bypassedNote: 'This track passes over {{distance}} from {{names}}. Check those nights.',
     use: 'Use this track',
     added: 'Exact track added',

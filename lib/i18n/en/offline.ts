@@ -42,7 +42,6 @@ export const offline = {
   estimate: {
     loading: 'Working out the size',
     size: 'Estimated size',
-    freeSpace: 'Free on this phone',
     coverage:
       'Covers {{width}} on each side of the whole trek and works with no signal. Use Wi-Fi if you can, and keep Hutline open until it finishes.',
     failedTitle: 'Can’t download this map',
@@ -52,10 +51,7 @@ export const offline = {
   },
   progress: {
     label: 'Map download',
-    download: '{{percent}}% · {{size}} so far',
-    refresh: 'Refreshing · {{percent}}%. Your current map stays until the new one is complete.',
-    tilesKept: 'What is already downloaded is kept.',
-    mapKept: 'Your current map is unchanged.',
+    mapKept: 'Your current map stays until the new one is complete.',
   },
   failure: {
     interrupted: 'The download is paused.',
@@ -74,7 +70,9 @@ export const offline = {
   deleteTitle: 'Delete this map?',
   deleteMessage: 'You’ll need a connection and Premium to download it again.',
   deleteFailed: 'The map couldn’t be deleted completely.',
-  storage: { used: 'Offline maps', free: 'Free on this phone' },
+  usedSpace: 'Used by maps',
+  freeSpace: 'Free on this phone',
+  routeFailed: 'This trek couldn’t be loaded.',
   empty: {
     title: 'No offline maps yet',
     message: 'Open a trek and tap “Download map” to see it with no signal.',

@@ -65,7 +65,8 @@ export const gpx: typeof english = {
   import: {
     title: 'Importer un trek',
     emptyTitle: 'Tous les treks du monde',
-    emptyMessage: 'Choisissez un fichier GPX issu d’un topoguide, du site d’un parc ou de votre GPS.',
+    emptyMessage:
+      'Choisissez un fichier GPX issu d’un topoguide, du site d’un parc ou de votre GPS.',
     defaultName: 'Mon trek',
     tracksTitle: 'Quel tracé est votre trek ?',
     tracksNote: 'Ce fichier contient des traces qui ne se rejoignent pas, comme des variantes.',
@@ -128,7 +129,8 @@ export const gpx: typeof english = {
     matchTitle: 'Cette trace suit le trek',
     matchMessage:
       'Vos lieux, nuits et réservations y sont reportés, et les alertes de sortie d’itinéraire se déclenchent à {{distance}}.',
-    reversedNote: 'Le fichier va dans l’autre sens : il a été inversé. Vos projets gardent leur sens.',
+    reversedNote:
+      'Le fichier va dans l’autre sens : il a été inversé. Vos projets gardent leur sens.',
     bypassedNote: 'Cette trace passe à plus de {{distance}} de : {{names}}. Vérifiez ces nuits.',
     use: 'Utiliser cette trace',
     added: 'Trace exacte ajoutée',

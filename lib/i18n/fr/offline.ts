@@ -44,7 +44,6 @@ export const offline: typeof english = {
   estimate: {
     loading: 'Calcul de la taille',
     size: 'Taille estimée',
-    freeSpace: 'Espace libre',
     coverage:
       'Couvre {{width}} de chaque côté du trek et fonctionne sans réseau. Préférez le Wi-Fi et laissez Hutline ouvert jusqu’à la fin.',
     failedTitle: 'Téléchargement impossible',
@@ -54,10 +53,7 @@ export const offline: typeof english = {
   },
   progress: {
     label: 'Téléchargement de la carte',
-    download: '{{percent}} % · déjà {{size}}',
-    refresh: 'Actualisation · {{percent}} %. Votre carte actuelle reste disponible jusqu’à la fin.',
-    tilesKept: 'La partie déjà téléchargée est conservée.',
-    mapKept: 'Votre carte actuelle reste inchangée.',
+    mapKept: 'Votre carte actuelle reste disponible jusqu’à la fin.',
   },
   failure: {
     interrupted: 'Le téléchargement est en pause.',
@@ -78,7 +74,9 @@ export const offline: typeof english = {
   deleteTitle: 'Supprimer cette carte ?',
   deleteMessage: 'Il vous faudra une connexion et Premium pour la télécharger à nouveau.',
   deleteFailed: 'La carte n’a pas pu être entièrement supprimée.',
-  storage: { used: 'Cartes hors ligne', free: 'Espace libre' },
+  usedSpace: 'Espace utilisé',
+  freeSpace: 'Espace libre',
+  routeFailed: 'Impossible de charger ce trek.',
   empty: {
     title: 'Aucune carte hors ligne',
     message: 'Ouvrez un trek et touchez « Télécharger la carte » pour la consulter sans réseau.',

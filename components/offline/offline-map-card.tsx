@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MAP_STATUS_STYLES } from '@/components/offline/map-status-style';
+import { PendingAreaPanel } from '@/components/offline/pending-area-panel';
+import { ReadyAreaPanel } from '@/components/offline/ready-area-panel';
+import type { MapDownload } from '@/components/offline/use-map-download';
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { CoverArt } from '@/components/ui/cover-art';
+import { Pill } from '@/components/ui/pill';
+import { spacing } from '@/constants/theme';
+import { BYTES_PER_MB } from '@/lib/offline/offline-area';
+import { joinDetails } from '@/lib/plan/plan-labels';
+import { useFormatter } from '@/stores/use-formatter';
+import { useOfflineMap } from '@/stores/use-offline-map';
+import { useRoute } from '@/stores/use-routes';
+
+/** One route's map, with its size, status and actions. */
+export function OfflineMapCard({ download }: { download: MapDownload }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormatter();
+  const route = useRoute(download.routeId);
+  const { status, readyArea, pendingArea } = useOfflineMap(download.routeId);
+  const sizeMb = (readyArea ?? pendingArea)?.sizeMb ?? 0;
+  const date = readyArea?.downloadedAt ? format.formatDate(readyArea.downloadedAt) : null;
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <CoverArt
+          profileM={route?.profileM}
+          landscape={route?.landscapes[0]}
+          seed={download.routeId}
+          style={styles.cover}
+        />
+        <View style={styles.titles}>
+          <AppText role="heading" variant="bodyStrong">
+            {route?.name ?? t('offline.unknownRoute')}
+          </AppText>
+          <AppText variant="secondary" color="textMuted">
+            {joinDetails([format.formatFileSize(sizeMb * BYTES_PER_MB), date])}
+          </AppText>
+          <Pill label={t(`offline.badge.${status}`)} {...MAP_STATUS_STYLES[status]} />
+        </View>
+      </View>
+      {pendingArea && (
+        <PendingAreaPanel
+          area={pendingArea}
+          isRefresh={readyArea !== undefined}
+          onResume={download.resumeDownload}
+        />
+      )}
+      {readyArea && !pendingArea && (
+        <ReadyAreaPanel
+          area={readyArea}
+          status={status}
+          onRefresh={route && download.requestEstimate}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  cover: { width: 68, height: 68, borderRadius: 16 },
+  titles: { flex: 1, alignItems: 'flex-start', gap: spacing.xxs },
+});
