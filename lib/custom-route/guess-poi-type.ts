@@ -4,13 +4,15 @@ import type { GpxWaypoint } from '@/lib/gpx/gpx-types';
 /** A viewpoint promises no bed, water or food, which makes it the safe type for the unknown. */
 const DEFAULT_POI_TYPE: PoiType = 'viewpoint';
 
+const EMERGENCY_ONLY_PATTERN = /^emergency (use|shelter)/i;
+
 /**
  * Matched against lower-case text without accents. The first match wins, so "Hut turnoff" and
  * "No water" promise nothing, "Emergency hut" is a shelter and "Hut tent platforms" is a camp.
  */
 const TYPE_PATTERNS: [PoiType, RegExp][] = [
   ['viewpoint', /\b(no|not|non|kein) (camp|water|drink|potab|trinkwasser)|\b(ruine?s?|sauna)\b/],
-  ['viewpoint', /\b(junction|turn ?off|bifurcation|abzweig\w*|bivio|latrine)\b/],
+  ['viewpoint', /\b(junction|turn ?off|bifurcation|abzweig\w*|bivio)\b|^(toilets?|latrine|wc)\b/],
   ['water', /\b(drinking water|water (source|tank|tap|point)|potable|potabile|trinkwasser)\b/],
   ['transport', /\b(bus|parking|car ?park|parkplatz|ferry|shuttle|navette)\b/],
   ['camp', /\b(camp(s|ing|site|ground|eggio)?|acampada|tents?|bivouac|zeltplatz|campingplatz)\b/],
@@ -26,6 +28,7 @@ const TYPE_PATTERNS: [PoiType, RegExp][] = [
 
 /** The category that the file's author chose outranks the name, and the name outranks the icon. */
 export function guessPoiType(waypoint: GpxWaypoint): PoiType {
+  if (EMERGENCY_ONLY_PATTERN.test(waypoint.description ?? '')) return 'shelter';
   for (const text of [waypoint.type, waypoint.name, waypoint.symbol]) {
     const normalizedText = (text ?? '')
       .normalize('NFD')

@@ -5,6 +5,7 @@ import {
   getChainDistanceKm,
   getGapsM,
   MAX_GAP_M,
+  MAX_GAP_SHARE,
   type TrackChain,
   type TrackPart,
 } from '@/lib/custom-route/track-chains';
@@ -29,8 +30,7 @@ export interface RouteCandidate {
 
 export const MAX_TRACK_COUNT = 1000;
 export const MAX_ROUTE_KM = 10_000;
-/** Gaps up to this share of the walked distance can be boat or bus transfers. */
-const MAX_TRANSFER_SHARE = 0.2;
+const MIN_DOMINANT_SHARE = 0.75;
 
 /** Returns at least one candidate, the most likely first. Throws `GpxError`. */
 export function findRouteCandidates(document: GpxDocument): RouteCandidate[] {
@@ -42,7 +42,7 @@ export function findRouteCandidates(document: GpxDocument): RouteCandidate[] {
   }
 
   const chains = buildTrackChains(parts);
-  const candidates = chains.map((chain) => createCandidate(chain, false));
+  const candidates = chains.flatMap(addDominantPart).map((chain) => createCandidate(chain, false));
   if (chains.length > 1 && hasOnlyTransferGaps(parts)) {
     candidates.push(createCandidate(parts, true));
   }
@@ -81,8 +81,16 @@ function clearPlaceholderAltitudes(points: GpxPoint[]): GpxPoint[] {
   return isPlaceholder ? points.map((point) => ({ ...point, altM: null })) : points;
 }
 
+/** A track that meets a much longer one at its end may be a side trip, so both are offered. */
+function addDominantPart(chain: TrackChain): TrackChain[] {
+  const minDistanceKm = getChainDistanceKm(chain) * MIN_DOMINANT_SHARE;
+  const dominantPart = chain.find((part) => part.line.distanceKm >= minDistanceKm);
+  return dominantPart && chain.length > 1 ? [chain, [dominantPart]] : [chain];
+}
+
+/** Gaps that are small in relation to the whole file can be boat or bus transfers. */
 function hasOnlyTransferGaps(parts: TrackPart[]): boolean {
-  return sum(getGapsM(parts)) / 1000 <= getChainDistanceKm(parts) * MAX_TRANSFER_SHARE;
+  return sum(getGapsM(parts)) / 1000 <= getChainDistanceKm(parts) * MAX_GAP_SHARE;
 }
 
 function createCandidate(chain: TrackChain, isWholeFile: boolean): RouteCandidate {

@@ -4,6 +4,7 @@ import { isOvernightPoi } from '@/lib/plan/plan-pois';
 
 /** An overnight POI ends a stage only if that stage is at least this share of the daily limit. */
 const MIN_DAILY_SHARE = 0.4;
+const MAX_STOP_DETOUR_M = 1000;
 
 /** One stage per track. A track shorter than the minimum stage joins its neighbour. */
 export function getStageEndsFromTracks(trackEndKms: number[]): number[] {
@@ -28,8 +29,9 @@ export function getStageEndsFromDailyLimit(
   pois: Poi[],
 ): number[] {
   const overnightKms = pois
-    .filter((poi) => isOvernightPoi(poi) && isValidStageRange(poi.routeKm, distanceKm))
-    .map((poi) => poi.routeKm);
+    .filter((poi) => isOvernightPoi(poi) && poi.distanceFromLineM <= MAX_STOP_DETOUR_M)
+    .map((poi) => poi.routeKm)
+    .filter((routeKm) => isValidStageRange(routeKm, distanceKm));
 
   function getNextEndKm(startKm: number, stageIndex: number): number {
     const remainingKm = distanceKm - startKm;

@@ -19,6 +19,8 @@ export type TrackChain = TrackPart[];
 const SAME_LOCATION_RADIUS_M = 250;
 /** The largest gap that is bridged, such as the walk across a village between two days. */
 export const MAX_GAP_M = 2000;
+/** A gap must also be small in relation to the tracks that it joins. */
+export const MAX_GAP_SHARE = 0.2;
 const JUNCTION_RADIUS_M = 50;
 const MIN_LOOP_KM = 1;
 const MAX_CHAIN_COUNT = 50;
@@ -29,7 +31,7 @@ export function buildTrackChains(parts: TrackPart[]): TrackChain[] {
   const predecessors = new Map(
     remainingParts.map((part, index, all) => [
       part,
-      all.slice(0, index).filter((previous) => isContinuation(previous, getStart(part))),
+      all.slice(0, index).filter((previous) => isContinuation(previous, part)),
     ]),
   );
 
@@ -64,10 +66,12 @@ function isOnPart(part: TrackPart, point: GeoPoint): boolean {
 }
 
 /** A part that starts on `previous`, short of its end, is a branch and not the next stage. */
-function isContinuation(previous: TrackPart, nextStart: GeoPoint): boolean {
-  const gapM = getDistanceM(getEnd(previous), nextStart);
+function isContinuation(previous: TrackPart, next: TrackPart): boolean {
+  const gapM = getDistanceM(getEnd(previous), getStart(next));
   if (gapM <= SAME_LOCATION_RADIUS_M) return true;
-  return gapM <= MAX_GAP_M && !isOnPart(previous, nextStart);
+  const shorterPartM = Math.min(previous.line.distanceKm, next.line.distanceKm) * 1000;
+  const maxGapM = Math.min(MAX_GAP_M, shorterPartM * MAX_GAP_SHARE);
+  return gapM <= maxGapM && !isOnPart(previous, getStart(next));
 }
 
 /** Nothing is appended to a closed chain, or a loop stored as `trk` and `rte` would double. */
@@ -83,7 +87,7 @@ function orientParts(parts: TrackPart[]): TrackPart[] {
     const previous = orientedParts[orientedParts.length - 1];
     const isBackwards =
       getDistanceM(getEnd(previous), getEnd(part)) <= SAME_LOCATION_RADIUS_M &&
-      !isContinuation(previous, getStart(part)) &&
+      !isContinuation(previous, part) &&
       projectPoint(previous.line, getStart(part)).distanceM > SAME_LOCATION_RADIUS_M;
     orientedParts.push(
       isBackwards ? { ...part, line: createRouteLine([...part.line.points].reverse()) } : part,
@@ -113,7 +117,7 @@ function mergeChains(chains: TrackChain[]): TrackChain[] {
   const openChains = chains.filter((chain) => !isClosedChain(chain));
   for (const head of openChains) {
     const tail = openChains.find(
-      (chain) => chain !== head && isContinuation(head[head.length - 1], getStart(chain[0])),
+      (chain) => chain !== head && isContinuation(head[head.length - 1], chain[0]),
     );
     if (tail) {
       const otherChains = chains.filter((chain) => chain !== head && chain !== tail);
