@@ -81,9 +81,7 @@ export function createCustomRoutesStore({
 
     async updateRoute(routeId, changes) {
       const { items, save } = records.customRoute.getState();
-      if (!(routeId in items)) return;
-      const { id, updatedAt, ...data } = items[routeId];
-      await save(id, { ...data, ...changes });
+      if (routeId in items) await save(routeId, { ...items[routeId], ...changes });
     },
 
     deleteRoute,

@@ -49,7 +49,14 @@ export function createRoutesStore({ catalog, records, tracks }: Dependencies): R
     const track =
       routeId in customRoutes ? customRoutes[routeId] : findExactTrack(customRoutes, routeId);
     const trackRevision = track && records.trackRevisions.getState()[track.id];
-    return [catalogRoute?.updatedAt, track?.id, track?.updatedAt, trackRevision].join('/');
+    const detailVersion = catalog.getState().detailVersions[routeId];
+    return [
+      catalogRoute?.updatedAt,
+      detailVersion,
+      track?.id,
+      track?.updatedAt,
+      trackRevision,
+    ].join('/');
   }
 
   async function readLine({ id, pointCount }: CustomRoute): Promise<RouteLine> {

@@ -1,27 +1,27 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-export type AsyncResult<T> =
-  { status: 'loading' } | { status: 'error'; error: unknown } | { status: 'ready'; value: T };
+type Outcome<T> = { status: 'error'; error: unknown } | { status: 'ready'; value: T };
 
-/** Calls `load` on mount and whenever `key` changes. A result for an earlier key is discarded. */
+export type AsyncResult<T> = (Outcome<T> | { status: 'loading' }) & { retry: () => void };
+
+/** Calls `load` on mount, when `key` changes and on `retry`. A superseded result is discarded. */
 export function useAsyncResult<T>(key: unknown, load: () => Promise<T>): AsyncResult<T> {
-  const [settled, setSettled] = useState<{ key: unknown; result: AsyncResult<T> }>();
+  const [settled, setSettled] = useState<{ key: unknown; outcome: Outcome<T> } | null>(null);
+  const outcome = settled !== null && settled.key === key ? settled.outcome : null;
+  const isLoading = outcome === null;
   const startLoad = useEffectEvent(load);
 
   useEffect(() => {
+    if (!isLoading) return;
     let isCurrent = true;
-    function settleResult(result: AsyncResult<T>): void {
-      if (isCurrent) setSettled({ key, result });
-    }
-
     startLoad().then(
-      (value) => settleResult({ status: 'ready', value }),
-      (error: unknown) => settleResult({ status: 'error', error }),
+      (value) => isCurrent && setSettled({ key, outcome: { status: 'ready', value } }),
+      (error: unknown) => isCurrent && setSettled({ key, outcome: { status: 'error', error } }),
     );
     return () => {
       isCurrent = false;
     };
-  }, [key]);
+  }, [key, isLoading]);
 
-  return settled && settled.key === key ? settled.result : { status: 'loading' };
+  return { ...(outcome ?? { status: 'loading' }), retry: () => setSettled(null) };
 }

@@ -11,7 +11,7 @@ export function useDeleteCustomRoute(route: Route): () => Promise<void> {
   const { t } = useTranslation();
   const router = useRouter();
   const showToast = useToast();
-  const { customRoutes, offlineAreas, plans, services } = useStores();
+  const { customRoutes, offlineAreas, plans, recording, services } = useStores();
   const planIds = useRecords('plan')
     .filter((plan) => plan.routeId === route.id)
     .map((plan) => plan.id);
@@ -29,6 +29,11 @@ export function useDeleteCustomRoute(route: Route): () => Promise<void> {
   }
 
   return async () => {
+    const recordedPlanId = recording.getState().recording?.planDay?.planId;
+    if (planIds.some((planId) => planId === recordedPlanId)) {
+      showToast(t('gpx.custom.deleteWhileRecording'));
+      return;
+    }
     if (!(await confirmDelete())) return;
     router.dismissTo('/plans');
     await Promise.all(planIds.map((planId) => plans.getState().deletePlan(planId)));

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -24,18 +24,12 @@ export function DownloadEstimate({ routeId, onStart }: DownloadEstimateProps): R
   const { t } = useTranslation();
   const format = useFormatter();
   const { offlineAreas, routes } = useStores();
-  const [attemptCount, setAttemptCount] = useState(0);
-  const result = useAsyncResult(attemptCount, async () => {
+  const result = useAsyncResult(routeId, async () => {
     const route = await routes.getState().loadRoute(routeId);
     return { route, ...(await offlineAreas.getState().estimateDownload(route)) };
   });
   const retryButton = (
-    <Button
-      variant="secondary"
-      icon="refresh"
-      label={t('common.retry')}
-      onPress={() => setAttemptCount(attemptCount + 1)}
-    />
+    <Button variant="secondary" icon="refresh" label={t('common.retry')} onPress={result.retry} />
   );
 
   if (result.status === 'loading') {

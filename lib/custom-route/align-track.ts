@@ -2,6 +2,7 @@ import { min, range, sum } from 'd3-array';
 
 import type { LoadedRoute } from '@/lib/catalog/loaded-route';
 import { locateOnTrack } from '@/lib/custom-route/exact-track';
+import type { RouteCandidate } from '@/lib/custom-route/route-candidates';
 import { getDistanceM, type GeoPoint } from '@/lib/geo/geo-point';
 import { getPointAtKm, sliceLine } from '@/lib/geo/line-queries';
 import { projectPoint } from '@/lib/geo/project-point';
@@ -23,6 +24,18 @@ const SAME_END_RADIUS_M = 300;
 const MIN_MATCHED_SHARE = 0.7;
 const MIN_LENGTH_RATIO = 0.7;
 const MAX_LENGTH_RATIO = 1.5;
+
+/** Returns the first candidate that aligns with `outline`, or else the most likely one. */
+export function alignBestCandidate(
+  outline: LoadedRoute,
+  candidates: RouteCandidate[],
+): { candidate: RouteCandidate; alignment: TrackAlignment } {
+  const results = candidates.map((candidate) => ({
+    candidate,
+    alignment: alignTrack(outline, candidate.line),
+  }));
+  return results.find(({ alignment }) => alignment.status === 'aligned') ?? results[0];
+}
 
 /** Gives `track` the direction, start and finish of `outline`, or says why it is another route. */
 export function alignTrack(outline: LoadedRoute, track: RouteLine): TrackAlignment {

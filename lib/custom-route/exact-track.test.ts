@@ -29,15 +29,13 @@ function buildClosedOutline(...vertices: Vertex[]): LoadedRoute {
   const stageEndKms = vertices
     .slice(1)
     .map((_, index) => buildRouteLine(...vertices.slice(0, index + 2)).distanceKm);
-  const pois = vertices
-    .slice(1, -1)
-    .map(([northKm, eastKm], index) =>
-      buildPoi({
-        id: buildId(index + 10),
-        routeKm: stageEndKms[index],
-        ...getRoutePosition(northKm, eastKm * 1000),
-      }),
-    );
+  const pois = vertices.slice(1, -1).map(([northKm, eastKm], index) =>
+    buildPoi({
+      id: buildId(index + 10),
+      routeKm: stageEndKms[index],
+      ...getRoutePosition(northKm, eastKm * 1000),
+    }),
+  );
   const route = buildLoadedRoute({ isLoop: true, lineToleranceM: 1000, stageEndKms, pois });
   return { ...route, line: buildRouteLine(...vertices) };
 }

@@ -29,10 +29,10 @@ export function suggestRouteName(
   documentName: string | null,
   candidate: RouteCandidate,
   fileName: string,
-): string {
+): string | null {
   const trackName = candidate.trackEndKms.length === 1 ? candidate.name : null;
   const name = documentName ?? trackName ?? getTitleFromFileName(fileName);
-  return cleanText(name, MAX_NAME_LENGTH) ?? '';
+  return cleanText(name, MAX_NAME_LENGTH);
 }
 
 export function buildCustomRouteData(

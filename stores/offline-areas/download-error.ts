@@ -1,3 +1,4 @@
+import { ApiError, hasErrorCode, SignedOutError } from '@/lib/api/api-errors';
 import type { DownloadFailure } from '@/lib/offline/offline-area';
 
 export class DownloadError extends Error {
@@ -12,5 +13,8 @@ export class DownloadError extends Error {
 
 export function getDownloadFailure(error: unknown): DownloadFailure {
   if (error instanceof DownloadError) return error.failure;
-  return 'connection';
+  if (hasErrorCode(error, 'tilesNotConfigured')) return 'unavailable';
+  // Resuming asks the hiker to sign in again.
+  if (error instanceof SignedOutError || hasErrorCode(error, 'unauthorized')) return 'interrupted';
+  return error instanceof ApiError ? 'server' : 'connection';
 }

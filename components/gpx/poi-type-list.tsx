@@ -1,0 +1,83 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { usePlanLabels } from '@/components/planner/use-plan-labels';
+import { ActionSheet } from '@/components/ui/action-sheet';
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { POI_STYLES } from '@/components/ui/poi-style';
+import { SectionHeader } from '@/components/ui/section-header';
+import { spacing } from '@/constants/theme';
+import type { Poi, PoiType } from '@/lib/api/generated/types.gen';
+import { zPoiType } from '@/lib/api/generated/zod.gen';
+import { joinDetails } from '@/lib/plan/plan-labels';
+
+/** A route can have 2,000 POIs, and the list scrolls inside its parent. */
+const PAGE_SIZE = 40;
+
+interface PoiTypeListProps {
+  title?: string;
+  pois: Poi[];
+  onChangeType: (poi: Poi, type: PoiType) => void;
+}
+
+export function PoiTypeList({ title, pois, onChangeType }: PoiTypeListProps): ReactElement {
+  const { t } = useTranslation();
+  const labels = usePlanLabels();
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const [editedPoi, setEditedPoi] = useState<Poi | null>(null);
+
+  return (
+    <View style={styles.section}>
+      <View>
+        {title ? <SectionHeader title={title} /> : null}
+        <AppText variant="secondary" color="textMuted" style={styles.hint}>
+          {t('gpx.pois.hint')}
+        </AppText>
+      </View>
+      <ListGroup>
+        {pois.slice(0, visibleCount).map((poi) => (
+          <ListRow
+            key={poi.id}
+            title={poi.name}
+            subtitle={joinDetails([
+              t(`common.poiType.${poi.type}`),
+              labels.formatWaymark(poi.routeKm),
+            ])}
+            hasChevron
+            onPress={() => setEditedPoi(poi)}
+            {...POI_STYLES[poi.type]}
+          />
+        ))}
+      </ListGroup>
+      {pois.length > visibleCount && (
+        <Button
+          variant="plain"
+          size="small"
+          label={t('gpx.pois.showMore', { count: pois.length - visibleCount })}
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+      <ActionSheet
+        isOpen={editedPoi !== null}
+        onClose={() => setEditedPoi(null)}
+        title={editedPoi?.name ?? ''}
+        subtitle={t('gpx.pois.typeQuestion')}
+        actions={zPoiType.options.map((type) => ({
+          ...POI_STYLES[type],
+          label: t(`common.poiType.${type}`),
+          isChecked: type === editedPoi?.type,
+          onPress: () => editedPoi && onChangeType(editedPoi, type),
+        }))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+  hint: { paddingHorizontal: spacing.xs },
+});
