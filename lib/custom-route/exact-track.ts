@@ -15,6 +15,7 @@ import type { Projection } from '@/lib/geo/project-point';
 import type { RouteLine } from '@/lib/geo/route-line';
 import { clamp } from '@/lib/math';
 import { MIN_STAGE_KM } from '@/lib/plan/plan-limits';
+import { MAX_DETOUR_M } from '@/lib/plan/plan-pois';
 import type { CustomRoute } from '@/lib/records/record-types';
 
 const PASS_MARGIN_M = 200;
@@ -64,6 +65,12 @@ export function applyExactTrack(outline: LoadedRoute, track: RouteLine): LoadedR
     lineToleranceM: 0,
     source: 'exactTrack',
   };
+}
+
+/** Returns the stage ends that are out of reach of the line, as when a track takes a variant. */
+export function findBypassedStops({ stages, pois }: LoadedRoute): Poi[] {
+  const stopIds = new Set(stages.map((stage) => stage.toPoiId));
+  return pois.filter((poi) => stopIds.has(poi.id) && poi.distanceFromLineM > MAX_DETOUR_M);
 }
 
 function locateStageEnds(outline: LoadedRoute, track: RouteLine, trackPois: Poi[]): number[] {
