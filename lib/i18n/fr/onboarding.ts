@@ -1,3 +1,40 @@
 import type { onboarding as english } from '@/lib/i18n/en/onboarding';
 
-export const onboarding: typeof english = {};
+export const onboarding: typeof english = {
+  progress: 'Étape {{number}} sur {{total}}',
+  understand: 'J’ai compris',
+  signIn: 'Se connecter',
+  steps: {
+    time: { title: 'Quand partez-vous ?', subtitle: 'Trois questions, et Hutline classe les treks pour vous.' },
+    landscapes: { title: 'Quels paysages voulez-vous traverser ?', subtitle: 'Choisissez-en autant que vous voulez.' },
+    effort: { title: 'Quel effort, quel isolement ?', subtitle: 'Vous pourrez tout modifier dans Profil.' },
+    safety: { title: 'Avant de partir', subtitle: 'Prenez le temps de lire ceci.' },
+  },
+  preferencesTitle: 'Préférences de trek',
+  duration: 'Jours de marche',
+  minDays: 'Au moins',
+  maxDays: 'Au plus',
+  dayRange: '{{minDays}}–{{maxDays}} jours',
+  daysOrMore: '{{days}} jours et +',
+  months: 'Mois',
+  anyMonth: 'Toute l’année',
+  landscapes: 'Paysages',
+  difficulty: 'Difficulté maximale',
+  difficultyHints: {
+    easy: 'Bons sentiers et montées douces.',
+    moderate: 'Jusqu’aux sentiers irréguliers et aux montées soutenues.',
+    hard: 'Jusqu’aux longues journées raides par de hauts cols.',
+    expert: 'Jusqu’aux passages rocheux, exposés ou en haute altitude.',
+  },
+  remoteness: 'Isolement maximal',
+  remotenessLevels: { 1: 'De village en village', 2: 'Près des vallées', 3: 'Arrière-pays', 4: 'Isolé', 5: 'Pleine nature' },
+  remotenessHints: {
+    1: 'Une route et un commerce chaque jour.',
+    2: 'Un village ou une route presque chaque jour.',
+    3: 'À un ou deux jours de la première route.',
+    4: 'Plusieurs jours sans route, avec peu de réseau.',
+    5: 'En autonomie, à plusieurs jours des secours.',
+  },
+  fitness: 'Votre forme',
+  fitnessHint: 'Ajuste les temps de marche affichés.',
+};

@@ -1,0 +1,39 @@
+import type { TFunction } from 'i18next';
+
+import type { Route } from '@/lib/api/generated/types.gen';
+import type { Formatter } from '@/lib/format/formatter';
+import type { Measure } from '@/lib/format/measure-formatter';
+
+import { type DayRange, MONTHS, REMOTENESS_LEVELS } from './route-traits';
+
+const OUTLINE_ROUNDING_STEP = 50;
+
+export function formatDayRange(t: TFunction, { minDays, maxDays }: DayRange): string {
+  if (minDays === maxDays) return t('common.dayCount', { count: minDays });
+  return t('onboarding.dayRange', { minDays, maxDays });
+}
+
+export function formatSeason(t: TFunction, format: Formatter, months: readonly number[]): string {
+  return months.length === MONTHS.length ? t('route.allYear') : format.formatMonthRanges(months);
+}
+
+export function formatRemoteness(t: TFunction, remoteness: number): string {
+  return t(`onboarding.remotenessLevels.${REMOTENESS_LEVELS[remoteness - 1]}`);
+}
+
+export function formatLocation(format: Formatter, { region, countryCode }: Route): string {
+  return `${region} · ${format.formatCountry(countryCode)}`;
+}
+
+/** An ascent or descent on `route`: a dash when unknown, rounded and marked "≈" on an outline. */
+export function getClimbMeasure(format: Formatter, route: Route, metres: number): Measure {
+  if (route.profileM.length === 0) return { value: '–', unit: '' };
+  if (route.lineToleranceM === 0) return format.getElevationMeasure(metres);
+  const stepCount = Math.round(format.convertFromM(metres) / OUTLINE_ROUNDING_STEP);
+  return { value: `≈${format.formatNumber(stepCount * OUTLINE_ROUNDING_STEP)}`, unit: format.elevationUnit };
+}
+
+export function formatClimb(format: Formatter, route: Route, metres: number): string {
+  const { value, unit } = getClimbMeasure(format, route, metres);
+  return `${value} ${unit}`.trim();
+}
