@@ -24,14 +24,25 @@ export function DiscoverScreen(): ReactElement {
       title={t('common.tab.discover')}
       isScrollable={false}
       actions={
-        <Button variant="secondary" size="small" tone="text" icon={isComparing ? 'close' : 'compare-horizontal'} label={t(isComparing ? 'common.cancel' : 'discover.compare.title')} onPress={() => setIsComparing(!isComparing)} />
+        <Button
+          variant="secondary"
+          size="small"
+          tone="text"
+          icon={isComparing ? 'close' : 'compare-horizontal'}
+          label={t(isComparing ? 'common.cancel' : 'discover.compare.title')}
+          onPress={() => setIsComparing(!isComparing)}
+        />
       }
       footer={isComparing && <CompareTray />}
     >
       <SearchBar onOpenFilters={() => setFilterScope('all')} />
       <FilterChips onOpenFilter={setFilterScope} />
       <RouteList results={results} />
-      <FilterSheet scope={filterScope} resultCount={results.length} onClose={() => setFilterScope(null)} />
+      <FilterSheet
+        scope={filterScope}
+        resultCount={results.length}
+        onClose={() => setFilterScope(null)}
+      />
     </Screen>
   );
 }

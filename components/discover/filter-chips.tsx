@@ -12,7 +12,11 @@ import { useFormatter } from '@/stores/use-formatter';
 
 const SHEET_FILTER_NAMES = ['duration', 'months', 'fitness', 'landscapes', 'popularity'] as const;
 
-export function FilterChips({ onOpenFilter }: { onOpenFilter: (name: FilterName) => void }): ReactElement {
+export function FilterChips({
+  onOpenFilter,
+}: {
+  onOpenFilter: (name: FilterName) => void;
+}): ReactElement {
   const { t } = useTranslation();
   const format = useFormatter();
   const { filters, isSavedOnly, updateFilters, setIsSavedOnly } = useStore(useStores().discover);
@@ -22,18 +26,46 @@ export function FilterChips({ onOpenFilter }: { onOpenFilter: (name: FilterName)
     duration: formatDayRange(t, filters),
     months: months.length === 1 ? format.formatMonth(months[0]) : formatSeason(t, format, months),
     fitness: fitness ? t(`discover.filters.fitnessValue.${fitness}`) : '',
-    landscapes: landscapes.length === 1 ? t(`common.landscape.${landscapes[0]}`) : `${t('discover.filters.landscapes')} · ${landscapes.length}`,
+    landscapes:
+      landscapes.length === 1
+        ? t(`common.landscape.${landscapes[0]}`)
+        : `${t('discover.filters.landscapes')} · ${landscapes.length}`,
     popularity: t(`discover.filters.${popularity}`),
   };
 
   return (
-    <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false} style={styles.scroller} contentContainerStyle={styles.chips}>
-      <Chip role="checkbox" icon={isSavedOnly ? 'bookmark' : 'bookmark-outline'} label={t('discover.saved')} isSelected={isSavedOnly} onPress={() => setIsSavedOnly(!isSavedOnly)} />
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.chips}
+    >
+      <Chip
+        role="checkbox"
+        icon={isSavedOnly ? 'bookmark' : 'bookmark-outline'}
+        label={t('discover.saved')}
+        isSelected={isSavedOnly}
+        onPress={() => setIsSavedOnly(!isSavedOnly)}
+      />
       {SHEET_FILTER_NAMES.map((name) => {
         const isActive = activeNames.includes(name);
-        return <Chip key={name} label={isActive ? valueLabels[name] : t(`discover.filters.${name}`)} isSelected={isActive} onPress={() => onOpenFilter(name)} />;
+        return (
+          <Chip
+            key={name}
+            label={isActive ? valueLabels[name] : t(`discover.filters.${name}`)}
+            isSelected={isActive}
+            onPress={() => onOpenFilter(name)}
+          />
+        );
       })}
-      <Chip role="checkbox" icon="train" label={t('discover.filters.transport')} isSelected={needsTransportAccess} onPress={() => updateFilters({ needsTransportAccess: !needsTransportAccess })} />
+      <Chip
+        role="checkbox"
+        icon="train"
+        label={t('discover.filters.transport')}
+        isSelected={needsTransportAccess}
+        onPress={() => updateFilters({ needsTransportAccess: !needsTransportAccess })}
+      />
     </ScrollView>
   );
 }

@@ -26,15 +26,29 @@ export function FilterControl({ name }: { name: FilterName }): ReactElement {
     case 'duration':
       return <DayRangePicker value={filters} onChange={updateFilters} />;
     case 'months':
-      return <MonthPicker value={filters.months} onChange={(months) => updateFilters({ months })} />;
+      return (
+        <MonthPicker value={filters.months} onChange={(months) => updateFilters({ months })} />
+      );
     case 'landscapes':
-      return <LandscapePicker value={filters.landscapes} onChange={(landscapes) => updateFilters({ landscapes })} />;
+      return (
+        <LandscapePicker
+          value={filters.landscapes}
+          onChange={(landscapes) => updateFilters({ landscapes })}
+        />
+      );
     case 'fitness':
       return (
-        <PickerSection hint={t(`discover.filters.fitnessHints.${fitness}`, { distance: format.formatDistance(LOW_FITNESS_MAX_STAGE_KM) })}>
+        <PickerSection
+          hint={t(`discover.filters.fitnessHints.${fitness}`, {
+            distance: format.formatDistance(LOW_FITNESS_MAX_STAGE_KM),
+          })}
+        >
           <SegmentedControl
             label={t('discover.filters.fitness')}
-            options={[{ value: 'any', label: t('discover.filters.any') }, ...FITNESS_LEVELS.map((value) => ({ value, label: t(`common.fitness.${value}`) }))]}
+            options={[
+              { value: 'any', label: t('discover.filters.any') },
+              ...FITNESS_LEVELS.map((value) => ({ value, label: t(`common.fitness.${value}`) })),
+            ]}
             value={fitness}
             onChange={(value) => updateFilters({ fitness: value === 'any' ? null : value })}
           />
@@ -44,7 +58,10 @@ export function FilterControl({ name }: { name: FilterName }): ReactElement {
       return (
         <SegmentedControl
           label={t('discover.filters.popularity')}
-          options={POPULARITY_OPTIONS.map((value) => ({ value, label: t(`discover.filters.${value}`) }))}
+          options={POPULARITY_OPTIONS.map((value) => ({
+            value,
+            label: t(`discover.filters.${value}`),
+          }))}
           value={filters.popularity}
           onChange={(popularity) => updateFilters({ popularity })}
         />
@@ -52,7 +69,14 @@ export function FilterControl({ name }: { name: FilterName }): ReactElement {
     case 'transport':
       return (
         <ListGroup>
-          <ListRow role="checkbox" icon="train" title={t('discover.filters.transportOption')} subtitle={t('discover.filters.transportHint')} isChecked={filters.needsTransportAccess} onPress={() => updateFilters({ needsTransportAccess: !filters.needsTransportAccess })} />
+          <ListRow
+            role="checkbox"
+            icon="train"
+            title={t('discover.filters.transportOption')}
+            subtitle={t('discover.filters.transportHint')}
+            isChecked={filters.needsTransportAccess}
+            onPress={() => updateFilters({ needsTransportAccess: !filters.needsTransportAccess })}
+          />
         </ListGroup>
       );
   }

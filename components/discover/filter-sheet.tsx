@@ -7,7 +7,12 @@ import { PickerSection } from '@/components/preferences/picker-section';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { ModalSheet } from '@/components/ui/modal-sheet';
-import { clearFilters, FILTER_NAMES, type FilterName, getActiveFilterNames } from '@/lib/catalog/route-filters';
+import {
+  clearFilters,
+  FILTER_NAMES,
+  type FilterName,
+  getActiveFilterNames,
+} from '@/lib/catalog/route-filters';
 import { useStores } from '@/stores/stores-context';
 
 export type FilterScope = FilterName | 'all';
@@ -34,8 +39,17 @@ export function FilterSheet({ scope, resultCount, onClose }: FilterSheetProps): 
       title={t(`discover.filters.${isSingle ? scope : 'title'}`)}
       footer={
         <ButtonRow>
-          <Button variant="secondary" label={t('discover.filters.reset')} isDisabled={!canReset} onPress={() => updateFilters(clearFilters(filters, names))} />
-          <Button aria-live="polite" label={t('discover.filters.show', { count: resultCount })} onPress={onClose} />
+          <Button
+            variant="secondary"
+            label={t('discover.filters.reset')}
+            isDisabled={!canReset}
+            onPress={() => updateFilters(clearFilters(filters, names))}
+          />
+          <Button
+            aria-live="polite"
+            label={t('discover.filters.show', { count: resultCount })}
+            onPress={onClose}
+          />
         </ButtonRow>
       }
     >

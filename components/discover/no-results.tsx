@@ -17,7 +17,14 @@ export function NoResults(): ReactElement {
   const isFiltered = hasSearchCriteria(state);
 
   if (state.isSavedOnly && !isFiltered) {
-    return <EmptyState landscape="lakes" title={t('discover.noSaved')} message={t('discover.noSavedHint')} action={{ label: t('discover.showAll'), onPress: state.resetSearch }} />;
+    return (
+      <EmptyState
+        landscape="lakes"
+        title={t('discover.noSaved')}
+        message={t('discover.noSavedHint')}
+        action={{ label: t('discover.showAll'), onPress: state.resetSearch }}
+      />
+    );
   }
 
   return (
@@ -25,7 +32,11 @@ export function NoResults(): ReactElement {
       landscape="desert"
       title={t('discover.noMatch')}
       message={t('discover.noMatchHint')}
-      action={isFiltered ? { label: t('discover.resetFilters'), onPress: state.resetSearch } : { label: t('discover.preferencesTitle'), onPress: () => router.push('/preferences') }}
+      action={
+        isFiltered
+          ? { label: t('discover.resetFilters'), onPress: state.resetSearch }
+          : { label: t('discover.preferencesTitle'), onPress: () => router.push('/preferences') }
+      }
       secondaryAction={{ label: t('discover.importTitle'), onPress: importGpx }}
     />
   );

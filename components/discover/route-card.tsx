@@ -32,7 +32,12 @@ export function RouteCard({ route, score, isChecked, onPress }: RouteCardProps):
 
   return (
     <View style={styles.container}>
-      <Card isPadded={false} role={isSelectable ? 'checkbox' : 'link'} aria-checked={isChecked} onPress={() => onPress(route.id)}>
+      <Card
+        isPadded={false}
+        role={isSelectable ? 'checkbox' : 'link'}
+        aria-checked={isChecked}
+        onPress={() => onPress(route.id)}
+      >
         <RouteCover route={route} style={styles.cover} />
         <View style={styles.body}>
           <View>
@@ -42,19 +47,34 @@ export function RouteCard({ route, score, isChecked, onPress }: RouteCardProps):
             </AppText>
           </View>
           <View style={styles.stats}>
-            <CardStat icon="calendar-blank-outline" text={t('common.dayCount', { count: route.days })} />
+            <CardStat
+              icon="calendar-blank-outline"
+              text={t('common.dayCount', { count: route.days })}
+            />
             <CardStat icon="map-marker-distance" text={format.formatDistance(route.distanceKm)} />
-            <CardStat icon="arrow-top-right" text={ascent} label={`${t('common.ascent')} ${ascent}`} />
+            <CardStat
+              icon="arrow-top-right"
+              text={ascent}
+              label={`${t('common.ascent')} ${ascent}`}
+            />
           </View>
           <RoutePills route={route} />
         </View>
-        <Pill variant="glass" label={t('discover.match', { score: Math.round(score) })} style={styles.match} />
+        <Pill
+          variant="glass"
+          label={t('discover.match', { score: Math.round(score) })}
+          style={styles.match}
+        />
         {isSelectable && (
           <View style={[styles.corner, styles.check, { backgroundColor: colors.glass }]}>
             <CheckMark isChecked={isChecked} />
           </View>
         )}
-        {isChecked && <View style={[StyleSheet.absoluteFill, styles.outline, { borderColor: colors.primary }]} />}
+        {isChecked && (
+          <View
+            style={[StyleSheet.absoluteFill, styles.outline, { borderColor: colors.primary }]}
+          />
+        )}
       </Card>
       {!isSelectable && (
         <View style={styles.corner}>
@@ -65,7 +85,15 @@ export function RouteCard({ route, score, isChecked, onPress }: RouteCardProps):
   );
 }
 
-function CardStat({ icon, text, label }: { icon: IconName; text: string; label?: string }): ReactElement {
+function CardStat({
+  icon,
+  text,
+  label,
+}: {
+  icon: IconName;
+  text: string;
+  label?: string;
+}): ReactElement {
   return (
     <View role="group" aria-label={label} style={styles.stat}>
       <Icon name={icon} size={17} color="textMuted" />
@@ -82,6 +110,17 @@ const styles = StyleSheet.create({
   stat: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   match: { position: 'absolute', top: spacing.md, left: spacing.md },
   corner: { position: 'absolute', top: spacing.sm, right: spacing.sm },
-  check: { width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
-  outline: { borderRadius: radii.card, borderCurve: 'continuous', borderWidth: 2.5, pointerEvents: 'none' },
+  check: {
+    width: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+  },
+  outline: {
+    borderRadius: radii.card,
+    borderCurve: 'continuous',
+    borderWidth: 2.5,
+    pointerEvents: 'none',
+  },
 });

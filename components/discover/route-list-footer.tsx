@@ -12,8 +12,21 @@ export function RouteListFooter(): ReactElement {
   const importGpx = useImportGpx();
   return (
     <ListGroup>
-      <ListRow hasChevron icon="file-import-outline" title={t('discover.importTitle')} subtitle={t('discover.importHint')} onPress={importGpx} />
-      <ListRow hasChevron icon="heart-outline" tone="primary" title={t('discover.preferencesTitle')} subtitle={t('discover.preferencesHint')} onPress={() => router.push('/preferences')} />
+      <ListRow
+        hasChevron
+        icon="file-import-outline"
+        title={t('discover.importTitle')}
+        subtitle={t('discover.importHint')}
+        onPress={importGpx}
+      />
+      <ListRow
+        hasChevron
+        icon="heart-outline"
+        tone="primary"
+        title={t('discover.preferencesTitle')}
+        subtitle={t('discover.preferencesHint')}
+        onPress={() => router.push('/preferences')}
+      />
     </ListGroup>
   );
 }

@@ -46,13 +46,22 @@ export function RouteList({ results }: { results: RankedRoute[] }): ReactElement
       data={results}
       keyExtractor={({ route }) => route.id}
       renderItem={({ item: { route, score } }) => (
-        <RouteCard route={route} score={score} isChecked={isComparing ? comparedRouteIds.includes(route.id) : undefined} onPress={handleRoutePress} />
+        <RouteCard
+          route={route}
+          score={score}
+          isChecked={isComparing ? comparedRouteIds.includes(route.id) : undefined}
+          onPress={handleRoutePress}
+        />
       )}
       ListHeaderComponent={
         <>
           <OfflineBanner message={t('discover.offline')} style={styles.banner} />
           {hasSearchCriteria(state) && results.length > 0 && (
-            <SectionHeader title={t('discover.resultCount', { count: results.length })} action={{ label: t('discover.resetFilters'), onPress: state.resetSearch }} style={styles.count} />
+            <SectionHeader
+              title={t('discover.resultCount', { count: results.length })}
+              action={{ label: t('discover.resetFilters'), onPress: state.resetSearch }}
+              style={styles.count}
+            />
           )}
         </>
       }

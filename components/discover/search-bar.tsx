@@ -30,13 +30,26 @@ export function SearchBar({ onOpenFilters }: { onOpenFilters: () => void }): Rea
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        trailing={query !== '' && <IconButton icon="close-circle" tone="textMuted" label={t('discover.clearSearch')} onPress={() => setQuery('')} />}
+        trailing={
+          query !== '' && (
+            <IconButton
+              icon="close-circle"
+              tone="textMuted"
+              label={t('discover.clearSearch')}
+              onPress={() => setQuery('')}
+            />
+          )
+        }
         style={styles.field}
       />
       <IconButton
         icon="tune-variant"
         variant={activeCount > 0 ? 'filled' : 'surface'}
-        label={activeCount > 0 ? t('discover.filters.titleWithCount', { count: activeCount }) : t('discover.filters.title')}
+        label={
+          activeCount > 0
+            ? t('discover.filters.titleWithCount', { count: activeCount })
+            : t('discover.filters.title')
+        }
         onPress={onOpenFilters}
       />
     </View>
@@ -44,6 +57,11 @@ export function SearchBar({ onOpenFilters }: { onOpenFilters: () => void }): Rea
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
   field: { flex: 1 },
 });

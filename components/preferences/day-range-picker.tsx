@@ -21,7 +21,10 @@ interface DayRangePickerProps {
   onChange: (range: DayRange) => void;
 }
 
-export function DayRangePicker({ value: { minDays, maxDays }, onChange }: DayRangePickerProps): ReactElement {
+export function DayRangePicker({
+  value: { minDays, maxDays },
+  onChange,
+}: DayRangePickerProps): ReactElement {
   const { t } = useTranslation();
   const stepperProps = {
     min: MIN_DAYS,
@@ -46,8 +49,18 @@ export function DayRangePicker({ value: { minDays, maxDays }, onChange }: DayRan
         ))}
       </View>
       <ListGroup>
-        <Stepper label={t('onboarding.minDays')} value={minDays} onChange={(days) => onChange({ minDays: days, maxDays: Math.max(days, maxDays) })} {...stepperProps} />
-        <Stepper label={t('onboarding.maxDays')} value={maxDays} onChange={(days) => onChange({ minDays: Math.min(days, minDays), maxDays: days })} {...stepperProps} />
+        <Stepper
+          label={t('onboarding.minDays')}
+          value={minDays}
+          onChange={(days) => onChange({ minDays: days, maxDays: Math.max(days, maxDays) })}
+          {...stepperProps}
+        />
+        <Stepper
+          label={t('onboarding.maxDays')}
+          value={maxDays}
+          onChange={(days) => onChange({ minDays: Math.min(days, minDays), maxDays: days })}
+          {...stepperProps}
+        />
       </ListGroup>
     </View>
   );

@@ -26,7 +26,14 @@ export function LandscapePicker({ value, onChange }: LandscapePickerProps): Reac
         const contentColor = isSelected ? 'primary' : 'text';
         const borderColor = isSelected ? colors.primary : colors.surface;
         return (
-          <Touchable key={landscape} hasHaptic role="checkbox" aria-checked={isSelected} onPress={() => onChange(toggleValue(value, landscape))} style={[styles.tile, { backgroundColor: colors.surface, borderColor }]}>
+          <Touchable
+            key={landscape}
+            hasHaptic
+            role="checkbox"
+            aria-checked={isSelected}
+            onPress={() => onChange(toggleValue(value, landscape))}
+            style={[styles.tile, { backgroundColor: colors.surface, borderColor }]}
+          >
             <Icon name={LANDSCAPE_ICONS[landscape]} size={24} color={contentColor} />
             <AppText variant="bodyStrong" color={contentColor}>
               {t(`common.landscape.${landscape}`)}
@@ -40,5 +47,16 @@ export function LandscapePicker({ value, onChange }: LandscapePickerProps): Reac
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { flexDirection: 'row', flexGrow: 1, alignItems: 'center', gap: spacing.sm, minWidth: '48%', minHeight: 60, paddingLeft: spacing.md, paddingRight: spacing.xs, borderRadius: radii.card, borderWidth: 2 },
+  tile: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: spacing.sm,
+    minWidth: '48%',
+    minHeight: 60,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+    borderRadius: radii.card,
+    borderWidth: 2,
+  },
 });

@@ -17,13 +17,26 @@ export function MonthPicker({ value, onChange }: MonthPickerProps): ReactElement
   return (
     <View style={styles.grid}>
       {MONTHS.map((month) => (
-        <Chip key={month} role="checkbox" label={format.formatMonth(month, 'short')} aria-label={format.formatMonth(month)} isSelected={value.includes(month)} onPress={() => onChange(toggleValue(value, month))} style={styles.month} />
+        <Chip
+          key={month}
+          role="checkbox"
+          label={format.formatMonth(month, 'short')}
+          aria-label={format.formatMonth(month)}
+          isSelected={value.includes(month)}
+          onPress={() => onChange(toggleValue(value, month))}
+          style={styles.month}
+        />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginVertical: -spacing.xs },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginVertical: -spacing.xs,
+  },
   month: { flexGrow: 1, minWidth: '22%' },
 });

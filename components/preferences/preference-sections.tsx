@@ -8,7 +8,13 @@ import { PickerSection } from '@/components/preferences/picker-section';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import type { PreferencesData } from '@/lib/api/generated/types.gen';
 import { formatRemoteness } from '@/lib/catalog/route-labels';
-import { DIFFICULTIES, FITNESS_LEVELS, getDifficultiesUpTo, getTopDifficulty, REMOTENESS_LEVELS } from '@/lib/catalog/route-traits';
+import {
+  DIFFICULTIES,
+  FITNESS_LEVELS,
+  getDifficultiesUpTo,
+  getTopDifficulty,
+  REMOTENESS_LEVELS,
+} from '@/lib/catalog/route-traits';
 
 export interface PreferenceSectionProps {
   preferences: PreferencesData;
@@ -22,15 +28,26 @@ export function TimePreferences({ preferences, onChange }: PreferenceSectionProp
       <PickerSection title={t('onboarding.duration')}>
         <DayRangePicker value={preferences} onChange={onChange} />
       </PickerSection>
-      <PickerSection title={t('onboarding.months')} detail={preferences.months.length === 0 ? t('onboarding.anyMonth') : undefined}>
+      <PickerSection
+        title={t('onboarding.months')}
+        detail={preferences.months.length === 0 ? t('onboarding.anyMonth') : undefined}
+      >
         <MonthPicker value={preferences.months} onChange={(months) => onChange({ months })} />
       </PickerSection>
     </>
   );
 }
 
-export function LandscapePreferences({ preferences, onChange }: PreferenceSectionProps): ReactElement {
-  return <LandscapePicker value={preferences.landscapes} onChange={(landscapes) => onChange({ landscapes })} />;
+export function LandscapePreferences({
+  preferences,
+  onChange,
+}: PreferenceSectionProps): ReactElement {
+  return (
+    <LandscapePicker
+      value={preferences.landscapes}
+      onChange={(landscapes) => onChange({ landscapes })}
+    />
+  );
 }
 
 export function EffortPreferences({ preferences, onChange }: PreferenceSectionProps): ReactElement {
@@ -39,7 +56,10 @@ export function EffortPreferences({ preferences, onChange }: PreferenceSectionPr
   const remoteness = REMOTENESS_LEVELS[preferences.maxRemoteness - 1];
   return (
     <>
-      <PickerSection title={t('onboarding.difficulty')} hint={t(`onboarding.difficultyHints.${topDifficulty}`)}>
+      <PickerSection
+        title={t('onboarding.difficulty')}
+        hint={t(`onboarding.difficultyHints.${topDifficulty}`)}
+      >
         <SegmentedControl
           label={t('onboarding.difficulty')}
           options={DIFFICULTIES.map((value) => ({ value, label: t(`common.difficulty.${value}`) }))}
@@ -47,7 +67,10 @@ export function EffortPreferences({ preferences, onChange }: PreferenceSectionPr
           onChange={(difficulty) => onChange({ difficulty: getDifficultiesUpTo(difficulty) })}
         />
       </PickerSection>
-      <PickerSection title={t('onboarding.remoteness')} hint={`${formatRemoteness(t, remoteness)}. ${t(`onboarding.remotenessHints.${remoteness}`)}`}>
+      <PickerSection
+        title={t('onboarding.remoteness')}
+        hint={`${formatRemoteness(t, remoteness)}. ${t(`onboarding.remotenessHints.${remoteness}`)}`}
+      >
         <SegmentedControl
           label={t('onboarding.remoteness')}
           options={REMOTENESS_LEVELS.map((value) => ({ value, label: String(value) }))}

@@ -10,5 +10,12 @@ interface RouteCoverProps {
 }
 
 export function RouteCover({ route, style }: RouteCoverProps): ReactElement {
-  return <CoverArt profileM={route.profileM} landscape={route.landscapes[0]} seed={route.id} style={style} />;
+  return (
+    <CoverArt
+      profileM={route.profileM}
+      landscape={route.landscapes[0]}
+      seed={route.id}
+      style={style}
+    />
+  );
 }

@@ -13,8 +13,18 @@ export function RoutePills({ route }: { route: Route }): ReactElement {
   const format = useFormatter();
   return (
     <PillRow>
-      <Pill icon="image-filter-hdr" tone={DIFFICULTY_TONES[route.difficulty]} label={t(`common.difficulty.${route.difficulty}`)} />
-      {route.bestMonths.length > 0 && <Pill icon="white-balance-sunny" tone="success" label={formatSeason(t, format, route.bestMonths)} />}
+      <Pill
+        icon="image-filter-hdr"
+        tone={DIFFICULTY_TONES[route.difficulty]}
+        label={t(`common.difficulty.${route.difficulty}`)}
+      />
+      {route.bestMonths.length > 0 && (
+        <Pill
+          icon="white-balance-sunny"
+          tone="success"
+          label={formatSeason(t, format, route.bestMonths)}
+        />
+      )}
       {route.transportAccess && <Pill icon="train" tone="info" label={t('route.carFree')} />}
       {route.isSample && <Pill tone="neutral" label={t('route.sample')} />}
     </PillRow>

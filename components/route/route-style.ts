@@ -13,4 +13,9 @@ export const LANDSCAPE_ICONS: Record<Landscape, IconName> = {
   desert: 'cactus',
 };
 
-export const DIFFICULTY_TONES: Record<Difficulty, Tone> = { easy: 'success', moderate: 'warning', hard: 'primary', expert: 'danger' };
+export const DIFFICULTY_TONES: Record<Difficulty, Tone> = {
+  easy: 'success',
+  moderate: 'warning',
+  hard: 'primary',
+  expert: 'danger',
+};

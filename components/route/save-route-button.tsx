@@ -16,5 +16,13 @@ export function SaveRouteButton({ route: { id, name } }: { route: Route }): Reac
     void (isSaved ? remove(id) : save(id, { routeId: id }));
   }
 
-  return <IconButton hasHaptic variant="glass" icon={isSaved ? 'bookmark' : 'bookmark-outline'} label={t(isSaved ? 'route.unsave' : 'route.save', { name })} onPress={toggleSaved} />;
+  return (
+    <IconButton
+      hasHaptic
+      variant="glass"
+      icon={isSaved ? 'bookmark' : 'bookmark-outline'}
+      label={t(isSaved ? 'route.unsave' : 'route.save', { name })}
+      onPress={toggleSaved}
+    />
+  );
 }

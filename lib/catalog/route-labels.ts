@@ -6,8 +6,6 @@ import type { Measure } from '@/lib/format/measure-formatter';
 
 import { type DayRange, MONTHS, REMOTENESS_LEVELS } from './route-traits';
 
-const OUTLINE_ROUNDING_STEP = 50;
-
 export function formatDayRange(t: TFunction, { minDays, maxDays }: DayRange): string {
   if (minDays === maxDays) return t('common.dayCount', { count: minDays });
   return t('onboarding.dayRange', { minDays, maxDays });
@@ -25,12 +23,11 @@ export function formatLocation(format: Formatter, { region, countryCode }: Route
   return `${region} · ${format.formatCountry(countryCode)}`;
 }
 
-/** An ascent or descent on `route`: a dash when unknown, rounded and marked "≈" on an outline. */
+/** An ascent or descent on `route`: a dash when unknown, marked "≈" on an outline. */
 export function getClimbMeasure(format: Formatter, route: Route, metres: number): Measure {
   if (route.profileM.length === 0) return { value: '–', unit: '' };
-  if (route.lineToleranceM === 0) return format.getElevationMeasure(metres);
-  const stepCount = Math.round(format.convertFromM(metres) / OUTLINE_ROUNDING_STEP);
-  return { value: `≈${format.formatNumber(stepCount * OUTLINE_ROUNDING_STEP)}`, unit: format.elevationUnit };
+  const { value, unit } = format.getElevationMeasure(metres);
+  return { value: route.lineToleranceM > 0 ? `≈${value}` : value, unit };
 }
 
 export function formatClimb(format: Formatter, route: Route, metres: number): string {

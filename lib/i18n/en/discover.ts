@@ -46,8 +46,7 @@ export const discover = {
   compare: {
     title: 'Compare',
     hint: 'Pick two or three treks',
-    open_one: 'Compare {{count}} trek',
-    open_other: 'Compare {{count}} treks',
+    open: 'Compare {{count}} treks',
     limit: 'You can compare up to {{count}} treks. Remove one first.',
     remove: 'Remove {{name}} from the comparison',
     emptyTitle: 'Nothing to compare yet',
@@ -57,7 +56,7 @@ export const discover = {
     match: 'Match',
     days: 'Days',
     longestDay: 'Longest day',
-    dailyAscent: 'Average ascent per day',
+    score: '{{score}}%',
     difficulty: 'Difficulty',
     bestMonths: 'Best months',
     remoteness: 'Remoteness',

@@ -1,11 +1,19 @@
 export const onboarding = {
   progress: 'Step {{number}} of {{total}}',
   understand: 'I understand',
-  signIn: 'Sign in',
   steps: {
-    time: { title: 'When can you get away?', subtitle: 'Three quick steps, and Hutline ranks every trek for you.' },
-    landscapes: { title: 'What do you want to walk through?', subtitle: 'Pick as many as you like.' },
-    effort: { title: 'How hard, how wild?', subtitle: 'You can change all of this later in Profile.' },
+    time: {
+      title: 'When can you get away?',
+      subtitle: 'Three quick steps, and Hutline ranks every trek for you.',
+    },
+    landscapes: {
+      title: 'What do you want to walk through?',
+      subtitle: 'Pick as many as you like.',
+    },
+    effort: {
+      title: 'How hard, how wild?',
+      subtitle: 'You can change all of this later in Profile.',
+    },
     safety: { title: 'Before you set off', subtitle: 'Please read this once.' },
   },
   preferencesTitle: 'Trek preferences',
@@ -13,7 +21,6 @@ export const onboarding = {
   minDays: 'At least',
   maxDays: 'At most',
   dayRange: '{{minDays}}–{{maxDays}} days',
-  daysOrMore: '{{days}}+ days',
   months: 'Months',
   anyMonth: 'Any time of year',
   landscapes: 'Landscapes',
@@ -25,7 +32,13 @@ export const onboarding = {
     expert: 'Scrambling, exposure or high altitude, and anything easier.',
   },
   remoteness: 'How far from it all',
-  remotenessLevels: { 1: 'Village to village', 2: 'Near valleys', 3: 'Backcountry', 4: 'Remote', 5: 'Wilderness' },
+  remotenessLevels: {
+    1: 'Village to village',
+    2: 'Near valleys',
+    3: 'Backcountry',
+    4: 'Remote',
+    5: 'Wilderness',
+  },
   remotenessHints: {
     1: 'A road and a shop every day.',
     2: 'A village or a road most days.',

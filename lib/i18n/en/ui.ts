@@ -5,4 +5,5 @@ export const ui = {
   loading: 'Loading',
   errorTitle: 'Something went wrong',
   offline: 'You are offline. Everything saved on this phone still works.',
+  showMore: 'Show {{count}} more',
 };

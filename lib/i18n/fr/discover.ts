@@ -48,8 +48,7 @@ export const discover: typeof english = {
   compare: {
     title: 'Comparer',
     hint: 'Choisissez 2 ou 3 treks',
-    open_one: 'Comparer {{count}} trek',
-    open_other: 'Comparer {{count}} treks',
+    open: 'Comparer ({{count}})',
     limit: 'Vous pouvez comparer jusqu’à {{count}} treks. Retirez-en un d’abord.',
     remove: 'Retirer {{name}} de la comparaison',
     emptyTitle: 'Rien à comparer pour l’instant',
@@ -59,7 +58,7 @@ export const discover: typeof english = {
     match: 'Affinité',
     days: 'Jours',
     longestDay: 'Étape la plus longue',
-    dailyAscent: 'Montée moyenne par jour',
+    score: '{{score}} %',
     difficulty: 'Difficulté',
     bestMonths: 'Meilleurs mois',
     remoteness: 'Isolement',

@@ -3,11 +3,19 @@ import type { onboarding as english } from '@/lib/i18n/en/onboarding';
 export const onboarding: typeof english = {
   progress: 'Étape {{number}} sur {{total}}',
   understand: 'J’ai compris',
-  signIn: 'Se connecter',
   steps: {
-    time: { title: 'Quand partez-vous ?', subtitle: 'Trois questions, et Hutline classe les treks pour vous.' },
-    landscapes: { title: 'Quels paysages voulez-vous traverser ?', subtitle: 'Choisissez-en autant que vous voulez.' },
-    effort: { title: 'Quel effort, quel isolement ?', subtitle: 'Vous pourrez tout modifier dans Profil.' },
+    time: {
+      title: 'Quand partez-vous ?',
+      subtitle: 'Trois questions, et Hutline classe les treks pour vous.',
+    },
+    landscapes: {
+      title: 'Quels paysages voulez-vous traverser ?',
+      subtitle: 'Choisissez-en autant que vous voulez.',
+    },
+    effort: {
+      title: 'Quel effort, quel isolement ?',
+      subtitle: 'Vous pourrez tout modifier dans Profil.',
+    },
     safety: { title: 'Avant de partir', subtitle: 'Prenez le temps de lire ceci.' },
   },
   preferencesTitle: 'Préférences de trek',
@@ -15,7 +23,6 @@ export const onboarding: typeof english = {
   minDays: 'Au moins',
   maxDays: 'Au plus',
   dayRange: '{{minDays}}–{{maxDays}} jours',
-  daysOrMore: '{{days}} jours et +',
   months: 'Mois',
   anyMonth: 'Toute l’année',
   landscapes: 'Paysages',
@@ -27,7 +34,13 @@ export const onboarding: typeof english = {
     expert: 'Jusqu’aux passages rocheux, exposés ou en haute altitude.',
   },
   remoteness: 'Isolement maximal',
-  remotenessLevels: { 1: 'De village en village', 2: 'Près des vallées', 3: 'Arrière-pays', 4: 'Isolé', 5: 'Pleine nature' },
+  remotenessLevels: {
+    1: 'De village en village',
+    2: 'Près des vallées',
+    3: 'Arrière-pays',
+    4: 'Isolé',
+    5: 'Pleine nature',
+  },
   remotenessHints: {
     1: 'Une route et un commerce chaque jour.',
     2: 'Un village ou une route presque chaque jour.',

@@ -7,4 +7,5 @@ export const ui: typeof english = {
   loading: 'Chargement',
   errorTitle: 'Un problème est survenu',
   offline: 'Vous êtes hors ligne. Tout ce qui est sur ce téléphone reste disponible.',
+  showMore: 'En afficher {{count}} de plus',
 };

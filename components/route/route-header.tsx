@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RoutePills } from '@/components/route/route-pills';
+import { AppText } from '@/components/ui/app-text';
+import { Banner } from '@/components/ui/banner';
+import { type Stat, StatRow } from '@/components/ui/stat-row';
+import { spacing } from '@/constants/theme';
+import type { LoadedRoute } from '@/lib/catalog/loaded-route';
+import { formatLocation, getClimbMeasure } from '@/lib/catalog/route-labels';
+import { joinDetails } from '@/lib/plan/plan-labels';
+import { useFormatter } from '@/stores/use-formatter';
+
+export function RouteHeader({ route }: { route: LoadedRoute }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormatter();
+  const isCustom = route.source === 'custom';
+  const stats: Stat[] = [
+    {
+      label: t('route.duration'),
+      value: String(route.days),
+      unit: t('route.dayUnit', { count: route.days }),
+    },
+    { label: t('common.distance'), ...format.getDistanceMeasure(route.distanceKm) },
+    { label: t('common.ascent'), ...getClimbMeasure(format, route, route.ascentM) },
+    ...(route.hutCount > 0 ? [{ label: t('route.huts'), value: String(route.hutCount) }] : []),
+  ];
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <AppText role="heading" variant="title">
+          {route.name}
+        </AppText>
+        <AppText color="textMuted">
+          {joinDetails([
+            isCustom ? t('route.ownTrek') : formatLocation(format, route),
+            t(route.isLoop ? 'route.loop' : 'route.oneWay'),
+          ])}
+        </AppText>
+      </View>
+      {!isCustom && <RoutePills route={route} />}
+      <StatRow stats={stats} />
+      {route.deleted && <Banner role="note" tone="warning" message={t('route.deletedNote')} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+  titles: { gap: spacing.xxs },
+});

@@ -1,0 +1,69 @@
+import type { RouteMapProps } from '@/components/map/route-map';
+import {
+  buildEndpointMarkers,
+  buildNightMarkers,
+  buildPoiMarkers,
+  buildRouteLine,
+  buildStageLines,
+} from '@/components/map/route-overlays';
+import type { Poi } from '@/lib/api/generated/types.gen';
+import type { LoadedRoute } from '@/lib/catalog/loaded-route';
+import { getBbox } from '@/lib/geo/geo-point';
+import { sliceLine } from '@/lib/geo/line-queries';
+import type { ItineraryDay } from '@/lib/plan/itinerary';
+import { findPoisInRange } from '@/lib/plan/plan-pois';
+
+const POI_ZOOM = 13;
+
+export type MapFocus = { kind: 'day'; day: ItineraryDay } | { kind: 'poi'; poi: Poi };
+
+type MapContent = Required<Pick<RouteMapProps, 'lines' | 'markers' | 'camera'>>;
+
+export function getNightKms(days: ItineraryDay[]): number[] {
+  return days.slice(0, -1).map(({ stage }) => stage.endKm);
+}
+
+/** The whole route shows only its nights. A focus is close enough to show every POI as well. */
+export function buildMapContent(
+  route: LoadedRoute,
+  days: ItineraryDay[],
+  focus: MapFocus | null,
+  onPoiPress: (poi: Poi) => void,
+): MapContent {
+  const nightMarkers = buildNightMarkers(route.line, getNightKms(days)).map((marker, index) => {
+    const { overnightPoi } = days[index];
+    return overnightPoi ? { ...marker, onPress: () => onPoiPress(overnightPoi) } : marker;
+  });
+  const markers = [...buildEndpointMarkers(route.line.points), ...nightMarkers];
+
+  if (focus === null) {
+    return {
+      lines: [buildRouteLine(route)],
+      markers,
+      camera: { kind: 'fit', bbox: route.line.bbox },
+    };
+  }
+
+  if (focus.kind === 'day') {
+    const { stage } = focus.day;
+    const { points } = sliceLine(route.line, stage.startKm, stage.endKm);
+    return {
+      lines: buildStageLines(route, stage),
+      markers: [...markers, ...buildPoiMarkers(findPoisInRange(route, stage), onPoiPress)],
+      camera: { kind: 'fit', bbox: getBbox(points) },
+    };
+  }
+
+  const { id, lat, lon } = focus.poi;
+  const [focusMarker] = buildPoiMarkers([focus.poi], onPoiPress);
+  const otherPois = route.pois.filter((poi) => poi.id !== id);
+  return {
+    lines: [buildRouteLine(route)],
+    markers: [
+      { ...focusMarker, size: 'large', tone: 'primary' },
+      ...markers,
+      ...buildPoiMarkers(otherPois, onPoiPress),
+    ],
+    camera: { kind: 'center', center: { lat, lon }, zoom: POI_ZOOM },
+  };
+}
