@@ -2,7 +2,7 @@ import type { PreferencesData, Route } from '@/lib/api/generated/types.gen';
 import { zRoute } from '@/lib/api/generated/zod.gen';
 import { DEFAULT_PREFERENCES } from '@/lib/preferences';
 
-import { buildRouteDetail } from './route-factories';
+import { buildId, buildRouteDetail, type RouteOptions } from './route-factories';
 
 const BASE_ROUTE = zRoute.parse(buildRouteDetail({ days: 6 }));
 
@@ -22,4 +22,25 @@ export function buildPreferences(overrides: Partial<PreferencesData> = {}): Pref
     maxRemoteness: 3,
     ...overrides,
   };
+}
+
+/** Against `buildPreferences()` these score 80, 100, 0, 75 and 85. */
+export function buildCatalog() {
+  const routeOptions: RouteOptions[] = [
+    { name: 'Long Traverse', days: 12, difficulty: 'hard', stageEndKms: [25, 50, 75] },
+    { name: 'July Circuit', days: 6, difficulty: 'hard' },
+    { name: 'Winter Epic', days: 30, difficulty: 'expert', bestMonths: [1, 2] },
+    {
+      name: 'Spring Coast',
+      days: 5,
+      difficulty: 'easy',
+      bestMonths: [3, 4, 5],
+      countryCode: 'ES',
+      stageEndKms: [10, 20],
+    },
+    { name: 'Expert Ridge', days: 7, difficulty: 'expert', transportAccess: false },
+  ];
+  return routeOptions.map((options, index) =>
+    buildRouteDetail({ id: buildId(index + 1), ...options }),
+  );
 }

@@ -69,7 +69,7 @@ export function EffortPreferences({ preferences, onChange }: PreferenceSectionPr
       </PickerSection>
       <PickerSection
         title={t('onboarding.remoteness')}
-        hint={`${formatRemoteness(t, remoteness)}. ${t(`onboarding.remotenessHints.${remoteness}`)}`}
+        hint={`${formatRemoteness(t, remoteness)}. ${t(`onboarding.remotenessHints.level${remoteness}`)}`}
       >
         <SegmentedControl
           label={t('onboarding.remoteness')}

@@ -16,7 +16,7 @@ export function formatSeason(t: TFunction, format: Formatter, months: readonly n
 }
 
 export function formatRemoteness(t: TFunction, remoteness: number): string {
-  return t(`onboarding.remotenessLevels.${REMOTENESS_LEVELS[remoteness - 1]}`);
+  return t(`onboarding.remotenessLevels.level${REMOTENESS_LEVELS[remoteness - 1]}`);
 }
 
 export function formatLocation(format: Formatter, { region, countryCode }: Route): string {

@@ -1,0 +1,208 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { MONTHS } from '@/lib/catalog/route-traits';
+
+import { createDevice } from './support/device';
+import { buildPreferences } from './support/discover-factories';
+import { renderApp, restartApp } from './support/render-app';
+import {
+  buildId,
+  buildPoi,
+  buildRouteDetail,
+  getRoutePosition,
+  ROUTE_ID,
+  type RouteOptions,
+} from './support/route-factories';
+
+async function renderRoute(options: RouteOptions = {}, preferences = buildPreferences()) {
+  const device = await createDevice({ routeDetails: [buildRouteDetail(options)] });
+  await device.stores.records.preferences.getState().save('preferences', preferences);
+  return renderApp(`/route/${ROUTE_ID}`, device);
+}
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await act(() => jest.advanceTimersByTimeAsync(50));
+}
+
+describe('acceptance 4: "Plan this trek"', () => {
+  it('adds a draft to the Plans list', async () => {
+    const device = await renderRoute();
+    await pressButton('Plan this trek');
+
+    await restartApp('/plans', device);
+
+    expect(screen.getByRole('button', { name: /North Ridge Trail/ })).toHaveTextContent(/Draft/);
+  });
+
+  it('copies the stages of the route', async () => {
+    const { stores } = await renderRoute({ stageEndKms: [12, 30, 41] });
+
+    await pressButton('Plan this trek');
+
+    const [plan] = Object.values(stores.records.plan.getState().items);
+    expect(plan.stages).toMatchObject([
+      { startKm: 0, endKm: 12 },
+      { startKm: 12, endKm: 30 },
+      { startKm: 30, endKm: 41 },
+    ]);
+  });
+
+  it('creates one plan on a double tap', async () => {
+    const { stores } = await renderRoute();
+    const button = screen.getByRole('button', { name: 'Plan this trek' });
+
+    fireEvent.press(button);
+    await act(() => jest.advanceTimersByTimeAsync(100));
+    await act(async () => fireEvent.press(button));
+
+    expect(Object.keys(stores.records.plan.getState().items)).toHaveLength(1);
+  });
+});
+
+describe('Route detail', () => {
+  it('gives each stage a walking time for the fitness of the hiker', async () => {
+    await renderRoute({}, buildPreferences({ fitness: 'low' }));
+
+    expect(
+      screen.getByRole('button', { name: /^Day 2, Hut 15 → Hut 30, .*5\sh\s38$/ }),
+    ).toBeOnTheScreen();
+  });
+
+  it('marks the ascent of an outline as approximate', async () => {
+    await renderRoute({ lineToleranceM: 800 });
+
+    expect(screen.getByLabelText('Ascent: ≈1,800 m')).toBeOnTheScreen();
+  });
+
+  it('explains what lowers the match', async () => {
+    await renderRoute({ difficulty: 'expert' });
+
+    expect(screen.getByText('2 days shorter than you wanted')).toBeOnTheScreen();
+    expect(screen.getByText('Harder than you chose')).toBeOnTheScreen();
+  });
+
+  describe('weather', () => {
+    const weather = MONTHS.map((month) => ({
+      routeId: ROUTE_ID,
+      month,
+      highC: 20,
+      lowC: 0,
+      rainDays: 9,
+    }));
+
+    it('is labelled as typical conditions', async () => {
+      await renderRoute({ weather });
+
+      expect(screen.getByText('Typical conditions, not a forecast')).toBeOnTheScreen();
+    });
+
+    it('follows imperial units', async () => {
+      await renderRoute({ weather }, buildPreferences({ units: 'imperial' }));
+
+      expect(
+        screen.getByLabelText(
+          'July: high 68 °F, low 32 °F, days with rain or snow: 9, recommended',
+        ),
+      ).toBeOnTheScreen();
+    });
+  });
+
+  it('says how to reach a transport stop', async () => {
+    await renderRoute({
+      pois: [buildPoi({ type: 'transport', routeKm: 0, bookingNote: 'Bus from Sion.' })],
+    });
+
+    expect(screen.getByText('km 0 · Bus from Sion.')).toBeOnTheScreen();
+  });
+
+  it('lists the POIs of the chosen type', async () => {
+    await renderRoute({
+      pois: [buildPoi(), buildPoi({ type: 'water', name: 'Cold Spring', routeKm: 20 })],
+    });
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Water · 1' }));
+
+    expect(screen.getByText('Cold Spring')).toBeOnTheScreen();
+    expect(screen.queryByText('Hut 10')).toBeNull();
+  });
+
+  it('reveals the rest of a long POI list on request', async () => {
+    await renderRoute({ pois: [1, 2, 3, 4, 5, 6, 7, 8].map((routeKm) => buildPoi({ routeKm })) });
+
+    await pressButton('Show 3 more');
+
+    expect(screen.getByText('Hut 8')).toBeOnTheScreen();
+  });
+
+  it('opens the card of a POI', async () => {
+    await renderRoute({ pois: [buildPoi({ bookingNote: 'Cash only.' })] });
+
+    await pressButton(/^Hut 10/);
+
+    expect(screen.getByText('Cash only.')).toBeOnTheScreen();
+  });
+
+  it('opens the official website', async () => {
+    const { services } = await renderRoute({ officialUrl: 'https://www.example.org/trail' });
+
+    fireEvent.press(screen.getByRole('link', { name: /Official website/ }));
+
+    expect(services.links.openedTargets).toEqual(['https://www.example.org/trail']);
+  });
+
+  it('warns that a sample is fictional', async () => {
+    await renderRoute({ isSample: true });
+
+    expect(screen.getByText(/This trek is fictional/)).toBeOnTheScreen();
+  });
+
+  it('reports an unknown route id', async () => {
+    await renderApp(`/route/${buildId(404)}`);
+
+    expect(await screen.findByText('This trek could not be opened')).toBeOnTheScreen();
+  });
+});
+
+describe('Route detail of a GPX trek without altitudes', () => {
+  async function renderCustomRoute() {
+    const device = await createDevice();
+    const points = [0, 5, 10].map((km) => ({
+      ...getRoutePosition(km),
+      t: null,
+      altM: null,
+      accM: null,
+      segmentIndex: 0,
+    }));
+    await device.stores.tracks.writePoints(ROUTE_ID, points);
+    await device.stores.records.customRoute
+      .getState()
+      .save(ROUTE_ID, {
+        name: 'Own Trek',
+        baseRouteId: null,
+        createdAt: '2027-01-01T00:00:00.000Z',
+        distanceKm: 10,
+        ascentM: 0,
+        descentM: 0,
+        isLoop: false,
+        pointCount: 3,
+        profileM: [],
+        pois: [],
+        stageEndKms: [10],
+      });
+    await renderApp(`/route/${ROUTE_ID}`, device);
+    await screen.findByText('Your GPX trek · One way');
+  }
+
+  it('shows the ascent as unknown, not as 0', async () => {
+    await renderCustomRoute();
+
+    expect(screen.getByLabelText('Ascent: –')).toBeOnTheScreen();
+  });
+
+  it('shows no match, difficulty or season', async () => {
+    await renderCustomRoute();
+
+    expect(screen.queryByText(/% match|Moderate|When to go/)).toBeNull();
+  });
+});
