@@ -58,7 +58,7 @@ export function CompareScreen(): ReactElement {
               <Touchable
                 key={route.id}
                 role="link"
-                onPress={() => router.push(`/route/${route.id}`)}
+                onPress={() => router.navigate(`/route/${route.id}`)}
                 style={styles.column}
               >
                 <RouteCover route={route} style={styles.cover} />

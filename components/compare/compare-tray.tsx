@@ -48,7 +48,7 @@ export function CompareTray(): ReactElement {
       ) : (
         <Button
           label={t('discover.compare.open', { count: routes.length })}
-          onPress={() => router.push('/compare')}
+          onPress={() => router.navigate('/compare')}
           style={styles.button}
         />
       )}

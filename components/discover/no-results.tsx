@@ -35,7 +35,10 @@ export function NoResults(): ReactElement {
       action={
         isFiltered
           ? { label: t('discover.resetFilters'), onPress: state.resetSearch }
-          : { label: t('discover.preferencesTitle'), onPress: () => router.push('/preferences') }
+          : {
+              label: t('discover.preferencesTitle'),
+              onPress: () => router.navigate('/preferences'),
+            }
       }
       secondaryAction={{ label: t('discover.importTitle'), onPress: importGpx }}
     />

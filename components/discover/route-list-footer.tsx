@@ -25,7 +25,7 @@ export function RouteListFooter(): ReactElement {
         tone="primary"
         title={t('discover.preferencesTitle')}
         subtitle={t('discover.preferencesHint')}
-        onPress={() => router.push('/preferences')}
+        onPress={() => router.navigate('/preferences')}
       />
     </ListGroup>
   );

@@ -32,7 +32,7 @@ export function RouteList({ results }: { results: RankedRoute[] }): ReactElement
 
   function handleRoutePress(routeId: string): void {
     if (!isComparing) {
-      router.push(`/route/${routeId}`);
+      router.navigate(`/route/${routeId}`);
       return;
     }
     const isAccepted = toggleComparedRoute(routeId);

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useNavigation, useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,10 +11,13 @@ import { useStores } from '@/stores/stores-context';
 export function RouteFooter({ route }: { route: LoadedRoute }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
+  const navigation = useNavigation();
   const { plans, services } = useStores();
   const [isCreating, setIsCreating] = useState(false);
 
   async function createPlan(): Promise<void> {
+    // The second tap of a double tap arrives while the planner slides in.
+    if (!navigation.isFocused()) return;
     setIsCreating(true);
     const planId = await plans
       .getState()

@@ -4,7 +4,8 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
-import { radii, spacing, useTheme } from '@/constants/theme';
+import { Touchable } from '@/components/ui/touchable';
+import { radii, spacing, TOUCH_TARGET_SIZE, useTheme } from '@/constants/theme';
 
 interface StepperProps {
   label: string;
@@ -14,6 +15,8 @@ interface StepperProps {
   max: number;
   step?: number;
   formatValue?: (value: number) => string;
+  /** Makes the value a button, for typing an exact number. */
+  onValuePress?: () => void;
   /** Keeps `label` in the accessible names of the two buttons only. */
   isLabelHidden?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -27,11 +30,23 @@ export function Stepper({
   max,
   step = 1,
   formatValue = String,
+  onValuePress,
   isLabelHidden = false,
   style,
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
   const { tints } = useTheme();
+  const valueText = (
+    <AppText
+      aria-live="polite"
+      variant="bodyStrong"
+      align="center"
+      style={[styles.value, !isLabelHidden && styles.labelledValue]}
+    >
+      {formatValue(value)}
+    </AppText>
+  );
+
   return (
     <View style={[styles.row, style]}>
       {!isLabelHidden && (
@@ -39,7 +54,13 @@ export function Stepper({
           {label}
         </AppText>
       )}
-      <View style={[styles.control, { backgroundColor: tints.textMuted }]}>
+      <View
+        style={[
+          styles.control,
+          isLabelHidden && styles.stretched,
+          { backgroundColor: tints.textMuted },
+        ]}
+      >
         <IconButton
           hasHaptic
           icon="minus"
@@ -47,9 +68,17 @@ export function Stepper({
           isDisabled={value <= min}
           onPress={() => onChange(Math.max(min, value - step))}
         />
-        <AppText aria-live="polite" variant="bodyStrong" align="center" style={styles.value}>
-          {formatValue(value)}
-        </AppText>
+        {onValuePress ? (
+          <Touchable
+            aria-label={`${label}: ${formatValue(value)}`}
+            onPress={() => onValuePress()}
+            style={styles.valueBox}
+          >
+            {valueText}
+          </Touchable>
+        ) : (
+          <View style={styles.valueBox}>{valueText}</View>
+        )}
         <IconButton
           hasHaptic
           icon="plus"
@@ -71,5 +100,14 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     borderRadius: radii.full,
   },
-  value: { flexShrink: 1, minWidth: 64, fontVariant: ['tabular-nums'] },
+  stretched: { flexGrow: 1 },
+  valueBox: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    minWidth: TOUCH_TARGET_SIZE,
+    minHeight: TOUCH_TARGET_SIZE,
+  },
+  value: { fontVariant: ['tabular-nums'] },
+  labelledValue: { minWidth: 64 },
 });

@@ -18,7 +18,8 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 };
 const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
 
-function normalizeText(text: string): string {
+/** Removes case, accents and apostrophes. */
+export function normalizeText(text: string): string {
   return text
     .toLowerCase()
     .normalize('NFD')
