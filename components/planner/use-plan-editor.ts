@@ -5,12 +5,10 @@ import { usePlanLabels } from '@/components/planner/use-plan-labels';
 import { useToast } from '@/components/ui/use-toast';
 import type { Booking } from '@/lib/api/generated/types.gen';
 import { findDisplacedBookings } from '@/lib/plan/bookings';
-import type { EditRefusal, EditResult } from '@/lib/plan/edit-result';
-import { MAX_STAGE_COUNT, MIN_STAGE_KM } from '@/lib/plan/plan-limits';
+import type { EditResult } from '@/lib/plan/edit-result';
 import type { Plan } from '@/lib/records/record-types';
 import { getUndoSnapshots } from '@/stores/plans-store';
 import { useStores } from '@/stores/stores-context';
-import { useFormatter } from '@/stores/use-formatter';
 
 export interface PlanEditor {
   /**
@@ -26,20 +24,13 @@ export interface PlanEditor {
 export function usePlanEditor(plan: Plan): PlanEditor {
   const { t } = useTranslation();
   const { plans, records, services } = useStores();
-  const format = useFormatter();
   const labels = usePlanLabels();
   const showToast = useToast();
   const canUndo = useStore(plans, (state) => getUndoSnapshots(state, plan).length > 0);
 
-  function explainRefusal(reason: EditRefusal): void {
-    services.haptics.play('warning');
-    const limits = { distance: format.formatDistance(MIN_STAGE_KM), maxDays: MAX_STAGE_COUNT };
-    showToast(t(`planner.refusal.${reason}`, limits));
-  }
-
-  async function confirmDisplacement(bookings: Booking[]): Promise<boolean> {
+  function confirmDisplacement(bookings: Booking[]): Promise<boolean> {
     const count = bookings.length;
-    const isConfirmed = await services.dialogs.confirm({
+    return services.dialogs.confirm({
       title: t('planner.displaced.title', { count }),
       message: t('planner.displaced.message', {
         count,
@@ -48,23 +39,23 @@ export function usePlanEditor(plan: Plan): PlanEditor {
       confirmLabel: t('planner.displaced.confirm'),
       cancelLabel: t('common.cancel'),
     });
-    if (!isConfirmed) return false;
-
-    // A sync may have replaced the plan while the dialog was open.
-    const isCurrent = records.plan.getState().items[plan.id]?.updatedAt === plan.updatedAt;
-    if (!isCurrent) showToast(t('planner.changedElsewhere'));
-    return isCurrent;
   }
 
   async function applyEdit(result: EditResult, successMessage?: string): Promise<boolean> {
     if (result.status === 'refused') {
-      explainRefusal(result.reason);
+      services.haptics.play('warning');
+      showToast(labels.formatRefusal(result.reason));
       return false;
     }
     if (JSON.stringify(result.plan) === JSON.stringify(plan)) return true;
 
     const bookings = findDisplacedBookings(plan, result.plan);
     if (bookings.length > 0 && !(await confirmDisplacement(bookings))) return false;
+    // A sync may have replaced the plan while a dialog was open.
+    if (records.plan.getState().items[plan.id]?.updatedAt !== plan.updatedAt) {
+      showToast(t('planner.changedElsewhere'));
+      return false;
+    }
     if (!(await plans.getState().savePlan(plan.id, result.plan))) return false;
 
     services.haptics.play('success');

@@ -4,7 +4,6 @@ import type { Formatter } from '@/lib/format/formatter';
 import { getPointAtKm } from '@/lib/geo/line-queries';
 import type { ItineraryDay } from '@/lib/plan/itinerary';
 import type { LoadedPlan } from '@/lib/plan/loaded-plan';
-import { getTotalDayCount } from '@/lib/plan/plan-dates';
 import { createPlanLabels, joinDetails, type DayHeading } from '@/lib/plan/plan-labels';
 
 const COORDINATE_FRACTION_DIGITS = 4;
@@ -36,9 +35,7 @@ export function formatItineraryText(
 
   const summary = joinDetails([
     plan.title !== route.name && route.name,
-    labels.formatPlanDates(plan),
-    t('common.dayCount', { count: getTotalDayCount(plan) }),
-    format.formatDistance(plan.sectionDistanceKm),
+    labels.formatPlanSummary(plan),
   ]);
   const paragraphs = [[plan.title, summary]];
   for (const day of days) {

@@ -97,3 +97,8 @@ export function buildItinerary(
   });
   return days;
 }
+
+/** The last day has a night only while it holds a booking or note, such as a removed night's. */
+export function hasNight({ isLastDay, stage }: ItineraryDay): boolean {
+  return !isLastDay || stage.booking !== null || stage.note !== '';
+}

@@ -3,8 +3,10 @@ import type { TFunction } from 'i18next';
 import type { Booking, PlanData, Poi } from '@/lib/api/generated/types.gen';
 import { addDays } from '@/lib/calendar-date';
 import type { Formatter } from '@/lib/format/formatter';
+import type { EditRefusal } from '@/lib/plan/edit-result';
 import type { ItineraryDay, StageStats } from '@/lib/plan/itinerary';
-import { getEndDate } from '@/lib/plan/plan-dates';
+import { getEndDate, getTotalDayCount } from '@/lib/plan/plan-dates';
+import { MAX_STAGE_COUNT, MIN_STAGE_KM } from '@/lib/plan/plan-limits';
 import type { PlanRoute } from '@/lib/plan/plan-route';
 
 type LineQuality = Pick<PlanRoute, 'line' | 'lineToleranceM'>;
@@ -36,6 +38,11 @@ export interface PlanLabels {
   formatBooking(booking: Booking): string;
   /** "9–15 Aug"; null without a start date. */
   formatPlanDates(plan: PlanData): string | null;
+  /** "9–15 Aug · 7 days · 118 km" */
+  formatPlanSummary(plan: PlanData): string;
+  /** "Closed in Oct" */
+  formatClosure(month: number): string;
+  formatRefusal(reason: EditRefusal): string;
   getDayHeading(day: ItineraryDay): DayHeading;
   /** For the rest days that follow `day`. */
   getRestHeading(day: ItineraryDay): DayHeading;
@@ -80,7 +87,13 @@ export function createPlanLabels(t: TFunction, format: Formatter): PlanLabels {
     return format.formatDateRange(firstDate, addDays(date, stage.restDayCount));
   }
 
+  function formatPlanDates(plan: PlanData): string | null {
+    const endDate = getEndDate(plan);
+    return plan.startDate && endDate && format.formatDateRange(plan.startDate, endDate);
+  }
+
   return {
+    formatPlanDates,
     formatWaymark,
     formatStopName,
     formatAscent,
@@ -123,10 +136,21 @@ export function createPlanLabels(t: TFunction, format: Formatter): PlanLabels {
       return t('planner.night.bookingOnDate', { stop, date: format.formatDay(date) });
     },
 
-    formatPlanDates(plan) {
-      const endDate = getEndDate(plan);
-      return plan.startDate && endDate && format.formatDateRange(plan.startDate, endDate);
-    },
+    formatPlanSummary: (plan) =>
+      joinDetails([
+        formatPlanDates(plan),
+        t('common.dayCount', { count: getTotalDayCount(plan) }),
+        format.formatDistance(plan.sectionDistanceKm),
+      ]),
+
+    formatClosure: (month) =>
+      t('planner.night.closedIn', { month: format.formatMonthRanges([month]) }),
+
+    formatRefusal: (reason) =>
+      t(`planner.refusal.${reason}`, {
+        distance: format.formatDistance(MIN_STAGE_KM),
+        maxDays: MAX_STAGE_COUNT,
+      }),
 
     getDayHeading: ({ dayNumber, date }) => ({
       title: t('common.dayNumber', { number: dayNumber }),

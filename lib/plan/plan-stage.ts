@@ -38,3 +38,8 @@ export function getStageDistanceKm(stage: PlanStage): number {
 export function hasOvernightStop(stage: PlanStage): boolean {
   return stage.overnightPoiId !== null || stage.customStopName !== null;
 }
+
+/** Counts the night after each stage and those of its rest days. */
+export function countNights(stages: readonly PlanStage[]): number {
+  return stages.reduce((count, stage) => count + 1 + stage.restDayCount, 0);
+}

@@ -44,7 +44,7 @@ export function reverseSectionChoice({ direction, start, finish }: SectionChoice
 }
 
 /** Returns null when the finish is not at least 1 km after the start. */
-export function createSection(route: LoadedRoute, choice: SectionChoice): PlanSection | null {
+function createSection(route: LoadedRoute, choice: SectionChoice): PlanSection | null {
   const routeDistanceKm = route.line.distanceKm;
   const orientation = { direction: choice.direction, routeDistanceKm };
   const startKm = orientKm(orientation, choice.start.routeKm);
@@ -58,6 +58,11 @@ export function createSection(route: LoadedRoute, choice: SectionChoice): PlanSe
   const sectionDistanceKm = toPlanKm(wholeRoute, route.isLoop, choice.finish.routeKm);
   if (isValidStageRange(0, sectionDistanceKm)) return { ...wholeRoute, sectionDistanceKm };
   return route.isLoop ? wholeRoute : null;
+}
+
+export function isWholeLoop(route: LoadedRoute, choice: SectionChoice): boolean {
+  const section = createSection(route, choice);
+  return route.isLoop && section !== null && isWholeRoute(section);
 }
 
 /** A former start or finish becomes a night; its stop is whatever lodging stands there. */
@@ -100,7 +105,7 @@ export function setSection(
   const section = createSection(route, choice);
   if (section === null) return refuseEdit('invalidSection');
   const { sectionDistanceKm } = section;
-  const finish = route.isLoop && isWholeRoute(section) ? choice.start : choice.finish;
+  const finish = isWholeLoop(route, choice) ? choice.start : choice.finish;
 
   const previousFinishPoiId = findOvernightPoiId(route, getSectionChoice(plan).finish);
   const previousNights = plan.stages.map((stage, index) => ({

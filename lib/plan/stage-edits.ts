@@ -29,7 +29,7 @@ export function getBoundaryRange(plan: PlanData, stageIndex: number): KmRange | 
   };
 }
 
-function isValidBoundary(startKm: number, boundaryKm: number, endKm: number): boolean {
+export function isValidBoundary(startKm: number, boundaryKm: number, endKm: number): boolean {
   return isValidStageRange(startKm, boundaryKm) && isValidStageRange(boundaryKm, endKm);
 }
 

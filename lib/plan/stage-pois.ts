@@ -1,3 +1,5 @@
+import { sort } from 'd3-array';
+
 import type { PlanData, Poi } from '@/lib/api/generated/types.gen';
 import { getStageDates, getStayMonths } from '@/lib/plan/plan-dates';
 import {
@@ -7,7 +9,7 @@ import {
   type Opening,
   type PoiSource,
 } from '@/lib/plan/plan-pois';
-import { canEndStageAt } from '@/lib/plan/stage-edits';
+import { canEndStageAt, isValidBoundary } from '@/lib/plan/stage-edits';
 
 export interface StagePoi {
   poi: Poi;
@@ -20,6 +22,8 @@ export interface StagePoi {
   /** False when ending there would leave a stage under 1 km, and on the last stage. */
   canBeOvernightStop: boolean;
 }
+
+const MAX_LISTED_STOP_COUNT = 8;
 
 /** Lists the POIs within 2 km of a stage and of the next one, in walking order. */
 export function findStagePois(source: PoiSource, plan: PlanData, stageIndex: number): StagePoi[] {
@@ -35,4 +39,30 @@ export function findStagePois(source: PoiSource, plan: PlanData, stageIndex: num
     isSelected: poi.id === stage.overnightPoiId,
     canBeOvernightStop: canEndStageAt(plan, stageIndex, poi.routeKm),
   }));
+}
+
+function keepNearestStops(stops: StagePoi[], km: number): StagePoi[] {
+  const nearestStops = sort(
+    stops,
+    (stop) => !stop.isSelected,
+    (stop) => Math.abs(stop.poi.routeKm - km),
+  ).slice(0, MAX_LISTED_STOP_COUNT);
+  return stops.filter((stop) => nearestStops.includes(stop));
+}
+
+/** Lists a night's stop and the nearest places to sleep that it can move to, in walking order. */
+export function findNightStops(source: PoiSource, plan: PlanData, stageIndex: number): StagePoi[] {
+  const stops = findStagePois(source, plan, stageIndex).filter(
+    (stop) => stop.isSelected || (stop.canBeOvernightStop && isOvernightPoi(stop.poi)),
+  );
+  return keepNearestStops(stops, plan.stages[stageIndex].endKm);
+}
+
+/** Lists the places to sleep nearest to the middle of a stage, in walking order. */
+export function findSplitStops(source: PoiSource, plan: PlanData, stageIndex: number): StagePoi[] {
+  const { startKm, endKm } = plan.stages[stageIndex];
+  const stops = findStagePois(source, plan, stageIndex).filter(
+    ({ poi }) => isOvernightPoi(poi) && isValidBoundary(startKm, poi.routeKm, endKm),
+  );
+  return keepNearestStops(stops, (startKm + endKm) / 2);
 }

@@ -2,13 +2,15 @@ import type { PlanData, PlanStage, Poi } from '@/lib/api/generated/types.gen';
 import type { KmRange } from '@/lib/geo/line-queries';
 import { findCheapestBoundaries, type BoundaryCandidate } from '@/lib/plan/boundary-search';
 import { refuseEdit, type RefusedEdit } from '@/lib/plan/edit-result';
+import type { ItineraryDay } from '@/lib/plan/itinerary';
 import { getStageDates, getStayMonths } from '@/lib/plan/plan-dates';
-import { MIN_STAGE_KM } from '@/lib/plan/plan-limits';
+import { isSameKm, MIN_STAGE_KM } from '@/lib/plan/plan-limits';
 import { findPoisInRange, getOpening, isLodgingPoi, type PoiSource } from '@/lib/plan/plan-pois';
 import { getStageDistanceKm, linkStages, relocateStageEnd } from '@/lib/plan/plan-stage';
 
-/** `moved` and `unchanged` nights are at open lodging; the other two kept their stop. */
-export type NightOutcome = 'moved' | 'unchanged' | 'noLodging' | 'bookingKept';
+/** Why a night kept a stop that does not qualify. */
+export type SuggestionMark = 'noLodging' | 'bookingKept';
+export type NightOutcome = 'moved' | 'unchanged' | SuggestionMark;
 
 export interface Suggestion {
   status: 'applied';
@@ -85,4 +87,21 @@ export function suggestStops(plan: PlanData, source: PoiSource): Suggestion | Re
     targetKm,
     outcomes: stops.slice(0, -1).map(({ poi }, index) => getOutcome(stages[index], poi)),
   };
+}
+
+/** Returns the mark that `suggestion` gave a night, for as long as its stop and date are the same. */
+export function getSuggestionMark(
+  suggestion: Suggestion | null,
+  { stage, stageIndex, date }: ItineraryDay,
+): SuggestionMark | null {
+  const outcome = suggestion?.outcomes[stageIndex];
+  if (!suggestion || (outcome !== 'noLodging' && outcome !== 'bookingKept')) return null;
+
+  const markedStage = suggestion.plan.stages[stageIndex];
+  const isUnchanged =
+    isSameKm(stage.endKm, markedStage.endKm) &&
+    stage.overnightPoiId === markedStage.overnightPoiId &&
+    stage.customStopName === markedStage.customStopName &&
+    date === getStageDates(suggestion.plan)[stageIndex];
+  return isUnchanged ? outcome : null;
 }

@@ -1,0 +1,62 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ChecklistSection } from '@/components/checklist/checklist-section';
+import { NightList } from '@/components/planner/nights/night-list';
+import { PreparationList } from '@/components/planner/preparation-list';
+import { StageList, type StageListProps } from '@/components/planner/stages/stage-list';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { spacing } from '@/constants/theme';
+import { countNights, hasOvernightStop } from '@/lib/plan/plan-stage';
+import { useRecords } from '@/stores/use-records';
+
+type PlannerTab = 'stages' | 'nights' | 'checklist';
+
+function appendProgress(label: string, completeCount: number, totalCount: number): string {
+  return totalCount === 0 ? label : `${label} ${completeCount}/${totalCount}`;
+}
+
+export function PlannerTabs({ scrollRef, ...listProps }: StageListProps): ReactElement {
+  const { t } = useTranslation();
+  const { plan } = listProps.loadedPlan;
+  const [tab, setTab] = useState<PlannerTab>('stages');
+  const checklistItems = useRecords('checklistItem').filter(({ planId }) => planId === plan.id);
+  const doneCount = checklistItems.filter((item) => item.done).length;
+  const nights = plan.stages.slice(0, -1);
+  const plannedNightCount = countNights(nights.filter(hasOvernightStop));
+
+  return (
+    <View style={styles.tabs}>
+      <SegmentedControl
+        label={t('planner.sections')}
+        optionRole="tab"
+        options={[
+          { value: 'stages', label: t('planner.stagesTab') },
+          {
+            value: 'nights',
+            label: appendProgress(t('planner.nightsTab'), plannedNightCount, countNights(nights)),
+          },
+          {
+            value: 'checklist',
+            label: appendProgress(t('planner.checklistTab'), doneCount, checklistItems.length),
+          },
+        ]}
+        value={tab}
+        onChange={setTab}
+      />
+      {tab === 'stages' && (
+        <>
+          <StageList {...listProps} scrollRef={scrollRef} />
+          <PreparationList loadedPlan={listProps.loadedPlan} />
+        </>
+      )}
+      {tab === 'nights' && <NightList {...listProps} />}
+      {tab === 'checklist' && <ChecklistSection planId={plan.id} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { gap: spacing.lg },
+});

@@ -1,0 +1,110 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ElevationProfile } from '@/components/charts/elevation-profile';
+import { LimitWarningPills } from '@/components/planner/limit-warning-pills';
+import { getMoveActions } from '@/components/planner/stages/get-move-actions';
+import { usePlanEditor } from '@/components/planner/use-plan-editor';
+import { usePlanLabels } from '@/components/planner/use-plan-labels';
+import type { OpenSheet, PlannerSheetProps } from '@/components/planner/use-planner-sheet';
+import { useStartDay } from '@/components/planner/use-start-day';
+import type { Action } from '@/components/ui/action';
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { ModalSheet } from '@/components/ui/modal-sheet';
+import { spacing } from '@/constants/theme';
+import type { ItineraryDay } from '@/lib/plan/itinerary';
+import { joinDetails } from '@/lib/plan/plan-labels';
+import { canSplitStage, mergeStages, reorderStage } from '@/lib/plan/stage-edits';
+
+interface DaySheetProps extends PlannerSheetProps {
+  day: ItineraryDay;
+  onOpenSheet: OpenSheet;
+}
+
+export function DaySheet({
+  loadedPlan,
+  day,
+  isOpen,
+  onClose,
+  onOpenSheet,
+}: DaySheetProps): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const labels = usePlanLabels();
+  const { plan, planRoute } = loadedPlan;
+  const { applyEdit } = usePlanEditor(plan);
+  const startDay = useStartDay(plan.id);
+  const { stage, stageIndex, isLastDay } = day;
+  const heading = labels.getDayHeading(day);
+
+  const editAction: Action = {
+    label: t(isLastDay ? 'planner.stage.editStart' : 'planner.stage.editEnd'),
+    icon: 'map-marker-distance',
+    isDisabled: plan.stages.length === 1,
+    onPress: () => router.push(`/plan/${plan.id}/stage/${stageIndex}`),
+  };
+  const splitAction: Action = {
+    label: t('planner.stage.split'),
+    icon: 'call-split',
+    isDisabled: !canSplitStage(stage),
+    onPress: () => onOpenSheet({ kind: 'split', stageId: stage.id }),
+  };
+  const mergeAction: Action = {
+    label: t('planner.stage.merge'),
+    icon: 'call-merge',
+    onPress: () => applyEdit(mergeStages(plan, stageIndex), t('planner.stage.merged')),
+  };
+  const moveActions = getMoveActions(t, day, (toIndex) =>
+    applyEdit(reorderStage(plan, planRoute, stageIndex, toIndex), t('planner.stage.moved')),
+  );
+  const actions = [editAction, splitAction, ...(isLastDay ? [] : [mergeAction]), ...moveActions];
+
+  function runAction(onPress: () => void): void {
+    onClose();
+    onPress();
+  }
+
+  return (
+    <ModalSheet
+      isOpen={isOpen}
+      title={joinDetails([heading.title, heading.detail])}
+      subtitle={labels.formatStageTitle(day)}
+      footer={
+        <Button
+          label={t('planner.startDay', { number: day.dayNumber })}
+          icon="navigation-variant"
+          onPress={() => runAction(() => startDay(stageIndex))}
+        />
+      }
+      onClose={onClose}
+    >
+      <Card style={styles.summary}>
+        <AppText variant="label">{labels.formatStageStats(day, planRoute)}</AppText>
+        <LimitWarningPills warnings={day.limitWarnings} />
+        {planRoute.line.hasElevation && (
+          <ElevationProfile
+            line={planRoute.line}
+            startKm={stage.startKm}
+            endKm={stage.endKm}
+            variant="full"
+          />
+        )}
+      </Card>
+      <ListGroup>
+        {actions.map(({ label, onPress, ...rowProps }) => (
+          <ListRow key={label} title={label} onPress={() => runAction(onPress)} {...rowProps} />
+        ))}
+      </ListGroup>
+    </ModalSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.sm },
+});

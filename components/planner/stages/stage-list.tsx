@@ -1,0 +1,80 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type Animated from 'react-native-reanimated';
+import type { AnimatedRef } from 'react-native-reanimated';
+import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
+
+import { StageItem } from '@/components/planner/stages/stage-item';
+import { usePlanEditor } from '@/components/planner/use-plan-editor';
+import type { OpenSheet } from '@/components/planner/use-planner-sheet';
+import { spacing } from '@/constants/theme';
+import type { ItineraryDay } from '@/lib/plan/itinerary';
+import type { LoadedPlan } from '@/lib/plan/loaded-plan';
+import { reorderStage } from '@/lib/plan/stage-edits';
+import { getSuggestionMark, type Suggestion } from '@/lib/plan/suggest-stops';
+import { useServices } from '@/stores/stores-context';
+
+export interface StageListProps {
+  loadedPlan: LoadedPlan;
+  /** The last result of Suggest, whose marks the nights show. */
+  suggestion: Suggestion | null;
+  scrollRef: AnimatedRef<Animated.ScrollView>;
+  onOpenSheet: OpenSheet;
+}
+
+export function StageList({
+  loadedPlan,
+  suggestion,
+  scrollRef,
+  onOpenSheet,
+}: StageListProps): ReactElement {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const { plan, planRoute, days } = loadedPlan;
+  const { applyEdit } = usePlanEditor(plan);
+  // The grid keeps its own order until `data` changes order. Passing the dropped order while the
+  // edit is pending makes it animate back if the hiker declines.
+  const [droppedDays, setDroppedDays] = useState<ItineraryDay[] | null>(null);
+
+  function moveStage(fromIndex: number, toIndex: number): Promise<boolean> {
+    return applyEdit(reorderStage(plan, planRoute, fromIndex, toIndex), t('planner.stage.moved'));
+  }
+
+  async function handleDrop(drop: SortableGridDragEndParams<ItineraryDay>): Promise<void> {
+    if (drop.fromIndex === drop.toIndex) return;
+    setDroppedDays(drop.data);
+    await moveStage(drop.fromIndex, drop.toIndex);
+    setDroppedDays(null);
+  }
+
+  return (
+    <Sortable.Grid
+      customHandle
+      data={droppedDays ?? days}
+      keyExtractor={(day) => day.stage.id}
+      renderItem={({ item: day }) => (
+        <StageItem
+          day={day}
+          planRoute={planRoute}
+          mark={getSuggestionMark(suggestion, day)}
+          onMove={(toIndex) => moveStage(day.stageIndex, toIndex)}
+          onOpenSheet={onOpenSheet}
+        />
+      )}
+      rowGap={spacing.lg}
+      scrollableRef={scrollRef}
+      autoScrollActivationOffset={[60, 160]}
+      dragActivationDelay={0}
+      enableActiveItemSnap={false}
+      overDrag="vertical"
+      activeItemScale={1.02}
+      activeItemShadowOpacity={0.15}
+      inactiveItemOpacity={0.6}
+      itemEntering={null}
+      itemExiting={null}
+      onDragStart={() => haptics.play('impact')}
+      onOrderChange={() => haptics.play('selection')}
+      onDragEnd={(drop) => void handleDrop(drop)}
+    />
+  );
+}
