@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useStartDay } from '@/components/planner/use-start-day';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
+import { getTrackedKm, selectDefaultStageIndex } from '@/lib/navigation/default-day';
 import type { LoadedPlan } from '@/lib/plan/loaded-plan';
-import { getStageIndexOnDate } from '@/lib/plan/plan-dates';
+import { useRecords } from '@/stores/use-records';
 import { useToday } from '@/stores/use-today';
 
 interface PlannerFooterProps {
@@ -17,7 +18,8 @@ export function PlannerFooter({ loadedPlan, onSuggest }: PlannerFooterProps): Re
   const { t } = useTranslation();
   const { plan, days } = loadedPlan;
   const startDay = useStartDay(plan.id);
-  const stageIndex = getStageIndexOnDate(plan, useToday()) ?? 0;
+  const trackedKm = getTrackedKm(plan.id, useRecords('activity'));
+  const stageIndex = selectDefaultStageIndex(plan, trackedKm, useToday());
 
   return (
     <ButtonRow>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type Animated from 'react-native-reanimated';
 import { useAnimatedRef } from 'react-native-reanimated';
 
+import { SyncConflictBanner } from '@/components/account/sync-conflict-banner';
 import { ElevationProfile } from '@/components/charts/elevation-profile';
 import { MapSheetScreen } from '@/components/map/map-sheet-screen';
 import {
@@ -28,7 +29,7 @@ export const PLANNER_SHEET_HEIGHT = 0.72;
 
 interface PlannerOverviewProps {
   loadedPlan: LoadedPlan;
-  /** Called just before the plan is deleted. */
+  /** Called after the plan is deleted. */
   onDelete: () => void;
 }
 
@@ -81,6 +82,7 @@ export function PlannerOverview({ loadedPlan, onDelete }: PlannerOverviewProps):
         scrollRef={scrollRef}
         contentStyle={{ gap: spacing.md }}
       >
+        <SyncConflictBanner planId={plan.id} />
         <PlannerHeader loadedPlan={loadedPlan} onRename={() => openSheet({ kind: 'rename' })} />
         {line.hasElevation && (
           <ElevationProfile

@@ -44,7 +44,13 @@ export function PlannerSheet({
     if (request.kind === 'night') return <NightSheet {...sheetProps} day={day} />;
     if (request.kind === 'day')
       return <DaySheet {...sheetProps} day={day} onOpenSheet={onOpenSheet} />;
-    return <SplitStageSheet {...sheetProps} stageIndex={day.stageIndex} />;
+    return (
+      <SplitStageSheet
+        {...sheetProps}
+        stageIndex={day.stageIndex}
+        onSubmit={(result) => applyEdit(result, t('planner.split.done'))}
+      />
+    );
   }
 
   switch (request.kind) {

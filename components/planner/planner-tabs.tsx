@@ -9,7 +9,7 @@ import { StageList, type StageListProps } from '@/components/planner/stages/stag
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { spacing } from '@/constants/theme';
 import { countNights, hasOvernightStop } from '@/lib/plan/plan-stage';
-import { useRecords } from '@/stores/use-records';
+import { useChecklist } from '@/stores/use-checklist';
 
 type PlannerTab = 'stages' | 'nights' | 'checklist';
 
@@ -21,7 +21,7 @@ export function PlannerTabs({ scrollRef, ...listProps }: StageListProps): ReactE
   const { t } = useTranslation();
   const { plan } = listProps.loadedPlan;
   const [tab, setTab] = useState<PlannerTab>('stages');
-  const checklistItems = useRecords('checklistItem').filter(({ planId }) => planId === plan.id);
+  const checklistItems = useChecklist(plan.id);
   const doneCount = checklistItems.filter((item) => item.done).length;
   const nights = plan.stages.slice(0, -1);
   const plannedNightCount = countNights(nights.filter(hasOvernightStop));

@@ -6,7 +6,6 @@ import { ElevationProfile } from '@/components/charts/elevation-profile';
 import { DistanceField } from '@/components/planner/distance-field';
 import { StopRow } from '@/components/planner/stop-row';
 import { useDistanceForm } from '@/components/planner/use-distance-form';
-import { usePlanEditor } from '@/components/planner/use-plan-editor';
 import { usePlanLabels } from '@/components/planner/use-plan-labels';
 import type { PlannerSheetProps } from '@/components/planner/use-planner-sheet';
 import { AppText } from '@/components/ui/app-text';
@@ -16,6 +15,7 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ModalSheet } from '@/components/ui/modal-sheet';
 import { spacing } from '@/constants/theme';
 import type { Poi } from '@/lib/api/generated/types.gen';
+import type { EditResult } from '@/lib/plan/edit-result';
 import { computeStageStats } from '@/lib/plan/itinerary';
 import { MIN_STAGE_KM } from '@/lib/plan/plan-limits';
 import { splitStage } from '@/lib/plan/stage-edits';
@@ -29,8 +29,8 @@ const MAX_INPUT_ROUNDING_KM = 0.081;
 
 interface SplitStageSheetProps extends PlannerSheetProps {
   stageIndex: number;
-  /** Called after the split is saved. */
-  onSplit?: () => void;
+  /** The sheet closes if this resolves to true. */
+  onSubmit: (result: EditResult) => Promise<boolean>;
 }
 
 export function SplitStageSheet({
@@ -38,7 +38,7 @@ export function SplitStageSheet({
   stageIndex,
   isOpen,
   onClose,
-  onSplit,
+  onSubmit,
 }: SplitStageSheetProps): ReactElement {
   const { t } = useTranslation();
   const { createId } = useServices();
@@ -46,7 +46,6 @@ export function SplitStageSheet({
   const format = useFormatter();
   const labels = usePlanLabels();
   const { plan, planRoute, days } = loadedPlan;
-  const { applyEdit } = usePlanEditor(plan);
   const day = days[stageIndex];
   const { startKm, endKm } = day.stage;
 
@@ -79,9 +78,7 @@ export function SplitStageSheet({
 
   async function saveSplit(): Promise<void> {
     const result = splitStage(plan, stageIndex, splitKm, createId, selectedPoi?.id);
-    if (!(await applyEdit(result, t('planner.split.done')))) return;
-    closeSheet();
-    onSplit?.();
+    if (await onSubmit(result)) closeSheet();
   }
 
   return (

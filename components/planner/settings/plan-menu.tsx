@@ -5,6 +5,7 @@ import { usePlanSettings } from '@/components/planner/settings/use-plan-settings
 import { usePlanEditor } from '@/components/planner/use-plan-editor';
 import type { OpenSheet, PlannerSheetProps } from '@/components/planner/use-planner-sheet';
 import { useShareActions } from '@/components/planner/use-share-actions';
+import { useDeletePlan } from '@/components/plans/use-delete-plan';
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
 import { useToast } from '@/components/ui/use-toast';
 import { setStartDate } from '@/lib/plan/night-edits';
@@ -29,6 +30,7 @@ export function PlanMenu({
   const { applyEdit } = usePlanEditor(plan);
   const settings = usePlanSettings(loadedPlan);
   const shareActions = useShareActions(loadedPlan);
+  const deletePlan = useDeletePlan();
   const showToast = useToast();
   const isDone = usePlanStatus(plan) === 'done';
 
@@ -38,17 +40,8 @@ export function PlanMenu({
     showToast(t(isDone ? 'planner.menu.reopened' : 'planner.menu.markedDone'));
   }
 
-  async function deletePlan(): Promise<void> {
-    const isConfirmed = await services.dialogs.confirm({
-      title: t('planner.menu.deleteTitle', { title: plan.title }),
-      message: t('planner.menu.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    onDelete();
-    await plans.getState().deletePlan(plan.id);
+  async function deleteAndLeave(): Promise<void> {
+    if (await deletePlan(plan)) onDelete();
   }
 
   const removeDateAction: SheetAction = {
@@ -80,7 +73,7 @@ export function PlanMenu({
       label: t('planner.menu.delete'),
       icon: 'trash-can-outline',
       isDestructive: true,
-      onPress: deletePlan,
+      onPress: deleteAndLeave,
     },
   ];
 

@@ -7,7 +7,7 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { POI_STYLES } from '@/components/ui/poi-style';
 import { TextField } from '@/components/ui/text-field';
-import { normalizeSearchText } from '@/lib/catalog/search-text';
+import { parseSearchTerms } from '@/lib/catalog/search-text';
 import { joinDetails } from '@/lib/plan/plan-labels';
 import type { Terminus } from '@/lib/plan/section-edits';
 import { isSameTerminus, type TerminusOption } from '@/lib/plan/termini';
@@ -40,10 +40,11 @@ export function TerminusList({
     return joinDetails([t(`common.poiType.${poi.type}`), labels.formatWaymark(routeKm)]);
   }
 
-  const searchText = normalizeSearchText(query);
-  const matches = termini.filter((option) =>
-    normalizeSearchText(getName(option)).includes(searchText),
-  );
+  const terms = parseSearchTerms(query);
+  const matches = termini.filter((option) => {
+    const name = parseSearchTerms(getName(option)).join(' ');
+    return terms.every((term) => name.includes(term));
+  });
 
   return (
     <>

@@ -47,7 +47,8 @@ export function DaySheet({
     label: t(isLastDay ? 'planner.stage.editStart' : 'planner.stage.editEnd'),
     icon: 'map-marker-distance',
     isDisabled: plan.stages.length === 1,
-    onPress: () => router.push(`/plan/${plan.id}/stage/${stageIndex}`),
+    onPress: () =>
+      router.push(`/plan/${plan.id}/stage/${stageIndex}${isLastDay ? '?boundary=start' : ''}`),
   };
   const splitAction: Action = {
     label: t('planner.stage.split'),

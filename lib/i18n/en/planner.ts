@@ -49,8 +49,6 @@ export const planner = {
     reopen: 'Reopen plan',
     reopened: 'Plan reopened',
     delete: 'Delete plan',
-    deleteTitle: 'Delete “{{title}}”?',
-    deleteMessage: 'Its days, booking details and checklist are deleted. Your activities are kept.',
   },
   stage: {
     overDistance: '{{distance}} over your limit',

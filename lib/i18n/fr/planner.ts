@@ -52,9 +52,6 @@ export const planner: typeof english = {
     reopen: 'Rouvrir le projet',
     reopened: 'Projet rouvert',
     delete: 'Supprimer le projet',
-    deleteTitle: 'Supprimer « {{title}} » ?',
-    deleteMessage:
-      'Ses étapes, ses détails de réservation et sa liste sont supprimés. Vos activités sont conservées.',
   },
   stage: {
     overDistance: '{{distance}} au-delà de votre limite',
