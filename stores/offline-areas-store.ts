@@ -74,12 +74,12 @@ export function createOfflineAreasStore({
       return get().areas.find(({ id }) => id === areaId);
     }
 
-    function updateArea(areaId: string, changes: Partial<OfflineArea>): void {
+    function updateArea(areaId: string, changes: Partial<OfflineArea>): Promise<boolean> {
       set(({ areas }) => ({
         areas: areas.map((area) => (area.id === areaId ? { ...area, ...changes } : area)),
         freeBytes: fileStore.getFreeBytes(),
       }));
-      void storage.write(KEY_PREFIX + areaId, findArea(areaId));
+      return storage.write(KEY_PREFIX + areaId, findArea(areaId));
     }
 
     function setTileIndex(areaId: string, tileIndex: TileIndex | undefined): void {
@@ -87,7 +87,7 @@ export function createOfflineAreasStore({
     }
 
     async function stopDownload(area: OfflineArea): Promise<void> {
-      if (area.status === 'queued') updateArea(area.id, INTERRUPTED);
+      if (area.status === 'queued') await updateArea(area.id, INTERRUPTED);
       else if (activeDownload?.areaId === area.id) await activeDownload.abort();
     }
 
@@ -108,7 +108,7 @@ export function createOfflineAreasStore({
       signal: AbortSignal,
     ): Promise<void> {
       const { readyArea } = findRouteAreas(get().areas, route.id);
-      updateArea(areaId, { status: 'downloading' });
+      void updateArea(areaId, { status: 'downloading' });
       try {
         const missingTileCount = await downloadArea(getDownloadDependencies(), {
           areaId,
@@ -120,11 +120,12 @@ export function createOfflineAreasStore({
           throw new DownloadError('noCoverage', `refresh lacks ${missingTileCount} tiles`);
         }
       } catch (error) {
-        updateArea(areaId, { status: 'failed', failure: getDownloadFailure(error) });
+        await updateArea(areaId, { status: 'failed', failure: getDownloadFailure(error) });
         return;
       }
-      updateArea(areaId, { status: 'ready', downloadedAt: new Date().toISOString() });
-      if (readyArea) await deleteArea(readyArea);
+      const downloadedAt = new Date().toISOString();
+      const isSaved = await updateArea(areaId, { status: 'ready', downloadedAt });
+      if (isSaved && readyArea) await deleteArea(readyArea);
     }
 
     async function startQueuedDownload(areaId: string, route: LoadedRoute): Promise<void> {
@@ -171,7 +172,7 @@ export function createOfflineAreasStore({
         const createdAt = readyArea?.createdAt ?? new Date().toISOString();
         const area = pendingArea ?? createOfflineArea(services.createId(), route, createdAt);
         if (!pendingArea) set(({ areas }) => ({ areas: [...areas, area] }));
-        updateArea(area.id, { status: 'queued', failure: null });
+        void updateArea(area.id, { status: 'queued', failure: null });
         await enqueueDownload(() => startQueuedDownload(area.id, route));
       },
 
