@@ -27,6 +27,8 @@ interface RecordingState {
   /** Call after the records have loaded. A recording that was running resumes as paused. */
   load(): Promise<void>;
   refreshAccess(): Promise<void>;
+  /** Resolves to true if precise location is available. */
+  requestLocationAccess(): Promise<boolean>;
   /** `planDay` is null for a recording without a plan. */
   start(planDay: PlanDay | null): Promise<StartResult>;
   pause(): Promise<void>;
@@ -68,8 +70,7 @@ export function createRecordingStore(dependencies: Dependencies): RecordingStore
     async function runWithAccess(
       operation: (recording: Recording | null) => Promise<boolean>,
     ): Promise<StartResult> {
-      set({ locationAccess: await location.requestAccess() });
-      if (get().locationAccess !== 'granted') return 'noAccess';
+      if (!(await get().requestLocationAccess())) return 'noAccess';
       set({ notificationAccess: await notifier.requestAccess() });
       return (await runExclusive(operation)) ? 'started' : 'failed';
     }
@@ -116,9 +117,8 @@ export function createRecordingStore(dependencies: Dependencies): RecordingStore
         });
         // Saving on the return to the foreground clears a full-disk error once space is freed.
         appState.subscribe(() => void saveRecording());
-        records.owner.subscribe(({ ownerId, erasedOwnerId }, previous) => {
-          if (erasedOwnerId && erasedOwnerId !== previous.erasedOwnerId)
-            void eraseOwner(erasedOwnerId);
+        records.owner.subscribe(({ ownerId, isErasing }, previous) => {
+          if (isErasing && ownerId !== null) void eraseOwner(ownerId);
           if (ownerId !== previous.ownerId) void changeOwner(previous.ownerId, ownerId);
         });
         await runExclusive(operations.restore);
@@ -129,6 +129,11 @@ export function createRecordingStore(dependencies: Dependencies): RecordingStore
           locationAccess: await location.getAccess(),
           notificationAccess: await notifier.getAccess(),
         });
+      },
+
+      async requestLocationAccess() {
+        set({ locationAccess: await location.requestAccess() });
+        return get().locationAccess === 'granted';
       },
 
       start: (planDay) =>

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActivityStatRow } from '@/components/navigate/activity-stat-row';
+import { OverviewTitle } from '@/components/navigate/overview-title';
+import { Banner } from '@/components/ui/banner';
+import { getActivityStats, INITIAL_STATS_STATE } from '@/lib/activity/activity-stats';
+import type { Recording } from '@/stores/recording/recording';
+
+interface FreeOverviewProps {
+  recording: Recording | null;
+  onChangeDay?: () => void;
+  onRetryRoute?: () => void;
+}
+
+/** The top of the sheet when there is no route to follow. */
+export function FreeOverview({
+  recording,
+  onChangeDay,
+  onRetryRoute,
+}: FreeOverviewProps): ReactElement {
+  const { t } = useTranslation();
+  const stats = getActivityStats(recording?.sequence.state.track.stats ?? INITIAL_STATS_STATE);
+
+  return (
+    <>
+      <OverviewTitle
+        title={recording?.name ?? t('navigation.free.title')}
+        subtitle={onRetryRoute ? undefined : t('navigation.free.subtitle')}
+        onChangeDay={onChangeDay}
+      />
+      {onRetryRoute && (
+        <Banner
+          tone="warning"
+          icon="alert-outline"
+          message={t('navigation.routeError')}
+          action={{ label: t('common.retry'), onPress: onRetryRoute }}
+        />
+      )}
+      <ActivityStatRow stats={stats} size="large" />
+    </>
+  );
+}

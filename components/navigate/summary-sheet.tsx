@@ -1,0 +1,90 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ActivityStatRow } from '@/components/navigate/activity-stat-row';
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { CoverArt } from '@/components/ui/cover-art';
+import { ModalSheet } from '@/components/ui/modal-sheet';
+import { Pill } from '@/components/ui/pill';
+import { spacing } from '@/constants/theme';
+import { joinDetails } from '@/lib/plan/plan-labels';
+import type { Activity } from '@/lib/records/record-types';
+import { useFormatter } from '@/stores/use-formatter';
+import { useRecord } from '@/stores/use-records';
+import { useRoute } from '@/stores/use-routes';
+
+interface SummarySheetProps {
+  /** The sheet is open while this names an activity. */
+  activityId: string | null;
+  onClose(): void;
+}
+
+function SummaryCard({ activity }: { activity: Activity }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormatter();
+  const { id, name, planId, startedAt, endedAt } = activity;
+  const route = useRoute(useRecord('plan', planId)?.routeId);
+  const isPlanDone = useRecord('planStatus', planId)?.status === 'done';
+  const timeRange = `${format.formatTime(startedAt)}–${format.formatTime(endedAt)}`;
+
+  return (
+    <Card isPadded={false} style={styles.card}>
+      <CoverArt
+        profileM={route?.profileM}
+        landscape={route?.landscapes[0]}
+        seed={route?.id ?? id}
+        style={styles.cover}
+      />
+      {isPlanDone && (
+        <Pill
+          variant="glass"
+          icon="flag-checkered"
+          label={t('navigation.summary.planDone')}
+          style={styles.pill}
+        />
+      )}
+      <View style={styles.body}>
+        <View>
+          <AppText variant="heading">{name}</AppText>
+          <AppText variant="secondary" color="textMuted">
+            {joinDetails([format.formatDay(startedAt), timeRange])}
+          </AppText>
+        </View>
+        <ActivityStatRow stats={activity} />
+      </View>
+    </Card>
+  );
+}
+
+export function SummarySheet({ activityId, onClose }: SummarySheetProps): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const activity = useRecord('activity', activityId);
+
+  function openActivity(): void {
+    onClose();
+    router.push(`/activity/${activityId}`);
+  }
+
+  return (
+    <ModalSheet
+      isOpen={activity !== undefined}
+      onClose={onClose}
+      title={t('navigation.summary.title')}
+      footer={<Button label={t('navigation.summary.viewActivity')} onPress={openActivity} />}
+    >
+      {activity && <SummaryCard activity={activity} />}
+    </ModalSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { overflow: 'hidden' },
+  cover: { height: 120 },
+  pill: { position: 'absolute', top: spacing.md, left: spacing.md },
+  body: { gap: spacing.md, padding: spacing.lg },
+});
