@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ActivityStatRow } from '@/components/activities/activity-stat-row';
 import { ExactTrackCard } from '@/components/gpx/exact-track-card';
-import { ActivityStatRow } from '@/components/navigate/activity-stat-row';
 import { AheadList } from '@/components/navigate/ahead-list';
 import { DayRow } from '@/components/navigate/day-row';
 import { useAlertStatus } from '@/components/navigate/use-alert-status';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActivityStatRow } from '@/components/navigate/activity-stat-row';
+import { ActivityStatRow } from '@/components/activities/activity-stat-row';
 import { OverviewTitle } from '@/components/navigate/overview-title';
 import { Banner } from '@/components/ui/banner';
 import { getActivityStats, INITIAL_STATS_STATE } from '@/lib/activity/activity-stats';

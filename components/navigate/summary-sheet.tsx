@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ActivityStatRow } from '@/components/navigate/activity-stat-row';
+import { ActivityStatRow } from '@/components/activities/activity-stat-row';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -29,7 +29,6 @@ function SummaryCard({ activity }: { activity: Activity }): ReactElement {
   const { id, name, planId, startedAt, endedAt } = activity;
   const route = useRoute(useRecord('plan', planId)?.routeId);
   const isPlanDone = useRecord('planStatus', planId)?.status === 'done';
-  const timeRange = `${format.formatTime(startedAt)}–${format.formatTime(endedAt)}`;
 
   return (
     <Card isPadded={false} style={styles.card}>
@@ -51,7 +50,7 @@ function SummaryCard({ activity }: { activity: Activity }): ReactElement {
         <View>
           <AppText variant="heading">{name}</AppText>
           <AppText variant="secondary" color="textMuted">
-            {joinDetails([format.formatDay(startedAt), timeRange])}
+            {joinDetails([format.formatDay(startedAt), format.formatTimeRange(startedAt, endedAt)])}
           </AppText>
         </View>
         <ActivityStatRow stats={activity} />

@@ -14,7 +14,6 @@ export const navigation = {
   stillToClimb: 'Still to climb',
   arrival: 'Arrival',
   timeToGo: '{{duration}} to go',
-  movingTime: 'Moving time',
   waterIn: 'Water in {{distance}}',
   hutIn: 'Hut in {{distance}}',
   sunsetAt: 'Sunset {{time}}',

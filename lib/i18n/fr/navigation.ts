@@ -16,7 +16,6 @@ export const navigation: typeof english = {
   stillToClimb: 'À monter',
   arrival: 'Arrivée',
   timeToGo: 'Encore {{duration}}',
-  movingTime: 'En marche',
   waterIn: 'Eau à {{distance}}',
   hutIn: 'Refuge à {{distance}}',
   sunsetAt: 'Coucher à {{time}}',
