@@ -6,6 +6,7 @@ import {
   findPoisInRange,
   getDetourM,
   getOpening,
+  isOvernightPoi,
   type Opening,
   type PoiSource,
 } from '@/lib/plan/plan-pois';
