@@ -12,11 +12,12 @@ import { Pill } from '@/components/ui/pill';
 import { radii, shadows, useTheme } from '@/constants/theme';
 import { getPointAtKm } from '@/lib/geo/line-queries';
 import { snapHandle } from '@/lib/map/snap-handle';
-import { convertToScreen, type Viewport } from '@/lib/map/viewport';
+import { convertToScreen, getMetersPerPoint, type Viewport } from '@/lib/map/viewport';
 import { useServices } from '@/stores/stores-context';
 
 const TOUCH_AREA_SIZE = 52;
 const KNOB_SIZE = 38;
+const DROP_TOLERANCE = 10;
 
 interface DraggableHandlesProps {
   handles: MapHandle[];
@@ -49,6 +50,11 @@ function HandleKnob({ handle, viewport }: { handle: MapHandle; viewport: Viewpor
   /** From the finger's window position to the handle's position in the map. */
   const grabOffset = useSharedValue({ x: 0, y: 0 });
 
+  function getKmAtFinger(absoluteX: number, absoluteY: number): number {
+    const { x, y } = grabOffset.get();
+    return snapHandle(handle, { x: absoluteX + x, y: absoluteY + y }, viewport);
+  }
+
   const drag = Gesture.Pan()
     .withTestId(`map-handle-${handle.id}`)
     .runOnJS(true)
@@ -60,13 +66,11 @@ function HandleKnob({ handle, viewport }: { handle: MapHandle; viewport: Viewpor
       setIsDragging(true);
       haptics.play('selection');
     })
-    .onUpdate(({ absoluteX, absoluteY }) => {
-      const { x, y } = grabOffset.get();
-      handle.onDrag(snapHandle(handle, { x: absoluteX + x, y: absoluteY + y }, viewport));
-    })
-    .onEnd(() => {
+    .onUpdate(({ absoluteX, absoluteY }) => handle.onDrag(getKmAtFinger(absoluteX, absoluteY)))
+    .onEnd(({ absoluteX, absoluteY }) => {
+      const toleranceKm = (DROP_TOLERANCE * getMetersPerPoint(viewport)) / 1000;
       haptics.play('impact');
-      handle.onDragEnd();
+      handle.onDrop(getKmAtFinger(absoluteX, absoluteY), toleranceKm);
     })
     .onFinalize(() => setIsDragging(false));
 

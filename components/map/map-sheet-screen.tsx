@@ -123,7 +123,7 @@ export function MapSheetScreen({
   const mapInsets = {
     // The buttons cover only the corners, so the map's own padding may reach between them.
     top: Math.max(safeArea.top, Math.round(topBarSize.height) - spacing.lg),
-    right: 0,
+    right: map.handles ? TOUCH_TARGET_SIZE : 0,
     bottom: position === 'low' ? heights.low : heights.middle,
     left: 0,
   };

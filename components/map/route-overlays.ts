@@ -13,6 +13,12 @@ interface DrawableRoute {
 
 const SAME_ENDPOINT_DISTANCE_M = 150;
 
+const ENDPOINT_STYLES = {
+  start: { icon: 'play', tone: 'success' },
+  finish: { icon: 'flag-checkered', tone: 'text' },
+  startAndFinish: { icon: 'flag', tone: 'primary' },
+} as const;
+
 /** Builds the line of a route, or of its part within `rangeKm`. An outline gets its own style. */
 export function buildRouteLine(route: DrawableRoute, rangeKm?: KmRange): MapLine {
   const { line, lineToleranceM } = route;
@@ -49,20 +55,24 @@ export function buildNightMarkers(
   });
 }
 
+export function buildEndpointMarker(kind: keyof typeof ENDPOINT_STYLES, location: LatLon): MapMarker {
+  return {
+    ...pickLatLon(location),
+    ...ENDPOINT_STYLES[kind],
+    id: kind,
+    accessibilityLabel: i18n.t(`map.${kind}`),
+  };
+}
+
 /** Builds start and finish markers, or one for a loop. List them before the night markers. */
 export function buildEndpointMarkers(points: readonly LatLon[]): MapMarker[] {
   if (points.length === 0) return [];
 
-  const start = { ...pickLatLon(points[0]), id: 'start' };
-  const finish = { ...pickLatLon(points[points.length - 1]), id: 'finish' };
-  if (getDistanceM(start, finish) <= SAME_ENDPOINT_DISTANCE_M) {
-    const accessibilityLabel = i18n.t('map.startAndFinish');
-    return [{ ...start, icon: 'flag', tone: 'primary', accessibilityLabel }];
-  }
-  return [
-    { ...start, icon: 'play', tone: 'success', accessibilityLabel: i18n.t('map.start') },
-    { ...finish, icon: 'flag-checkered', tone: 'text', accessibilityLabel: i18n.t('map.finish') },
-  ];
+  const start = points[0];
+  const finish = points[points.length - 1];
+  return getDistanceM(start, finish) <= SAME_ENDPOINT_DISTANCE_M
+    ? [buildEndpointMarker('startAndFinish', start)]
+    : [buildEndpointMarker('start', start), buildEndpointMarker('finish', finish)];
 }
 
 export function buildPoiMarkers(pois: readonly Poi[], onPress?: (poi: Poi) => void): MapMarker[] {

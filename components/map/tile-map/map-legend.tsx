@@ -24,7 +24,7 @@ export function MapLegend({ viewport, insets, attribution }: MapLegendProps): Re
   const itemStyle = [styles.item, { backgroundColor: `${colors.surface}b8` }];
 
   return (
-    <View style={[styles.row, { left: insets.left, right: insets.right, bottom: insets.bottom }]}>
+    <View style={[styles.row, { bottom: insets.bottom }]}>
       <View style={itemStyle}>
         <View style={[styles.bar, { width: scaleBar.width, borderColor: colors.text }]} />
         <AppText testID="map-scale" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.text}>
@@ -45,6 +45,8 @@ export function MapLegend({ viewport, insets, attribution }: MapLegendProps): Re
 const styles = StyleSheet.create({
   row: {
     position: 'absolute',
+    left: 0,
+    right: 0,
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'space-between',

@@ -1,3 +1,37 @@
 import type { stageEditor as english } from '@/lib/i18n/en/stage-editor';
 
-export const stageEditor: typeof english = {};
+export const stageEditor: typeof english = {
+  save: 'Enregistrer l’étape',
+  saved: 'Étape enregistrée',
+  split: 'Scinder',
+  merge: 'Fusionner',
+  mergeTitle: 'Fusionner le jour {{number}}',
+  mergeWith: 'Avec le jour {{number}}',
+  showWholeDay: 'Afficher toute l’étape',
+  neighbor: 'Jour {{number}} : {{distance}}',
+  distanceLabel: 'Distance depuis le départ du trek',
+  distanceHint: 'Entre {{min}} et {{max}}.',
+  alongTheWay: 'En chemin',
+  sleepFilter: 'Où dormir',
+  filters: 'Type de lieu',
+  noPlaces: 'Aucun lieu n’est répertorié à moins de {{distance}} de cette partie de l’itinéraire.',
+  start: {
+    label: 'Début',
+    name: 'Début de l’étape',
+    nearby: 'En début d’étape',
+    show: 'Voir le début',
+  },
+  end: {
+    label: 'Fin',
+    name: 'Fin de l’étape',
+    nearby: 'En fin d’étape',
+    show: 'Voir la fin',
+  },
+  discardTitle: 'Abandonner vos modifications ?',
+  discardMessage: 'Les modifications de cette étape n’ont pas été enregistrées.',
+  discard: 'Abandonner',
+  keepEditing: 'Continuer à modifier',
+  missingTitle: 'Cette étape n’est pas dans le projet',
+  missingMessage: 'Elle a peut-être été fusionnée avec une autre.',
+  showPlan: 'Voir le projet',
+};
