@@ -55,7 +55,10 @@ export function buildNightMarkers(
   });
 }
 
-export function buildEndpointMarker(kind: keyof typeof ENDPOINT_STYLES, location: LatLon): MapMarker {
+export function buildEndpointMarker(
+  kind: keyof typeof ENDPOINT_STYLES,
+  location: LatLon,
+): MapMarker {
   return {
     ...pickLatLon(location),
     ...ENDPOINT_STYLES[kind],

@@ -38,7 +38,10 @@ export function MergeStageSheet({
     return {
       icon: neighbor.stageIndex < stageIndex ? 'arrow-collapse-up' : 'arrow-collapse-down',
       label: t('stageEditor.mergeWith', { number: neighbor.dayNumber }),
-      subtitle: labels.formatStageStats(computeStageStats(planRoute.line, range, fitness), planRoute),
+      subtitle: labels.formatStageStats(
+        computeStageStats(planRoute.line, range, fitness),
+        planRoute,
+      ),
       onPress: () => onSubmit(mergeStages(plan, firstIndex)),
     };
   }

@@ -59,7 +59,9 @@ export function NearbyPois({ draft }: { draft: StageDraftEditor }): ReactElement
   return (
     <View style={styles.section}>
       <SectionHeader
-        title={t(days.length > 1 ? `stageEditor.${activeBoundary}.nearby` : 'stageEditor.alongTheWay')}
+        title={t(
+          days.length > 1 ? `stageEditor.${activeBoundary}.nearby` : 'stageEditor.alongTheWay',
+        )}
         action={stageIndex > 0 && !days[stageIndex].isLastDay ? switchAction : undefined}
       />
       {filters.length > 1 && (

@@ -69,11 +69,16 @@ export function StageEditor({
           routeId: planRoute.routeId,
           lines: buildStageLines(planRoute, planRoute.stages[stageIndex]),
           markers: buildStageMarkers(loadedPlan, stageIndex),
-          camera: { kind: 'fit', bbox: getStageBbox(planRoute.line, settledRange, focusKm, zoomStep) },
+          camera: {
+            kind: 'fit',
+            bbox: getStageBbox(planRoute.line, settledRange, focusKm, zoomStep),
+          },
           handles,
         }}
         middleHeight={STAGE_SHEET_HEIGHT}
-        topLeft={<IconButton variant="glass" icon="close" label={t('common.close')} onPress={goBack} />}
+        topLeft={
+          <IconButton variant="glass" icon="close" label={t('common.close')} onPress={goBack} />
+        }
         mapButtons={<ZoomButtons zoomStep={zoomStep} onChange={setZoomStep} />}
         contentStyle={styles.content}
         footer={

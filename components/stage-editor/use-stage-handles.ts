@@ -41,7 +41,10 @@ export function useStageHandles(draft: StageDraftEditor): MapHandle[] {
       onDrag: (dragKm) => draft.dragBoundary(boundary, dragKm),
       onDrop: (dropKm, toleranceKm) => draft.dropBoundary(boundary, dropKm, toleranceKm),
       onStep: (direction) =>
-        draft.setBoundaryKm(boundary, clamp(km + direction * stepKm, rangeKm.startKm, rangeKm.endKm)),
+        draft.setBoundaryKm(
+          boundary,
+          clamp(km + direction * stepKm, rangeKm.startKm, rangeKm.endKm),
+        ),
     };
     return [handle];
   });

@@ -24,7 +24,10 @@ export function selectStagePois(
   originKm: number,
 ): StagePoi[] {
   return stagePois
-    .filter(({ poi, isSelected }) => getPoiFilter(poi) === filter || (isSelected && filter === 'overnight'))
+    .filter(
+      ({ poi, isSelected }) =>
+        getPoiFilter(poi) === filter || (isSelected && filter === 'overnight'),
+    )
     .sort(
       (first, second) =>
         Math.abs(first.poi.routeKm - originKm) - Math.abs(second.poi.routeKm - originKm) ||

@@ -57,8 +57,10 @@ export function findDropTarget(
     return { km: savedKm };
   }
 
-  const candidates = findPoisInRange(source, { startKm: km - radiusKm, endKm: km + radiusKm })
-    .filter((poi) => isOvernightPoi(poi) && canEndStageAt(draftPlan, stageIndex, poi.routeKm));
+  const candidates = findPoisInRange(source, {
+    startKm: km - radiusKm,
+    endKm: km + radiusKm,
+  }).filter((poi) => isOvernightPoi(poi) && canEndStageAt(draftPlan, stageIndex, poi.routeKm));
   const poi = findNearestPoi(candidates, km);
   return poi ? { poi } : { km };
 }
