@@ -1,10 +1,14 @@
-import { act, renderRouter, screen } from 'expo-router/testing-library';
+import { act, getMockContext, renderRouter, screen } from 'expo-router/testing-library';
 import { TextInput } from 'react-native';
 
 import { AppProviders } from '@/components/shell/app-providers';
 import type { DatePickerProps } from '@/services/date-picker';
 
 import { createDevice, restartDevice, type Device } from './device';
+
+// Loads every screen now, so that transforming them does not count against the first test's timeout.
+const routeContext = getMockContext('./app');
+routeContext.keys().forEach(routeContext);
 
 /** Pick a date with `fireEvent.changeText(screen.getByLabelText('Date picker'), '2027-08-09')`. */
 function TextDatePicker({ value, onConfirm }: DatePickerProps) {

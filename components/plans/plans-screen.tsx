@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { SyncConflictBanner } from '@/components/account/sync-conflict-banner';
 import { CustomRoutesSection } from '@/components/gpx/custom-routes-section';
 import { useImportGpx } from '@/components/gpx/use-import-gpx';
 import type { Action } from '@/components/ui/action';
@@ -56,12 +57,12 @@ export function PlansScreen(): ReactElement {
       }
     >
       <OfflineBanner />
+      <SyncConflictBanner />
       {plans.length === 0 && (
         <EmptyState
           title={t('plans.emptyTitle')}
           message={t('plans.emptyMessage')}
           action={discoverAction}
-          secondaryAction={importAction}
         />
       )}
       {groups.active.map((plan) => (

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccountSection } from '@/components/account/account-section';
 import { useOpenTerms } from '@/components/legal/use-open-terms';
 import { SubscriptionSection } from '@/components/premium/subscription-section';
 import { ListGroup } from '@/components/ui/list-group';
@@ -17,6 +18,7 @@ export function ProfileScreen(): ReactElement {
   const openTerms = useOpenTerms();
   return (
     <Screen header="large" title={t('common.tab.profile')}>
+      <AccountSection />
       <SettingsSections />
       <SubscriptionSection />
       <ListGroup

@@ -5,12 +5,11 @@ import { useStore } from 'zustand';
 
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
-import type { PreferencesData } from '@/lib/api/generated/types.gen';
 import { zFitness, zUnits } from '@/lib/api/generated/zod.gen';
-import { PREFERENCES_ID } from '@/lib/preferences';
 import { useStores } from '@/stores/stores-context';
 import { useFormatter } from '@/stores/use-formatter';
 import { usePreferences } from '@/stores/use-preferences';
+import { useUpdatePreferences } from '@/stores/use-update-preferences';
 
 import { SelectRow } from './select-row';
 
@@ -20,7 +19,8 @@ export function SettingsSections(): ReactElement {
   const { t } = useTranslation();
   const format = useFormatter();
   const router = useRouter();
-  const { records, settings } = useStores();
+  const { settings } = useStores();
+  const updatePreferences = useUpdatePreferences();
   const preferences = usePreferences();
   const appearance = useStore(settings, (state) => state.appearance);
   const { minDays, maxDays, months } = preferences;
@@ -30,10 +30,6 @@ export function SettingsSections(): ReactElement {
       : t('profile.dayRange', { minDays, maxDays }),
     format.formatMonthRanges(months),
   ];
-
-  function updatePreferences(changes: Partial<PreferencesData>): void {
-    void records.preferences.getState().save(PREFERENCES_ID, { ...preferences, ...changes });
-  }
 
   return (
     <>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { RecordingIndicator } from '@/components/navigate/recording-indicator';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
@@ -30,6 +31,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     <View style={{ backgroundColor: colors.surface, paddingBottom: insets.bottom }}>
+      {selectedRoute.name !== 'navigate' && <RecordingIndicator />}
       <View role="tablist" style={[styles.tabs, { borderColor: colors.border }]}>
         {TABS.map(({ routeName, labelKey, icon }) => {
           const isSelected = routeName === selectedRoute.name;

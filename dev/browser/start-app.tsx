@@ -3,9 +3,11 @@ import { router } from 'expo-router';
 
 import { AppRoot } from '@/app-root';
 import { createBrowserMap } from '@/dev/browser-map';
+import { AccountControls } from '@/dev/controls/account-controls';
 import { BillingControls } from '@/dev/controls/billing-controls';
 import { DevFrame } from '@/dev/controls/dev-frame';
 import { DeviceControls } from '@/dev/controls/device-controls';
+import { NavigationControls } from '@/dev/controls/navigation-controls';
 import { getServerUrls } from '@/dev/ports';
 import { i18n } from '@/lib/i18n/i18n';
 import { createStores, type Stores } from '@/stores/create-stores';
@@ -40,7 +42,13 @@ export async function startApp(): Promise<void> {
     <DevFrame
       controls={
         <>
+          <NavigationControls
+            stores={stores}
+            location={services.location}
+            notifier={services.notifier}
+          />
           <BillingControls stores={stores} billing={services.billing} />
+          <AccountControls stores={stores} />
           <DeviceControls stores={stores} services={services} />
         </>
       }

@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 
 import { AppRoot } from '@/app-root';
+import { AccountControls } from '@/dev/controls/account-controls';
 import { BillingControls } from '@/dev/controls/billing-controls';
 import { DevFrame } from '@/dev/controls/dev-frame';
 import { devCatalog } from '@/dev/dev-catalog';
@@ -28,6 +29,7 @@ export function startApp(): void {
       controls={
         <>
           <BillingControls stores={stores} billing={billing} />
+          <AccountControls stores={stores} />
         </>
       }
     >

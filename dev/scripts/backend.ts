@@ -26,6 +26,7 @@ function getServerEnvironment({ databaseUrl, ports }: BackendOptions): NodeJS.Pr
   return {
     SECRET_KEY: DEVELOPMENT_SECRET,
     TILE_SOURCE: `http://${LOOPBACK_HOST}:${ports.tiles}/{z}/{x}/{y}.png`,
+    TILE_AVERAGE_BYTES: '18000',
     TILE_ATTRIBUTION: 'Sample terrain, not a real map',
     ...process.env,
     DATABASE_URL: databaseUrl,
