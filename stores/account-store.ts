@@ -29,6 +29,8 @@ const storedAccountSchema = z.object({
   status: z.enum(['signedIn', 'signedOut', 'expired', 'keep', 'erase']),
 });
 
+type AccountStatus = z.infer<typeof storedAccountSchema>['status'];
+
 export interface Session {
   userId: string;
   email: string;
@@ -95,7 +97,7 @@ export function createAccountStore({
       set({ session, lastAccount: null });
     }
 
-    async function endSession(status: 'signedOut' | 'expired'): Promise<void> {
+    async function endSession(status: Exclude<AccountStatus, 'signedIn'>): Promise<void> {
       const { session } = get();
       if (!session) return;
       set({ session: null, lastAccount: { ...session, isExpired: status === 'expired' } });
@@ -160,6 +162,7 @@ export function createAccountStore({
       resetPassword: async (request) => startSession(await api.resetPassword(request)),
 
       async signOut() {
+        // The request takes its token before the session ends, and signing out does not wait for it.
         api.logOut().catch(() => undefined);
         await endSession('signedOut');
       },
@@ -168,7 +171,8 @@ export function createAccountStore({
         const { session } = get();
         if (!session) throw new SignedOutError();
         await api.deleteAccount({ password });
-        await Promise.all([endSession('signedOut'), removeAccount(session, localData)]);
+        await endSession(localData);
+        await removeAccount(session, localData);
       },
 
       async eraseLastAccount() {

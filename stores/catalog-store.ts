@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { hasErrorCode } from '@/lib/api/api-errors';
 import type { Route, RouteDetail } from '@/lib/api/generated/types.gen';
 import type { DeviceServices } from '@/services/device-services';
 
@@ -106,7 +107,8 @@ export function createCatalogStore({ services, storage, account }: Dependencies)
       },
 
       async downloadRouteUpdates() {
-        for (let hasMore = true; hasMore;) {
+        let hasMore = true;
+        while (hasMore) {
           const page = await account.getState().api.getRoutes(downloaded.updatedSince);
           if (page.routes.length === 0) return;
           const routes = mergeRoutes(downloaded.routes, page.routes);
@@ -122,7 +124,10 @@ export function createCatalogStore({ services, storage, account }: Dependencies)
         for (const route of get().routes.filter(({ id }) => routeIds.has(id))) {
           const isStored =
             isBundleUpToDate(route) || isUpToDate(get().detailVersions[route.id], route);
-          if (!isStored) await downloadDetail(route.id);
+          if (isStored) continue;
+          await downloadDetail(route.id).catch((error: unknown) => {
+            if (!hasErrorCode(error, 'notFound')) throw error;
+          });
         }
       },
     };

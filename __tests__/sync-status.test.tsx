@@ -1,0 +1,95 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { renderApp } from '@/__tests__/support/render-app';
+import {
+  createDevicePair,
+  createSignedInDevice,
+  getPlanTitles,
+  savePlan,
+  syncDevices,
+} from '@/__tests__/support/sync-devices';
+
+describe('the sync status', () => {
+  it('counts the changes that wait while offline', async () => {
+    const { phone } = await createDevicePair();
+    await savePlan(phone);
+
+    await renderApp('/profile', phone);
+
+    expect(screen.getByText('Offline')).toBeOnTheScreen();
+    expect(screen.getByText('1 change waiting')).toBeOnTheScreen();
+  });
+
+  it('asks to sign in again when "Sync now" gets a 401', async () => {
+    const { services } = await renderApp('/profile', await createSignedInDevice());
+    services.backend.revokeTokens();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Sync now' }));
+
+    expect(await screen.findByText('Sign in again to sync')).toBeOnTheScreen();
+  });
+
+  it('shows why a record failed, and uploads it on retry', async () => {
+    const device = await createSignedInDevice();
+    const body = { results: [{ status: 'rejected', reason: 'invalid', detail: '' }], cursor: null };
+    device.services.backend.setInterceptor(({ method }, respond) =>
+      method === 'POST' ? { status: 200, body } : respond(),
+    );
+    await savePlan(device, { title: 'August huts' });
+    await device.stores.sync.getState().syncNow();
+    device.services.backend.setInterceptor(null);
+    await renderApp('/profile', device);
+    expect(screen.getByText('Plan · Some of its details weren’t accepted')).toBeOnTheScreen();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Try again: August huts' }));
+
+    expect(await screen.findByText('Up to date')).toBeOnTheScreen();
+  });
+});
+
+describe('signing out', () => {
+  it('warns of unsynced changes before removing the data from the phone', async () => {
+    const { phone } = await createDevicePair();
+    await savePlan(phone);
+    await renderApp('/profile', phone);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+    fireEvent.press(await screen.findByRole('button', { name: 'Remove from this phone' }));
+
+    expect(await screen.findByText('Take your treks with you')).toBeOnTheScreen();
+    expect(phone.services.dialogs.requests[1].message).toMatch(
+      '1 change hasn’t synced and will be lost.',
+    );
+  });
+});
+
+describe('plan edits that lost a conflict', () => {
+  async function renderConflict() {
+    const { phone, tablet } = await createDevicePair();
+    await savePlan(phone, { title: 'Mine' });
+    jest.useFakeTimers({ now: Date.now() + 1000 });
+    await savePlan(tablet, { title: 'Theirs' });
+    await syncDevices(tablet, phone);
+    return renderApp('/plans', phone);
+  }
+
+  it('can be kept as a copy', async () => {
+    await renderConflict();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Keep mine as a copy' }));
+
+    expect(await screen.findByText('Mine (copy)')).toBeOnTheScreen();
+    expect(screen.getByText('Theirs')).toBeOnTheScreen();
+  });
+
+  it('can be discarded', async () => {
+    const device = await renderConflict();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+
+    await waitFor(() =>
+      expect(screen.queryByText(/changed on another device/)).not.toBeOnTheScreen(),
+    );
+    expect(getPlanTitles(device)).toEqual(['Theirs']);
+  });
+});

@@ -1,0 +1,90 @@
+import { test, type Page } from '@playwright/test';
+
+import { submitCredentials } from '@/e2e/support/account';
+import { createPlan, navigateTo, openApp, pressControl, setOnline } from '@/e2e/support/app';
+import { captureScreen } from '@/e2e/support/capture-screen';
+import { API_URL } from '@/e2e/support/environment';
+
+function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Saves an edit while offline, then uploads a later one as another device would. */
+function createConflict(page: Page, planId: string) {
+  return page.evaluate(async (id) => {
+    const { account, records, services } = window.hutline.stores;
+    const { items, save } = records.plan.getState();
+    const { id: _id, updatedAt: _updatedAt, ...data } = items[id];
+    await save(id, { ...data, maxDailyKm: 17 });
+    const updatedAt = new Date(Date.now() + 1000).toISOString();
+    const version = { updatedAt, mutationId: services.createId(), deleted: false };
+    await account
+      .getState()
+      .api.pushRecords({ since: null, records: [{ type: 'plan', id, ...version, data }] });
+  }, planId);
+}
+
+function removeFirstStage(page: Page, planId: string) {
+  return page.evaluate((id) => {
+    const { items, save } = window.hutline.stores.records.plan.getState();
+    return save(id, { ...items[id], stages: items[id].stages.slice(1) });
+  }, planId);
+}
+
+test('account forms', async ({ page }) => {
+  await openApp(page);
+  await navigateTo(page, '/profile');
+  await captureScreen(page, 'account-guest', { isMain: true });
+
+  await pressButton(page, 'Create account');
+  await captureScreen(page, 'account-create', { isMain: true });
+  await page.getByLabel('Email', { exact: true }).fill('ana@example');
+  await pressButton(page, 'Create account');
+  await captureScreen(page, 'account-create-invalid');
+
+  await pressButton(page, 'Sign in');
+  await page.getByLabel('Email', { exact: true }).fill('ana@example.com');
+  await page.getByLabel('Password', { exact: true }).fill('first-password');
+  await captureScreen(page, 'account-sign-in', { isMain: true });
+  await page.route(`${API_URL}/auth/login`, (route) => route.abort());
+  await pressButton(page, 'Sign in');
+  await captureScreen(page, 'account-sign-in-offline');
+
+  await pressButton(page, 'Forgot password?');
+  await captureScreen(page, 'account-reset');
+  await pressButton(page, 'Send code');
+  await page.getByText('Check your email').waitFor();
+  await captureScreen(page, 'account-reset-code', { isMain: true });
+});
+
+test('account states', async ({ page }) => {
+  const login = {
+    email: `ana.${crypto.randomUUID().slice(0, 4)}@example.com`,
+    password: 'first-password',
+  };
+  await openApp(page);
+  const conflictPlanId = await createPlan(page, 'Marmot Circuit');
+  const invalidPlanId = await createPlan(page, 'Fern Valley Traverse');
+  await submitCredentials(page, 'Create account', login);
+  await page.getByText('Signed in as').waitFor({ state: 'hidden' });
+  await captureScreen(page, 'account-signed-in', { isMain: true });
+
+  await pressButton(page, 'Delete account');
+  await captureScreen(page, 'account-delete', { isMain: true });
+  await pressButton(page, 'Back');
+
+  await setOnline(page, false);
+  await createConflict(page, conflictPlanId);
+  await removeFirstStage(page, invalidPlanId);
+  await captureScreen(page, 'account-offline');
+
+  await setOnline(page, true);
+  await page.getByText('Partly synced').waitFor();
+  await captureScreen(page, 'account-failed-and-conflict', { isMain: true });
+
+  await pressControl(page, 'Expire session');
+  await page.getByText('Sign in again to sync').waitFor();
+  await captureScreen(page, 'account-expired', { isMain: true });
+  await pressButton(page, 'Sign in');
+  await captureScreen(page, 'account-sign-in-again');
+});
