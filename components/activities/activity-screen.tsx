@@ -6,6 +6,7 @@ import { MapSheetSkeleton } from '@/components/map/map-sheet-skeleton';
 import type { MapLine } from '@/components/map/map-types';
 import { buildDotMarker, buildEndpointMarkers } from '@/components/map/route-overlays';
 import { EmptyState } from '@/components/ui/empty-state';
+import { ErrorState } from '@/components/ui/error-state';
 import { Screen } from '@/components/ui/screen';
 import { splitTrackSegments } from '@/lib/activity/track-segments';
 import type { TrackPoint } from '@/lib/api/generated/types.gen';
@@ -14,6 +15,7 @@ import type { Activity } from '@/lib/records/record-types';
 import { useActivityTrack } from '@/stores/use-activity-track';
 import { useRecord } from '@/stores/use-records';
 
+import { ActivityActions } from './activity-actions';
 import { ActivityDetails } from './activity-details';
 
 const SHEET_HEIGHT_FRACTION = 0.62;
@@ -46,7 +48,7 @@ function ActivityMap({
 export function ActivityScreen({ activityId }: { activityId: string }): ReactElement {
   const { t } = useTranslation();
   const activity = useRecord('activity', activityId);
-  const points = useActivityTrack(activityId);
+  const track = useActivityTrack(activityId);
 
   if (!activity) {
     return (
@@ -59,11 +61,19 @@ export function ActivityScreen({ activityId }: { activityId: string }): ReactEle
       </Screen>
     );
   }
-  if (points === null) return <MapSheetSkeleton middleHeight={SHEET_HEIGHT_FRACTION} />;
-  if (points.length > 0) return <ActivityMap activity={activity} points={points} />;
+  if (track.status === 'loading') return <MapSheetSkeleton middleHeight={SHEET_HEIGHT_FRACTION} />;
+  if (track.status === 'error') {
+    return (
+      <Screen>
+        <ErrorState message={t('activities.unreadableTrack')} onRetry={track.retry} />
+        <ActivityActions activity={activity} />
+      </Screen>
+    );
+  }
+  if (track.value.length > 0) return <ActivityMap activity={activity} points={track.value} />;
   return (
     <Screen>
-      <ActivityDetails activity={activity} points={points} />
+      <ActivityDetails activity={activity} points={track.value} />
     </Screen>
   );
 }

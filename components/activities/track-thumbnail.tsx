@@ -23,7 +23,8 @@ function buildThumbnailPath(points: TrackPoint[]): string {
 
 export function TrackThumbnail({ activityId }: { activityId: string }): ReactElement {
   const { colors, tints } = useTheme();
-  const points = useActivityTrack(activityId) ?? [];
+  const track = useActivityTrack(activityId);
+  const points = track.status === 'ready' ? track.value : [];
   return (
     <View aria-hidden style={[styles.frame, { backgroundColor: tints.success }]}>
       {points.length > 1 && (

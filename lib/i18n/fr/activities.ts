@@ -15,6 +15,7 @@ export const activities: typeof english = {
   deleteMessage: 'Sa trace et ses chiffres seront définitivement supprimés.',
   missingTitle: 'Cette activité n’existe plus',
   missingMessage: 'Elle a été supprimée ici ou sur un autre appareil.',
+  unreadableTrack: 'La trace n’a pas pu être lue dans la mémoire du téléphone.',
   incompleteTrack:
     'La trace n’est pas encore entière sur ce téléphone. Elle arrivera à la prochaine synchronisation.',
 };

@@ -1,0 +1,40 @@
+import { fireEventAsync, screen } from 'expo-router/testing-library';
+
+import { saveActivity } from './support/activity-factories';
+import { createDevice } from './support/device';
+import { renderApp, restartApp } from './support/render-app';
+
+async function selectOption(setting: RegExp, option: RegExp) {
+  await fireEventAsync.press(screen.getByRole('button', { name: setting }));
+  await fireEventAsync.press(await screen.findByRole('radio', { name: option }));
+}
+
+describe('profile', () => {
+  it('applies imperial units to other screens', async () => {
+    const device = await createDevice();
+    await saveActivity(device, { ascentM: 1000 });
+    await renderApp('/profile', device);
+    await selectOption(/Units/, /Imperial/);
+    await fireEventAsync.press(screen.getByRole('tab', { name: 'Activities' }));
+    expect(await screen.findByText(/↑ 3,281 ft/)).toBeOnTheScreen();
+  });
+
+  it('keeps the appearance after a restart', async () => {
+    const device = await renderApp('/profile');
+    await selectOption(/Appearance/, /Dark/);
+    await restartApp('/profile', device);
+    expect(screen.getByText('Dark')).toBeOnTheScreen();
+  });
+
+  it('follows the language of the device', async () => {
+    await renderApp('/profile', await createDevice({ languageTag: 'fr-CH' }));
+    expect(screen.getByRole('heading', { name: 'Profil' })).toBeOnTheScreen();
+  });
+
+  it('reports a setting that could not be written', async () => {
+    const { services } = await renderApp('/profile');
+    services.disk.freeBytes = 0;
+    await selectOption(/Units/, /Imperial/);
+    expect(await screen.findByText('Your latest changes are not saved')).toBeOnTheScreen();
+  });
+});

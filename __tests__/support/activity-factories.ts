@@ -1,0 +1,34 @@
+import type { ActivityData, TrackPoint } from '@/lib/api/generated/types.gen';
+
+import type { Device } from './device';
+import { buildId, getRoutePosition } from './route-factories';
+
+export const ACTIVITY_ID = buildId(7);
+
+/** Saves a one-hour walk of 4 km with its track. */
+export async function saveActivity(
+  { stores }: Device,
+  overrides: Partial<ActivityData> = {},
+  id = ACTIVITY_ID,
+) {
+  const startedAt = '2027-08-09T08:00:00.000Z';
+  const points = [0, 1, 2, 3, 4].map((km): TrackPoint => ({
+    ...getRoutePosition(km),
+    t: Date.parse(startedAt) + km * 900_000,
+    altM: 1000 + 250 * km,
+    accM: 5,
+    segmentIndex: 0,
+  }));
+  await stores.tracks.writePoints(id, points);
+  await stores.records.activity.getState().save(id, {
+    planId: null,
+    name: 'Morning walk',
+    startedAt,
+    endedAt: '2027-08-09T09:00:00.000Z',
+    distanceKm: 4,
+    movingSec: 3600,
+    ascentM: 1000,
+    pointCount: points.length,
+    ...overrides,
+  });
+}
