@@ -5,9 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { usePlanLabels } from '@/components/planner/use-plan-labels';
 import { ActionSheet } from '@/components/ui/action-sheet';
 import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
-import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
+import { PagedListGroup } from '@/components/ui/paged-list-group';
 import { POI_STYLES } from '@/components/ui/poi-style';
 import { SectionHeader } from '@/components/ui/section-header';
 import { spacing } from '@/constants/theme';
@@ -15,8 +14,7 @@ import type { Poi, PoiType } from '@/lib/api/generated/types.gen';
 import { zPoiType } from '@/lib/api/generated/zod.gen';
 import { joinDetails } from '@/lib/plan/plan-labels';
 
-/** A route can have 2,000 POIs, and the list scrolls inside its parent. */
-const PAGE_SIZE = 40;
+const INITIAL_ROW_COUNT = 20;
 
 interface PoiTypeListProps {
   title?: string;
@@ -27,7 +25,6 @@ interface PoiTypeListProps {
 export function PoiTypeList({ title, pois, onChangeType }: PoiTypeListProps): ReactElement {
   const { t } = useTranslation();
   const labels = usePlanLabels();
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const [editedPoi, setEditedPoi] = useState<Poi | null>(null);
 
   return (
@@ -38,8 +35,10 @@ export function PoiTypeList({ title, pois, onChangeType }: PoiTypeListProps): Re
           {t('gpx.pois.hint')}
         </AppText>
       </View>
-      <ListGroup>
-        {pois.slice(0, visibleCount).map((poi) => (
+      <PagedListGroup
+        items={pois}
+        initialCount={INITIAL_ROW_COUNT}
+        renderItem={(poi) => (
           <ListRow
             key={poi.id}
             title={poi.name}
@@ -51,16 +50,8 @@ export function PoiTypeList({ title, pois, onChangeType }: PoiTypeListProps): Re
             onPress={() => setEditedPoi(poi)}
             {...POI_STYLES[poi.type]}
           />
-        ))}
-      </ListGroup>
-      {pois.length > visibleCount && (
-        <Button
-          variant="plain"
-          size="small"
-          label={t('gpx.pois.showMore', { count: pois.length - visibleCount })}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
+        )}
+      />
       <ActionSheet
         isOpen={editedPoi !== null}
         onClose={() => setEditedPoi(null)}

@@ -1,4 +1,5 @@
 import type { PoiType } from '@/lib/api/generated/types.gen';
+import { normalizeText } from '@/lib/catalog/search-text';
 import type { GpxWaypoint } from '@/lib/gpx/gpx-types';
 
 /** A viewpoint promises no bed, water or food, which makes it the safe type for the unknown. */
@@ -30,11 +31,7 @@ const TYPE_PATTERNS: [PoiType, RegExp][] = [
 export function guessPoiType(waypoint: GpxWaypoint): PoiType {
   if (EMERGENCY_ONLY_PATTERN.test(waypoint.description ?? '')) return 'shelter';
   for (const text of [waypoint.type, waypoint.name, waypoint.symbol]) {
-    const normalizedText = (text ?? '')
-      .normalize('NFD')
-      .replace(/\p{M}/gu, '')
-      .toLowerCase()
-      .replace(/_/g, ' ');
+    const normalizedText = normalizeText(text ?? '').replace(/_/g, ' ');
     const match = TYPE_PATTERNS.find(([, pattern]) => pattern.test(normalizedText));
     if (match) return match[0];
   }

@@ -1,0 +1,192 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { parseGpx } from '@/lib/gpx/parse-gpx';
+
+import { createDevice, type Device } from './support/device';
+import { buildGpxLine, buildGpxText, buildGpxWaypoint } from './support/gpx-factories';
+import { renderApp } from './support/render-app';
+import { buildId, buildRouteDetail, ROUTE_ID } from './support/route-factories';
+
+const OUTLINE = buildRouteDetail({ lineToleranceM: 1000 });
+
+async function pressControl(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await act(() => jest.advanceTimersByTimeAsync(50));
+}
+
+async function previewFile(content: string | Uint8Array) {
+  const device = await renderApp('/import-gpx');
+  device.services.filePicker.setFile('trek.gpx', content);
+  await pressControl('Choose a file');
+  return device;
+}
+
+function listCustomRoutes({ stores }: Device) {
+  return Object.values(stores.records.customRoute.getState().items);
+}
+
+async function createPlan({ stores }: Device, routeId = ROUTE_ID) {
+  return stores.plans.getState().createPlan(await stores.routes.getState().loadRoute(routeId));
+}
+
+describe('importing a GPX file', () => {
+  it('lets a guest plan it with a stage per track, without a request', async () => {
+    const lines = [buildGpxLine('A', [0, 0], [12, 0]), buildGpxLine('B', [12, 0], [30, 0])];
+    const { services, stores } = await previewFile(buildGpxText({ lines }));
+
+    await pressControl('Save trek');
+    await pressControl('Plan this trek');
+
+    const [plan] = Object.values(stores.records.plan.getState().items);
+    expect(plan.stages.map((stage) => Math.round(stage.endKm))).toEqual([12, 30]);
+    expect(services.backend.requestLog).toEqual([]);
+  });
+
+  it('saves the track chosen among unconnected ones', async () => {
+    const lines = [buildGpxLine('Main', [0, 0], [30, 0]), buildGpxLine('Coast', [90, 0], [98, 0])];
+    const device = await previewFile(buildGpxText({ lines }));
+
+    await pressControl(/1 of 2 lines/);
+    await pressControl(/Coast/, 'radio');
+    await pressControl('Save trek');
+
+    expect(listCustomRoutes(device)[0].distanceKm).toBeCloseTo(8);
+  });
+
+  it('saves a corrected waypoint type', async () => {
+    const device = await previewFile(
+      buildGpxText({ waypoints: [buildGpxWaypoint('Alp Sura', [17, 0])] }),
+    );
+
+    await pressControl(/Viewpoint · km 17/);
+    await pressControl('Hut', 'radio');
+    await pressControl('Save trek');
+
+    expect(listCustomRoutes(device)[0].pois).toMatchObject([{ name: 'Alp Sura', type: 'hut' }]);
+  });
+
+  it('says that ascent is unknown without elevation', async () => {
+    await previewFile(buildGpxText().replace(/<ele>.*?<\/ele>/g, ''));
+
+    expect(await screen.findByText(/ascent is unknown/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['This isn’t a GPX file', '<kml></kml>'],
+    ['This file is cut short', buildGpxText().slice(0, 900)],
+    ['This file has no line to follow', buildGpxText({ lines: [] })],
+    ['This file isn’t UTF-8 text', Buffer.from(buildGpxText({ name: 'Flégère' }), 'latin1')],
+    ['This file is too large', new Uint8Array(25_000_001)],
+  ])('shows "%s"', async (expectedTitle, content) => {
+    await previewFile(content);
+
+    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  });
+});
+
+describe('an imported route', () => {
+  async function importRoute() {
+    const device = await previewFile(buildGpxText());
+    await pressControl('Save trek');
+    return device;
+  }
+
+  it('can be renamed', async () => {
+    await importRoute();
+
+    await pressControl('Rename trek');
+    fireEvent.changeText(await screen.findByLabelText('Trek name'), 'Pine Valley');
+    await pressControl('Save');
+
+    expect(await screen.findByRole('heading', { name: 'Pine Valley' })).toBeOnTheScreen();
+  });
+
+  it('is deleted with its plans after a warning', async () => {
+    const device = await importRoute();
+    await act(() => createPlan(device, listCustomRoutes(device)[0].id));
+
+    await pressControl('Delete trek');
+
+    expect(device.services.dialogs.requests[0].message).toMatch(/^Its plan, with its bookings/);
+    expect([listCustomRoutes(device), device.stores.records.plan.getState().items]).toEqual([
+      [],
+      {},
+    ]);
+  });
+});
+
+describe('adding an exact track', () => {
+  async function previewTrack(startKm: number, endKm: number) {
+    const device = await renderApp(
+      `/route/${ROUTE_ID}`,
+      await createDevice({ routeDetails: [OUTLINE] }),
+    );
+    const lines = [buildGpxLine('Track', [startKm, 0], [endKm, 0])];
+    device.services.filePicker.setFile('track.gpx', buildGpxText({ lines }));
+    await pressControl('Add an exact track');
+  }
+
+  it('replaces the outline', async () => {
+    await previewTrack(45, 0);
+
+    await pressControl('Use this track');
+
+    expect(await screen.findByText('Using your exact track')).toBeOnTheScreen();
+  });
+
+  it('refuses a track of another region with the reason', async () => {
+    await previewTrack(345, 390);
+
+    expect(
+      await screen.findByText('At its closest, “track.gpx” is 300 km from North Ridge Trail.'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('exporting', () => {
+  async function exportPlan(routeDetail = buildRouteDetail()) {
+    const device = await createDevice({ routeDetails: [routeDetail] });
+    await renderApp(`/plan/${await createPlan(device)}`, device);
+    await pressControl('Plan options');
+    await pressControl(/Export GPX/);
+    return device.services.sharing.sharedFiles[0];
+  }
+
+  it('shares a plan with a track per day', async () => {
+    const { name, text } = await exportPlan();
+
+    expect([name, parseGpx(text).lines.length]).toEqual(['North-Ridge-Trail.gpx', 3]);
+  });
+
+  it('shares only the nights of a plan on an outline', async () => {
+    const { lines, waypoints } = parseGpx((await exportPlan(OUTLINE)).text);
+
+    expect([lines.length, waypoints.length]).toEqual([0, 2]);
+  });
+
+  it('shares an activity with its times and a segment per pause', async () => {
+    const device = await createDevice();
+    const startedAt = '2027-08-09T06:00:00.000Z';
+    const points = [0, 1].map((index) => ({
+      lat: 46 + index,
+      lon: 8,
+      altM: 900,
+      t: Date.parse(startedAt) + index,
+      segmentIndex: index,
+    }));
+    const stats = { distanceKm: 0, movingSec: 0, ascentM: 0, pointCount: 2 };
+    const activity = { ...stats, name: 'Walk', planId: null, startedAt, endedAt: startedAt };
+    await device.stores.tracks.writePoints(
+      buildId(9),
+      points.map((point) => ({ ...point, accM: 5 })),
+    );
+    await device.stores.records.activity.getState().save(buildId(9), activity);
+    await renderApp(`/activity/${buildId(9)}`, device);
+
+    await pressControl('Export GPX');
+
+    expect(parseGpx(device.services.sharing.sharedFiles[0].text).lines).toEqual([
+      { name: 'Walk', points },
+    ]);
+  });
+});
