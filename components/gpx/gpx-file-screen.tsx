@@ -7,7 +7,11 @@ import { usePickGpxFile } from '@/components/gpx/use-pick-gpx-file';
 import { MapSheetSkeleton } from '@/components/map/map-sheet-skeleton';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
-import { MAX_ROUTE_KM, MAX_TRACK_COUNT } from '@/lib/custom-route/route-candidates';
+import {
+  MAX_ROUTE_KM,
+  MAX_TRACK_COUNT,
+  MAX_WAYPOINT_COUNT,
+} from '@/lib/custom-route/route-candidates';
 import { MAX_GPX_FILE_BYTES } from '@/lib/gpx/read-gpx-file';
 import { MIN_STAGE_KM } from '@/lib/plan/plan-limits';
 import { useFormatter } from '@/stores/use-formatter';
@@ -52,6 +56,7 @@ export function GpxFileScreen({
             minDistance: format.formatDistance(MIN_STAGE_KM),
             maxDistance: format.formatDistance(MAX_ROUTE_KM),
             maxTrackCount: format.formatNumber(MAX_TRACK_COUNT),
+            maxWaypointCount: format.formatNumber(MAX_WAYPOINT_COUNT),
           })}
         />
       )}

@@ -36,7 +36,7 @@ async function chooseFile(page: Page, buttonName: string, name: string, text: st
 }
 
 async function expandSheet(page: Page) {
-  await page.getByRole('button', { name: 'EXPAND' }).click();
+  await page.getByRole('slider', { name: 'Panel height' }).click();
 }
 
 test('GPX import', async ({ page }) => {

@@ -117,7 +117,7 @@ describe('findRouteCandidates', () => {
     ['no line', [], 'noLine'],
     ['a single point', [buildGpxLine('Point', [0, 0])], 'noLine'],
     ['a line under 1 km', [buildGpxLine('Short', [0, 0], [0.9, 0])], 'tooShort'],
-    ['1,001 tracks', Array(1001).fill(DAY_1), 'tooManyTracks'],
+    ['1,001 tracks', Array(1001).fill(DAY_1), 'tooManyItems'],
   ])('rejects %s', (_, lines, code) => {
     expect(() => findCandidates(...lines)).toThrow(expect.objectContaining({ code }));
   });

@@ -29,6 +29,7 @@ export interface RouteCandidate {
 }
 
 export const MAX_TRACK_COUNT = 1000;
+export const MAX_WAYPOINT_COUNT = 10_000;
 export const MAX_ROUTE_KM = 10_000;
 const MIN_DOMINANT_SHARE = 0.75;
 
@@ -36,10 +37,8 @@ const MIN_DOMINANT_SHARE = 0.75;
 export function findRouteCandidates(document: GpxDocument): RouteCandidate[] {
   const parts = document.lines.flatMap(splitIntoParts);
   if (parts.length === 0) throw new GpxError('noLine', 'document has no line of 2 or more points');
-  if (parts.length > MAX_TRACK_COUNT) {
-    const message = `track count must be at most ${MAX_TRACK_COUNT}, got ${parts.length}`;
-    throw new GpxError('tooManyTracks', message);
-  }
+  assertCount('track count', parts.length, MAX_TRACK_COUNT);
+  assertCount('waypoint count', document.waypoints.length, MAX_WAYPOINT_COUNT);
 
   const chains = buildTrackChains(parts);
   const candidates = chains.flatMap(addDominantPart).map((chain) => createCandidate(chain, false));
@@ -56,6 +55,12 @@ export function findRouteCandidates(document: GpxDocument): RouteCandidate[] {
     distanceKm < MIN_STAGE_KM ? 'tooShort' : 'tooLong',
     `distanceKm must be within [${MIN_STAGE_KM}, ${MAX_ROUTE_KM}], got ${distanceKm}`,
   );
+}
+
+function assertCount(label: string, count: number, maxCount: number): void {
+  if (count > maxCount) {
+    throw new GpxError('tooManyItems', `${label} must be at most ${maxCount}, got ${count}`);
+  }
 }
 
 /** Segments of one track stay together unless they are more than `MAX_GAP_M` apart. */

@@ -15,6 +15,12 @@ export interface TrackPart {
 /** Parts in walking order, each starting where the previous one ends. */
 export type TrackChain = TrackPart[];
 
+interface MeasuredChain {
+  chain: TrackChain;
+  distanceKm: number;
+}
+
+const EMPTY_CHAIN: MeasuredChain = { chain: [], distanceKm: 0 };
 /** Ends this close are the same location. */
 const SAME_LOCATION_RADIUS_M = 250;
 /** The largest gap that is bridged, such as the walk across a village between two days. */
@@ -101,15 +107,19 @@ function findLongestChain(
   parts: TrackPart[],
   predecessors: Map<TrackPart, TrackPart[]>,
 ): TrackChain {
-  const chainsByLastPart = new Map<TrackPart, TrackChain>();
+  const openChainsByLastPart = new Map<TrackPart, MeasuredChain>();
+  let longest = EMPTY_CHAIN;
   for (const part of parts) {
-    const openChains = (predecessors.get(part) ?? [])
-      .map((previous) => chainsByLastPart.get(previous))
-      .filter((chain) => chain !== undefined)
-      .filter((chain) => !isClosedChain(chain));
-    chainsByLastPart.set(part, [...(greatest(openChains, getChainDistanceKm) ?? []), part]);
+    const prefixes = (predecessors.get(part) ?? []).map((last) => openChainsByLastPart.get(last));
+    const prefix = greatest(prefixes, (measured) => measured?.distanceKm) ?? EMPTY_CHAIN;
+    const extended = {
+      chain: [...prefix.chain, part],
+      distanceKm: prefix.distanceKm + part.line.distanceKm,
+    };
+    if (!isClosedChain(extended.chain)) openChainsByLastPart.set(part, extended);
+    if (longest === EMPTY_CHAIN || extended.distanceKm > longest.distanceKm) longest = extended;
   }
-  return greatest(chainsByLastPart.values(), getChainDistanceKm) ?? [];
+  return longest.chain;
 }
 
 /** Joins chains that the file lists out of order, as in "Day 1, Day 10, Day 2". */

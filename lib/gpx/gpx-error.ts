@@ -8,7 +8,7 @@ export type GpxErrorCode =
   | 'noLine'
   | 'tooShort'
   | 'tooLong'
-  | 'tooManyTracks';
+  | 'tooManyItems';
 
 /** A file that cannot become a route. `code` selects the message that the hiker sees. */
 export class GpxError extends Error {

@@ -7,6 +7,8 @@ import { findChildren, getChildText, isElementNamed } from '@/lib/gpx/xml-elemen
 
 const ROOT_START_PATTERN = /<(?:[\w.-]+:)?gpx[\s>/]/;
 const ROOT_END_PATTERN = /<\/(?:[\w.-]+:)?gpx\s*>|<(?:[\w.-]+:)?gpx(?:\s[^<>]*)?\/>/;
+/** If one of these is not closed, txml reads the text again until memory runs out. */
+const RAW_TEXT_START_PATTERN = /<(script|style)(?:\s|\s[^<>]*[^</>])?>/g;
 const TIME_ZONE_PATTERN = /(?:Z|[+-]\d\d:?\d\d)$/i;
 
 // Devices write values such as -32768 or 9999 when they have no altitude.
@@ -36,6 +38,11 @@ function parseRootElement(text: string): XmlElement {
 }
 
 function parseXml(text: string): XmlNode[] {
+  for (const { 1: tagName, index } of text.matchAll(RAW_TEXT_START_PATTERN)) {
+    if (!text.includes(`</${tagName}>`, index)) {
+      throw new GpxError('malformed', `${tagName} element at offset ${index} is not closed`);
+    }
+  }
   try {
     // The default selfClosingTags are HTML's and include `link`, which has children in GPX.
     return parse(text, { decodeEntities: true, keepWhitespace: true, selfClosingTags: [] });

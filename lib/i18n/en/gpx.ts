@@ -46,9 +46,10 @@ export const gpx = {
       title: 'This track is too long',
       message: '“{{fileName}}” is over {{maxDistance}}. Import it in sections.',
     },
-    tooManyTracks: {
-      title: 'This file has too many tracks',
-      message: '“{{fileName}}” holds over {{maxTrackCount}} tracks. Export only those you need.',
+    tooManyItems: {
+      title: 'This file holds too much for one trek',
+      message:
+        '“{{fileName}}” holds over {{maxTrackCount}} tracks or {{maxWaypointCount}} waypoints. Export only those you need.',
     },
     unreadable: {
       title: 'This file couldn’t be read',

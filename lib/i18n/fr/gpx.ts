@@ -52,10 +52,10 @@ export const gpx: typeof english = {
       title: 'Cette trace est trop longue',
       message: '« {{fileName}} » dépasse {{maxDistance}}. Importez-le par tronçons.',
     },
-    tooManyTracks: {
-      title: 'Ce fichier contient trop de traces',
+    tooManyItems: {
+      title: 'Ce fichier est trop chargé pour un trek',
       message:
-        '« {{fileName}} » contient plus de {{maxTrackCount}} traces. N’exportez que celles qui vous servent.',
+        '« {{fileName}} » contient plus de {{maxTrackCount}} traces ou de {{maxWaypointCount}} points. N’exportez que ce qui vous sert.',
     },
     unreadable: {
       title: 'Impossible de lire ce fichier',
