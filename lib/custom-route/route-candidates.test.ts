@@ -74,6 +74,12 @@ describe('findRouteCandidates', () => {
     expect(getDistancesKm(DAY_1, DAY_3, DAY_2)).toEqual([30]);
   });
 
+  it('joins 80 days that are listed newest first', () => {
+    const lines = range(80).map((index) => buildGpxLine('Day', [index * 5, 0], [index * 5 + 5, 0]));
+
+    expect(getDistancesKm(...lines.reverse())).toEqual([400]);
+  });
+
   it('reverses a day that was drawn backwards', () => {
     expect(getDistancesKm(DAY_1, buildGpxLine('Day 2', [20, 0], [10, 0]), DAY_3)).toEqual([30]);
   });

@@ -47,7 +47,8 @@ export function buildTrackChains(parts: TrackPart[]): TrackChain[] {
     chains.push(chain);
     remainingParts = remainingParts.filter((part) => !chain.includes(part));
   }
-  return sort(mergeChains(chains), (chain) => -getChainDistanceKm(chain));
+  const mergedChains = mergeChains([...chains, ...remainingParts.map((part) => [part])]);
+  return sort(mergedChains, (chain) => -getChainDistanceKm(chain)).slice(0, MAX_CHAIN_COUNT);
 }
 
 export function getChainDistanceKm(chain: TrackChain): number {
@@ -124,15 +125,21 @@ function findLongestChain(
 
 /** Joins chains that the file lists out of order, as in "Day 1, Day 10, Day 2". */
 function mergeChains(chains: TrackChain[]): TrackChain[] {
-  const openChains = chains.filter((chain) => !isClosedChain(chain));
-  for (const head of openChains) {
-    const tail = openChains.find(
-      (chain) => chain !== head && isContinuation(head[head.length - 1], chain[0]),
+  const mergedChains = new Set(chains.map((chain) => [...chain]));
+
+  function findTail(head: TrackChain): TrackChain | undefined {
+    if (isClosedChain(head)) return undefined;
+    const lastPart = head[head.length - 1];
+    return [...mergedChains].find(
+      (chain) => chain !== head && isContinuation(lastPart, chain[0]) && !isClosedChain(chain),
     );
-    if (tail) {
-      const otherChains = chains.filter((chain) => chain !== head && chain !== tail);
-      return mergeChains([head.concat(tail), ...otherChains]);
+  }
+
+  for (const head of mergedChains) {
+    for (let tail = findTail(head); tail; tail = findTail(head)) {
+      head.push(...tail);
+      mergedChains.delete(tail);
     }
   }
-  return chains;
+  return [...mergedChains];
 }
