@@ -1,17 +1,15 @@
 """Reads routes from the database."""
 
-from collections.abc import Iterator
-from contextlib import contextmanager
 from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.orm import Session, selectinload, undefer_group
+from sqlalchemy.orm import selectinload, undefer_group
 
 from hutline.catalog.errors import RouteNotFoundError
 from hutline.catalog.models import RouteRow
 from hutline.catalog.schemas import Route, RouteDetail, RoutePage
-from hutline.database import db
+from hutline.database import db, open_snapshot
 
 ROUTES_QUERY = select(*(RouteRow.__table__.c[field_name] for field_name in Route.model_fields))
 ROUTE_DETAILS_QUERY = select(RouteRow).options(undefer_group("line"), selectinload("*"))
@@ -32,7 +30,7 @@ def get_route_page(updated_since: datetime | None, limit: int) -> RoutePage:
 
 def get_route_detail(route_id: UUID) -> RouteDetail:
     """Return the route even if it is deleted, because plans may still use it."""
-    with _open_snapshot() as session:
+    with open_snapshot() as session:
         row = session.scalar(ROUTE_DETAILS_QUERY.where(RouteRow.id == route_id))
         if row is None:
             raise RouteNotFoundError(f"no route has the id {route_id}")
@@ -40,14 +38,6 @@ def get_route_detail(route_id: UUID) -> RouteDetail:
 
 
 def list_active_route_details() -> list[RouteDetail]:
-    with _open_snapshot() as session:
+    with open_snapshot() as session:
         rows = session.scalars(ROUTE_DETAILS_QUERY.where(~RouteRow.deleted))
         return [RouteDetail.model_validate(row, from_attributes=True) for row in rows]
-
-
-@contextmanager
-def _open_snapshot() -> Iterator[Session]:
-    """A route spans four queries; a concurrent import must not show in only some of them."""
-    with Session(db.engine) as session:
-        session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-        yield session

@@ -1,5 +1,6 @@
 """Builds a route's line from track files or from the rows of an outline."""
 
+from itertools import pairwise
 from pathlib import Path
 
 import numpy as np
@@ -16,6 +17,7 @@ from hutline.catalog.geometry.track_joining import (
     MAX_GAP_M,
     Chain,
     get_chain_points,
+    is_same_section,
     join_in_order,
     select_main_line,
 )
@@ -36,7 +38,9 @@ def get_row_point(row: PointRow) -> Points:
 
 def build_track_line(paths: list[Path], messages: list[str]) -> RouteLine:
     """Join the main lines of `paths` in order, and append what was done to `messages`."""
-    chain = join_in_order([_read_main_line(path, messages) for path in paths])
+    chains_by_path = {path: _read_main_line(path, messages) for path in paths}
+    _check_distinct_files(chains_by_path)
+    chain = join_in_order(list(chains_by_path.values()))
     _check_gaps(chain)
     if len(chain) > 1:
         messages.append(f"joined {len(chain)} consecutive tracks")
@@ -98,6 +102,14 @@ def _read_main_line(path: Path, messages: list[str]) -> Chain:
         for track in omitted_tracks
     )
     return main_line
+
+
+def _check_distinct_files(chains_by_path: dict[Path, Chain]) -> None:
+    """A stray copy such as "track (1).gpx" would otherwise be joined as the way back."""
+    for previous_path, path in pairwise(chains_by_path):
+        if is_same_section(chains_by_path[previous_path], chains_by_path[path]):
+            cause = f"the track is a copy or variant of {previous_path.name}; remove one of them"
+            raise RouteFileError(path.name, cause)
 
 
 def _check_gaps(chain: Chain) -> None:

@@ -35,9 +35,9 @@ Chain = list[Track]
 def select_main_line(tracks: list[Track]) -> tuple[Chain, list[Track]]:
     """Split one file's `tracks` into the main line, in walking order, and the omitted ones."""
     main_line, *other_chains = _split_into_chains(tracks)
-    while extension := _find_extension(main_line, other_chains):
-        main_line, attached_chain = extension
-        other_chains.remove(attached_chain)
+    while continuation := _find_continuation(main_line, other_chains):
+        main_line = _attach_chain(main_line, continuation)
+        other_chains.remove(continuation)
     if sum(track.is_reversed for track in main_line) > len(main_line) / 2:
         main_line = _reverse_chain(main_line)
     return main_line, [track for chain in other_chains for track in chain]
@@ -50,12 +50,22 @@ def join_in_order(chains: list[Chain]) -> Chain:
         pairs = [(joined, chain), (joined, _reverse_chain(chain))]
         if index == 0:
             pairs += [(_reverse_chain(before), after) for before, after in pairs]
-        before, after = min(pairs, key=lambda pair: max(get_gap_m(*pair), JOIN_TOLERANCE_M))
+        before, after = min(pairs, key=lambda pair: max(_get_gap_m(*pair), JOIN_TOLERANCE_M))
         joined = before + after
     return joined
 
 
-def get_gap_m(before: Chain, after: Chain) -> float:
+def is_same_section(first: Chain, second: Chain) -> bool:
+    """Compare both ends, and also the lengths of two loops, which may share a trailhead."""
+    offsets_m = get_distances_m(_get_chain_ends(first), _get_chain_ends(second))
+    if offsets_m.max() > JOIN_TOLERANCE_M:
+        return False
+    is_loop = _get_gap_m(first, first) <= JOIN_TOLERANCE_M
+    length_difference_m = abs(_get_chain_length_m(first) - _get_chain_length_m(second))
+    return not is_loop or length_difference_m < 1
+
+
+def _get_gap_m(before: Chain, after: Chain) -> float:
     return get_distance_m(before[-1].points[-1], after[0].points[0])
 
 
@@ -87,39 +97,48 @@ def _find_longest_chain(tracks: list[Track]) -> Chain:
     is_continuation = get_distances_m(starts[:, np.newaxis], ends) <= JOIN_TOLERANCE_M
 
     chains: list[Chain] = []
+    lengths_m: list[float] = []
     for index, track in enumerate(tracks):
-        prefixes = [chains[before] for before in np.flatnonzero(is_continuation[index, :index])]
-        chains.append([*max(prefixes, key=_get_chain_length_m, default=[]), track])
-    return max(chains, key=_get_chain_length_m)
+        predecessors = np.flatnonzero(is_continuation[index, :index]).tolist()
+        best_index = max(predecessors, key=lambda before: lengths_m[before], default=None)
+        chains.append([track] if best_index is None else [*chains[best_index], track])
+        lengths_m.append(_get_chain_length_m(chains[-1]))
+    return chains[lengths_m.index(max(lengths_m))]
 
 
 def _get_chain_length_m(chain: Chain) -> float:
     return sum(track.length_m for track in chain)
 
 
-def _find_extension(main_line: Chain, chains: list[Chain]) -> tuple[Chain, Chain] | None:
-    """Return `main_line` extended at either end across the smallest gap, and the chain used."""
-    line_points = get_chain_points(main_line)
-    candidates = []
-    for chain in chains:
-        orientations = (chain, _reverse_chain(chain))
-        pairs = [(main_line, oriented) for oriented in orientations]
-        pairs += [(oriented, main_line) for oriented in orientations]
-        before, after = min(pairs, key=lambda pair: get_gap_m(*pair))
-        candidates.append((get_gap_m(before, after), before + after, chain))
+def _get_chain_ends(chain: Chain) -> Points:
+    return np.array([chain[0].points[0], chain[-1].points[-1]])
 
-    for gap_m, extended_line, chain in sorted(candidates, key=lambda candidate: candidate[0]):
+
+def _find_continuation(main_line: Chain, chains: list[Chain]) -> Chain | None:
+    """Return the chain nearest to either end of `main_line` that does not branch from it."""
+    line_points = get_chain_points(main_line)
+    chain_ends = np.array([_get_chain_ends(chain) for chain in chains]).reshape(-1, 2, 1, 3)
+    gaps_m = get_distances_m(chain_ends, _get_chain_ends(main_line)).min(axis=(1, 2))
+    for chain, gap_m in sorted(zip(chains, gaps_m, strict=True), key=lambda pair: pair[1]):
         if gap_m <= MAX_GAP_M and not _is_branch(chain, line_points, gap_m):
-            return extended_line, chain
+            return chain
     return None
+
+
+def _attach_chain(main_line: Chain, chain: Chain) -> Chain:
+    """Put `chain` before or after `main_line`, in the direction that leaves the smallest gap."""
+    orientations = (chain, _reverse_chain(chain))
+    pairs = [(main_line, oriented) for oriented in orientations]
+    pairs += [(oriented, main_line) for oriented in orientations]
+    before, after = min(pairs, key=lambda pair: _get_gap_m(*pair))
+    return before + after
 
 
 def _is_branch(chain: Chain, line_points: Points, gap_m: float) -> bool:
     """A variant has both ends on the line; a side trip leaves it away from the line's ends."""
-    end_distances_m = [
-        float(get_distances_m(line_points, end).min())
-        for end in (chain[0].points[0], chain[-1].points[-1])
-    ]
-    is_variant = max(end_distances_m) <= JOIN_TOLERANCE_M
-    is_side_trip = gap_m > JOIN_TOLERANCE_M and min(end_distances_m) < gap_m / 2
+    near_end_m, far_end_m = sorted(
+        float(get_distances_m(line_points, end).min()) for end in _get_chain_ends(chain)
+    )
+    is_variant = far_end_m <= min(JOIN_TOLERANCE_M, _get_chain_length_m(chain) / 2)
+    is_side_trip = gap_m > JOIN_TOLERANCE_M and near_end_m < gap_m / 2
     return is_variant or is_side_trip

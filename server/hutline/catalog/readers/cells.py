@@ -10,9 +10,10 @@ ALL_YEAR_VALUES = {"all", "all year", "year-round"}
 MIN_MONTH_NAME_LENGTH = 3
 
 
-def normalize_number(text: str, decimal_separator: str) -> str:
-    """Return `text` without thousands separators and with a decimal point."""
-    text = re.sub(r"(?<=\d)[\s'\u2019](?=\d{3}\b)", "", text.replace("\N{MINUS SIGN}", "-"))
+def normalize_number(text: str, decimal_separator: str, unit: str) -> str:
+    """Return `text` with a decimal point, and without `unit` and thousands separators."""
+    text = text.removesuffix(unit).strip().replace("\N{MINUS SIGN}", "-")
+    text = re.sub(r"(?<=\d)[\s'\u2019](?=\d{3}\b)", "", text)
     thousands_separator = "." if decimal_separator == "," else ","
     grouped_pattern = rf"-?[1-9]\d?[{thousands_separator}]\d{{3}}([{decimal_separator}]\d+)?"
     if re.fullmatch(grouped_pattern, text):
@@ -42,8 +43,9 @@ def parse_months(text: str) -> list[int]:
 
 
 def _parse_month(text: str) -> int:
+    text = text.removesuffix(".")
     for month, month_name in enumerate(MONTH_NAMES, 1):
-        is_name = len(text) >= MIN_MONTH_NAME_LENGTH and month_name.startswith(text.rstrip("."))
+        is_name = len(text) >= MIN_MONTH_NAME_LENGTH and month_name.startswith(text)
         if is_name or text.lstrip("0") == str(month):
             return month
     raise ValueError("expected English month names or numbers from 1 to 12")

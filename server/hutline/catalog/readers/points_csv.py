@@ -5,9 +5,9 @@ import io
 import re
 import unicodedata
 from collections.abc import Iterator
-from itertools import islice
+from itertools import islice, product
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, NamedTuple
 
 from pydantic import BaseModel, BeforeValidator, Field, ValidationError, field_validator
 
@@ -19,8 +19,11 @@ from hutline.catalog.schemas import Latitude, Longitude, Name, Note, PoiType
 POINTS_FILE_NAME = "points.csv"
 MAX_ROW_COUNT = 5000
 MAX_HEADER_ROW_NUMBER = 20
+MAX_COLUMN_COUNT = 200
 DELIMITERS = ",;\t|"
 REQUIRED_COLUMNS = ("name", "type", "lat", "lon")
+UNIT_BY_COLUMN = {"alt_m": "m", "km": "km"}
+EMPTY_VALUES = {"", "-", "n/a"}
 COLUMN_ALIASES = {
     "latitude": "lat",
     "longitude": "lon",
@@ -63,14 +66,20 @@ class PointRow(BaseModel):
 KNOWN_COLUMNS = PointRow.model_fields.keys() - {"row_number"}
 
 
+class Record(NamedTuple):
+    row_number: int
+    cells: list[str]
+
+
 def read_point_rows(path: Path, messages: list[str]) -> list[PointRow]:
     """Return the rows of `path`, and append a note on each ignored column to `messages`."""
-    text = unicodedata.normalize("NFC", read_file_text(path))
-    try:
-        columns, records = _find_header(text)
-        rows = [_parse_row(columns, *record) for record in islice(records, MAX_ROW_COUNT + 1)]
-    except csv.Error as error:
-        raise RouteFileError(POINTS_FILE_NAME, f"invalid CSV: {error}") from error
+    header, records = _find_header(unicodedata.normalize("NFC", read_file_text(path)))
+    columns = [_normalize_column_name(cell) for cell in header.cells]
+    _check_unique_columns(columns, header.row_number)
+
+    # Tables that were pasted together repeat their header.
+    data_records = (record for record in records if record.cells != header.cells)
+    rows = [_parse_row(columns, *record) for record in islice(data_records, MAX_ROW_COUNT + 1)]
     if len(rows) > MAX_ROW_COUNT:
         raise RouteFileError(POINTS_FILE_NAME, f"the file has more than {MAX_ROW_COUNT} rows")
     messages.extend(
@@ -81,28 +90,41 @@ def read_point_rows(path: Path, messages: list[str]) -> list[PointRow]:
     return rows
 
 
-def _find_header(text: str) -> tuple[list[str], Iterator[tuple[int, list[str]]]]:
-    """Return the header's column names and an iterator over the records below it."""
+def _find_header(text: str) -> tuple[Record, Iterator[Record]]:
+    """Return the header, which also determines the delimiter, and the records below it."""
     missing_columns = list(REQUIRED_COLUMNS)
-    for delimiter in DELIMITERS:
+    first_lines = text.splitlines()[:MAX_HEADER_ROW_NUMBER]
+    for line, delimiter in product(first_lines, DELIMITERS):
+        missing_in_line = _find_missing_columns(line.split(delimiter))
+        if missing_in_line:
+            missing_columns = min(missing_columns, missing_in_line, key=len)
+            continue
         records = _iterate_records(text, delimiter)
-        for row_number, cells in islice(records, MAX_HEADER_ROW_NUMBER):
-            columns = [_normalize_column_name(cell) for cell in cells]
-            missing_in_row = [column for column in REQUIRED_COLUMNS if column not in columns]
-            if not missing_in_row:
-                _check_unique_columns(columns, row_number)
-                return columns, (record for record in records if record[1] != cells)
-            missing_columns = min(missing_columns, missing_in_row, key=len)
+        for record in records:
+            if not _find_missing_columns(record.cells):
+                return record, records
     raise RouteFileError(POINTS_FILE_NAME, f"the header row lacks {', '.join(missing_columns)}")
 
 
-def _iterate_records(text: str, delimiter: str) -> Iterator[tuple[int, list[str]]]:
+def _find_missing_columns(cells: list[str]) -> list[str]:
+    columns = {_normalize_column_name(cell) for cell in cells[:MAX_COLUMN_COUNT]}
+    return [column for column in REQUIRED_COLUMNS if column not in columns]
+
+
+def _iterate_records(text: str, delimiter: str) -> Iterator[Record]:
     """Yield each non-empty record with its row number in a spreadsheet."""
-    reader = csv.reader(io.StringIO(text, newline=None), delimiter=delimiter, skipinitialspace=True)
-    for row_number, raw_cells in enumerate(reader, 1):
-        cells = [cell.strip() for cell in raw_cells]
-        if any(cells):
-            yield row_number, cells
+    lines = io.StringIO(text, newline=None)
+    # Without `strict`, an unclosed quote would silently absorb the rows below it.
+    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
+    row_number = 0
+    try:
+        for row_number, raw_cells in enumerate(reader, 1):
+            cells = [" ".join(cell.split()) for cell in raw_cells]
+            if any(cells):
+                yield Record(row_number, cells)
+    except csv.Error as error:
+        cause = f"invalid CSV ({error}); check the quotation marks"
+        raise RouteFileError(POINTS_FILE_NAME, cause, row_number + 1) from error
 
 
 def _normalize_column_name(cell: str) -> str:
@@ -124,12 +146,12 @@ def _parse_row(columns: list[str], row_number: int, cells: list[str]) -> PointRo
     values = {
         column: cell
         for column, cell in zip(columns, cells, strict=False)
-        if cell and column in KNOWN_COLUMNS
+        if cell.lower() not in EMPTY_VALUES and column in KNOWN_COLUMNS
     }
     # A coordinate has no thousands separator, so it settles what "1,234" means in this row.
     decimal_separator = "," if "," in values.get("lat", "") + values.get("lon", "") else "."
-    for column in values.keys() & {"alt_m", "km"}:
-        values[column] = normalize_number(values[column], decimal_separator)
+    for column in values.keys() & UNIT_BY_COLUMN.keys():
+        values[column] = normalize_number(values[column], decimal_separator, UNIT_BY_COLUMN[column])
     for column in values.keys() & {"lat", "lon"}:
         values[column] = normalize_coordinate(values[column])
 

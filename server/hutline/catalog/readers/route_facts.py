@@ -40,7 +40,7 @@ class RouteFacts(BaseModel):
     name: Name
     region: Name
     country_code: str = Field(pattern=r"^[A-Z]{2}$")
-    summary: Note
+    summary: Note = Field(min_length=1)
     difficulty: Difficulty
     remoteness: int = Field(ge=1, le=5)
     popularity: int = Field(ge=0, le=100)

@@ -38,7 +38,7 @@ def read_tracks(path: Path) -> list[Track]:
 
     tracks = []
     for track_number, (name, positions) in enumerate(raw_tracks, 1):
-        label = f"track {track_number} ({name})" if name else f"track {track_number}"
+        label = f"track {track_number} {name!r:.80}" if name else f"track {track_number}"
         try:
             tracks.append(Track(f"{path.name} {label}", _convert_positions(positions)))
         except (ValueError, TypeError, OverflowError) as error:
