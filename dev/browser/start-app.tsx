@@ -5,7 +5,7 @@ import { AppRoot } from '@/app-root';
 import { createBrowserMap } from '@/dev/browser-map';
 import { AccountControls } from '@/dev/controls/account-controls';
 import { BillingControls } from '@/dev/controls/billing-controls';
-import { DevFrame } from '@/dev/controls/dev-frame';
+import { DevFrame, MIN_SIDE_BY_SIDE_WIDTH, PHONE_SIZE } from '@/dev/controls/dev-frame';
 import { DeviceControls } from '@/dev/controls/device-controls';
 import { NavigationControls } from '@/dev/controls/navigation-controls';
 import { getServerUrls } from '@/dev/ports';
@@ -28,7 +28,16 @@ declare global {
   }
 }
 
+/** The safe-area frame is the size of <html>, so beside the controls it gets the phone's size. */
+const FRAME_STYLE = `<style>
+  @media (min-width: ${MIN_SIDE_BY_SIDE_WIDTH}px) {
+    html { max-width: ${PHONE_SIZE.width}px; max-height: ${PHONE_SIZE.height}px }
+    #root { position: fixed; inset: 0 }
+  }
+</style>`;
+
 export async function startApp(): Promise<void> {
+  document.head.insertAdjacentHTML('beforeend', FRAME_STYLE);
   const { apiUrl, tileServerUrl } = getServerUrls(window.location.href);
   const services = await createBrowserServices(apiUrl);
   const stores = createStores(services);

@@ -1,7 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
-const MIN_SIDE_BY_SIDE_WIDTH = 800;
+export const MIN_SIDE_BY_SIDE_WIDTH = 800;
+export const PHONE_SIZE = { width: 390, height: 844 };
 
 interface DevFrameProps {
   controls: ReactNode;
@@ -44,8 +45,8 @@ const styles = StyleSheet.create({
   window: { flex: 1, backgroundColor: '#202429' },
   wideWindow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 24 },
   fullScreen: { flex: 1, overflow: 'hidden' },
-  phone: { width: 390, height: 844, maxHeight: '100%', borderRadius: 28, overflow: 'hidden' },
-  sidePanel: { maxWidth: 360, height: 844, maxHeight: '100%' },
+  phone: { ...PHONE_SIZE, maxHeight: '100%', borderRadius: 28, overflow: 'hidden' },
+  sidePanel: { maxWidth: 360, height: PHONE_SIZE.height, maxHeight: '100%' },
   drawer: {
     position: 'absolute',
     top: 64,

@@ -1,6 +1,6 @@
 export const activities = {
   emptyTitle: 'No activities yet',
-  emptyMessage: 'Each walk you record appears here with its track.',
+  emptyMessage: 'Each walk you record appears here.',
   record: 'Record a walk',
   count_one: '{{count}} activity',
   count_other: '{{count}} activities',

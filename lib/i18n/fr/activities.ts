@@ -2,7 +2,7 @@ import type { activities as english } from '@/lib/i18n/en/activities';
 
 export const activities: typeof english = {
   emptyTitle: 'Aucune activité',
-  emptyMessage: 'Chaque marche enregistrée apparaît ici avec sa trace.',
+  emptyMessage: 'Chaque marche enregistrée apparaît ici.',
   record: 'Enregistrer une marche',
   count_one: '{{count}} activité',
   count_other: '{{count}} activités',
