@@ -5,7 +5,7 @@ import { AppRoot } from '@/app-root';
 import { createBrowserMap } from '@/dev/browser-map';
 import { AccountControls } from '@/dev/controls/account-controls';
 import { BillingControls } from '@/dev/controls/billing-controls';
-import { DevFrame, MIN_SIDE_BY_SIDE_WIDTH, PHONE_SIZE } from '@/dev/controls/dev-frame';
+import { DevFrame } from '@/dev/controls/dev-frame';
 import { DeviceControls } from '@/dev/controls/device-controls';
 import { NavigationControls } from '@/dev/controls/navigation-controls';
 import { getServerUrls } from '@/dev/ports';
@@ -15,6 +15,7 @@ import { createStores, type Stores } from '@/stores/create-stores';
 import { BrowserDatePicker } from './browser-date-picker';
 import { BrowserDialogHost } from './browser-dialogs';
 import { createBrowserServices, type BrowserServices } from './browser-services';
+import { configureDocument } from './configure-document';
 
 declare global {
   interface Window {
@@ -28,16 +29,8 @@ declare global {
   }
 }
 
-/** The safe-area frame is the size of <html>, so beside the controls it gets the phone's size. */
-const FRAME_STYLE = `<style>
-  @media (min-width: ${MIN_SIDE_BY_SIDE_WIDTH}px) {
-    html { max-width: ${PHONE_SIZE.width}px; max-height: ${PHONE_SIZE.height}px }
-    #root { position: fixed; inset: 0 }
-  }
-</style>`;
-
 export async function startApp(): Promise<void> {
-  document.head.insertAdjacentHTML('beforeend', FRAME_STYLE);
+  configureDocument();
   const { apiUrl, tileServerUrl } = getServerUrls(window.location.href);
   const services = await createBrowserServices(apiUrl);
   const stores = createStores(services);
