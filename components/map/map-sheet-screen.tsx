@@ -11,10 +11,16 @@ import {
   type Ref,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import type Animated from 'react-native-reanimated';
 import { useSharedValue, type AnimatedRef } from 'react-native-reanimated';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MapBackButton, MapButtonColumn } from '@/components/map/map-buttons';
 import { MapTopBar } from '@/components/map/map-top-bar';
@@ -80,7 +86,7 @@ export function MapSheetScreen({
   const { colors } = useTheme();
   const safeArea = useSafeAreaInsets();
   const bottomInset = isInTabs ? 0 : safeArea.bottom;
-  const [screenSize, handleScreenLayout] = useLayoutSize(useSafeAreaFrame());
+  const [screenSize, handleScreenLayout] = useLayoutSize(useWindowDimensions());
   const [topBarSize, handleTopBarLayout] = useLayoutSize({
     width: screenSize.width,
     height: safeArea.top + spacing.sm + (isInTabs ? 0 : TOUCH_TARGET_SIZE),

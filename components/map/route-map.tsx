@@ -1,7 +1,6 @@
 import { useImperativeHandle, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DraggableHandles } from '@/components/map/draggable-handles';
 import {
@@ -66,7 +65,7 @@ export function RouteMap({
   const { PlatformMap } = usePlatformComponents();
   const offlineTiles = useOfflineTiles(routeId);
   const isOffline = useIsOffline();
-  const [size, handleLayout] = useLayoutSize(useSafeAreaFrame());
+  const [size, handleLayout] = useLayoutSize(useWindowDimensions());
   const [{ target, viewport }, cameraActions] = useMapCamera({ camera, size, insets });
   useImperativeHandle(ref, () => cameraActions);
 

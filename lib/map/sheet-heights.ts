@@ -11,15 +11,17 @@ export interface SheetLayout {
 
 export const DEFAULT_MIDDLE_HEIGHT = 0.58;
 
+const MIN_SCREEN_HEIGHT = 320;
 const TOP_BAR_GAP = 8;
 /** Shows the handle, a title and one more line. */
 const LOW_CONTENT_HEIGHT = 96;
 const MIN_HEIGHT_STEP = 40;
 const MIN_VISIBLE_MAP_HEIGHT = 120;
 
-/** Returns the sheet's three heights. They ascend on any screen, as the sheet requires. */
+/** Returns the sheet's three heights. They are positive and ascending on any screen. */
 export function getSheetHeights(layout: SheetLayout): Record<'low' | 'middle' | 'high', number> {
-  const { screenHeight, topBarHeight, footerHeight, middleHeight } = layout;
+  const { topBarHeight, footerHeight, middleHeight } = layout;
+  const screenHeight = Math.max(layout.screenHeight, MIN_SCREEN_HEIGHT);
   const high = Math.max(screenHeight - topBarHeight - TOP_BAR_GAP, screenHeight * 0.7);
   const maxMiddle = high - MIN_VISIBLE_MAP_HEIGHT;
   const low = Math.min(footerHeight + LOW_CONTENT_HEIGHT, maxMiddle - MIN_HEIGHT_STEP);

@@ -23,15 +23,15 @@ interface MapGestureOptions {
 }
 
 /** Pan with momentum, pinch and double tap. They run on the UI thread. */
-export function useMapGesture({
-  camera,
-  size: { width, height },
-  zoomRange,
-  onStart,
-  onCameraChange,
-}: MapGestureOptions): ComposedGesture {
+export function useMapGesture(options: MapGestureOptions): ComposedGesture {
   const lastReportTime = useSharedValue(0);
+  return createMapGesture(options, lastReportTime);
+}
 
+function createMapGesture(
+  { camera, size: { width, height }, zoomRange, onStart, onCameraChange }: MapGestureOptions,
+  lastReportTime: SharedValue<number>,
+): ComposedGesture {
   function reportCamera(): void {
     'worklet';
     lastReportTime.set(Date.now());
