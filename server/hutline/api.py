@@ -5,6 +5,7 @@ from hutline.accounts import views as account_views
 from hutline.catalog import views as catalog_views
 from hutline.editor import views as editor_views
 from hutline.errors import render_error
+from hutline.json_provider import ApiJsonProvider
 from hutline.openapi import process_document
 from hutline.sync import views as sync_views
 from hutline.tiles import views as tile_views
@@ -18,6 +19,7 @@ def create_api() -> APIFlask:
         AUTO_SERVERS=False,
         SECURITY_SCHEMES={"BearerAuth": {"type": "http", "scheme": "bearer"}},
     )
+    app.json = ApiJsonProvider(app)
     app.error_processor(render_error)
     app.spec_processor(process_document)
 

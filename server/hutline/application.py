@@ -9,7 +9,7 @@ from flask_cors import CORS
 from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 
-from hutline.accounts.authentication import jwt_manager
+from hutline.accounts.authentication import init_authentication
 from hutline.accounts.commands import accounts_cli
 from hutline.accounts.rate_limits import limiter
 from hutline.api import create_api
@@ -44,7 +44,7 @@ def create_app(settings: Settings | None = None) -> APIFlask:
 
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
-    jwt_manager.init_app(app)
+    init_authentication(app, settings.SECRET_KEY)
     limiter.init_app(app)
     mail.init_app(app)
     init_celery(app, settings.REDIS_URL)

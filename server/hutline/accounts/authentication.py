@@ -4,10 +4,10 @@ from collections.abc import Callable
 from typing import Any, NamedTuple, TypeVar
 from uuid import UUID
 
-from flask import Response
+from flask import Flask, Response
 from flask_jwt_extended import JWTManager, decode_token, get_current_user, jwt_required
 from flask_jwt_extended.exceptions import JWTExtendedException
-from jwt import PyJWTError
+from jwt import Key, PyJWTError
 from sqlalchemy import bindparam, func, select
 
 from hutline.accounts.errors import InvalidTokenError
@@ -16,10 +16,10 @@ from hutline.database import db
 from hutline.errors import render_error
 
 SESSION_ID_CLAIM = "sid"
+# The server that checks a token may have an earlier clock than the one that issued it.
+CLOCK_SKEW_SEC = 60
 
 View = TypeVar("View", bound=Callable[..., object])
-
-jwt_manager = JWTManager()
 
 
 class Principal(NamedTuple):
@@ -77,8 +77,11 @@ def render_token_error(*_details: object) -> Response:
     return render_error(InvalidTokenError())
 
 
-jwt_manager.user_lookup_loader(lambda _header, claims: find_principal(claims))
-jwt_manager.unauthorized_loader(render_token_error)
-jwt_manager.invalid_token_loader(render_token_error)
-jwt_manager.expired_token_loader(render_token_error)
-jwt_manager.user_lookup_error_loader(render_token_error)
+def init_authentication(app: Flask, secret_key: str) -> None:
+    app.config.update(JWT_SECRET_KEY=Key.from_secret(secret_key, "HS256"), JWT_DECODE_LEEWAY=CLOCK_SKEW_SEC)
+    jwt_manager = JWTManager(app)
+    jwt_manager.user_lookup_loader(lambda _header, claims: find_principal(claims))
+    jwt_manager.unauthorized_loader(render_token_error)
+    jwt_manager.invalid_token_loader(render_token_error)
+    jwt_manager.expired_token_loader(render_token_error)
+    jwt_manager.user_lookup_error_loader(render_token_error)

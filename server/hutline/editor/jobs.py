@@ -1,7 +1,7 @@
 """Stores an editor's upload and runs the catalogue importer on it."""
 
 from collections.abc import Sequence
-from pathlib import Path, PureWindowsPath
+from pathlib import Path, PurePath, PureWindowsPath
 from tempfile import TemporaryDirectory
 from uuid import UUID
 
@@ -21,9 +21,14 @@ MAX_FILE_NAME_LENGTH = 200
 def create_import_job(user_id: UUID, uploads: Sequence[FileStorage]) -> ImportJobRow:
     files: dict[str, ImportFileRow] = {}
     for index, upload in enumerate(uploads):
-        name = sanitize_file_name(upload.filename or "", index)
+        # PureWindowsPath splits on both kinds of slash.
+        path = PureWindowsPath(upload.filename or "")
+        # The importer ignores hidden files, but sanitising would strip their leading dot.
+        if path.name.startswith("."):
+            continue
+        name = sanitize_file_name(path, index)
         if name in files:
-            abort(422, f"two files have the name {name}")
+            abort(422, f"two files have the ASCII name {name}; rename one")
         files[name] = ImportFileRow(name=name, content=upload.read())
     job = ImportJobRow(user_id=user_id, status=ImportJobStatus.QUEUED, files=list(files.values()))
     db.session.add(job)
@@ -31,9 +36,7 @@ def create_import_job(user_id: UUID, uploads: Sequence[FileStorage]) -> ImportJo
     return job
 
 
-def sanitize_file_name(file_name: str, index: int) -> str:
-    # PureWindowsPath splits on both kinds of slash.
-    path = PureWindowsPath(file_name)
+def sanitize_file_name(path: PurePath, index: int) -> str:
     # secure_filename keeps only ASCII, so it would reduce a name in another script to "gpx".
     stem = secure_filename(path.stem) or f"file-{index:03}"
     return secure_filename(stem + path.suffix)[-MAX_FILE_NAME_LENGTH:]

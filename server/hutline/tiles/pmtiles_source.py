@@ -22,6 +22,7 @@ MEDIA_TYPE_BY_TILE_TYPE = {
     TileType.JPEG: "image/jpeg",
     TileType.WEBP: "image/webp",
 }
+FILE_SIGNATURE = b"PMTiles\x03"
 MAX_DIRECTORY_DEPTH = 4
 DIRECTORY_CACHE_SIZE = 64
 
@@ -31,12 +32,11 @@ class PmtilesSource:
 
     def __init__(self, path: Path, attribution: str, default_average_bytes: int) -> None:
         with path.open("rb") as file:
+            if file.read(len(FILE_SIGNATURE)) != FILE_SIGNATURE:
+                raise ValueError(f"TILE_SOURCE {path} is not a PMTiles version 3 archive")
             self._read_bytes = MmapSource(file)
         reader = Reader(self._read_bytes)
-        try:
-            self._header = reader.header()
-        except (MagicNumberNotFound, SpecVersionUnsupported) as error:
-            raise ValueError(f"TILE_SOURCE {path} is not a PMTiles version 3 archive") from error
+        self._header = reader.header()
         self._check_header(path)
         # Reader.get parses every directory on its path again for each tile.
         self._get_directory = lru_cache(DIRECTORY_CACHE_SIZE)(self._read_directory)
