@@ -6,7 +6,7 @@ from pydantic_core import to_json
 
 
 class ApiJsonProvider(DefaultJSONProvider):
-    def response(self, body: object) -> Response:  # type: ignore[override]
+    def response(self, body: object) -> Response:
         """Encode with pydantic, which is several times faster than `json` on coordinates."""
         return Response(to_json(body), mimetype=self.mimetype)
 

@@ -78,7 +78,9 @@ def render_token_error(*_details: object) -> Response:
 
 
 def init_authentication(app: Flask, secret_key: str) -> None:
-    app.config.update(JWT_SECRET_KEY=Key.from_secret(secret_key, "HS256"), JWT_DECODE_LEEWAY=CLOCK_SKEW_SEC)
+    app.config.update(
+        JWT_SECRET_KEY=Key.from_secret(secret_key, "HS256"), JWT_DECODE_LEEWAY=CLOCK_SKEW_SEC
+    )
     jwt_manager = JWTManager(app)
     jwt_manager.user_lookup_loader(lambda _header, claims: find_principal(claims))
     jwt_manager.unauthorized_loader(render_token_error)

@@ -6,8 +6,6 @@ from pmtiles.reader import MmapSource, Reader
 from pmtiles.tile import (
     Compression,
     Entry,
-    MagicNumberNotFound,
-    SpecVersionUnsupported,
     TileType,
     deserialize_directory,
     find_tile,

@@ -99,7 +99,13 @@ def test_upload_is_limited_to_50_mb(editor, size_mb, expected_status):
 
 @pytest.mark.parametrize(
     ("file_name", "expected_name"),
-    [("../../route.toml", "route.toml"), ("C:\\treks\\points.csv", "points.csv"), ("Étape 1.GPX", "Etape_1.GPX"), ("麥理浩徑.gpx", "file-007.gpx"), ("x" * 300 + ".gpx", "x" * 196 + ".gpx")],
+    [
+        ("../../route.toml", "route.toml"),
+        ("C:\\treks\\points.csv", "points.csv"),
+        ("Étape 1.GPX", "Etape_1.GPX"),
+        ("麥理浩徑.gpx", "file-007.gpx"),
+        ("x" * 300 + ".gpx", "x" * 196 + ".gpx"),
+    ],
     ids=["relative path", "Windows path", "accent", "other script", "long"],
 )
 def test_file_name_is_sanitized_and_keeps_its_extension(file_name, expected_name):
@@ -127,4 +133,9 @@ def test_deleting_an_editor_deletes_their_jobs_and_keeps_their_routes(editor, co
 
     editor.client.delete("/account", json={"password": PASSWORD})
 
-    assert list_non_empty_tables(connection) == ["pois", "route_stages", "routes", "weather_normals"]
+    assert list_non_empty_tables(connection) == [
+        "pois",
+        "route_stages",
+        "routes",
+        "weather_normals",
+    ]
