@@ -25,7 +25,11 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
     resolver: 'react-native-worklets/jest/resolver.js',
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/$1',
+      // The entry that Metro uses. Worklets in the CommonJS build capture all of react-native.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
+    },
     modulePathIgnorePatterns: ['<rootDir>/(server|dist)/'],
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
     transform: { '\\.mjs$': 'babel-jest' },
