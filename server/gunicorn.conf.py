@@ -3,6 +3,7 @@
 It must not import hutline: each worker applies gevent's patches before it loads the application.
 """
 
+import gc
 import os
 
 wsgi_app = "hutline:create_app()"
@@ -14,3 +15,8 @@ graceful_timeout = 15
 # Longer than the idle timeout of common proxies, so that they never reuse a closing connection.
 keepalive = 75
 control_socket_disable = True
+
+
+def post_worker_init(_worker: object) -> None:
+    """Exempt the loaded modules from the full collections that large responses trigger."""
+    gc.freeze()

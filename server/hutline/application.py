@@ -34,6 +34,8 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     app.config.update(
         settings.model_dump(),
         MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES,
+        # On coordinates, gzip's default level takes twice as long to save a tenth more.
+        COMPRESS_LEVEL=3,
         SQLALCHEMY_DATABASE_URI=settings.DATABASE_URL,
         # hide_parameters keeps addresses and tracks out of logged database errors.
         SQLALCHEMY_ENGINE_OPTIONS={"pool_pre_ping": True, "hide_parameters": True},

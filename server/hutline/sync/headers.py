@@ -21,6 +21,8 @@ class RecordHeader(NamedTuple):
     deleted: bool
     revision: int
     restored_revision: int | None
+    parent_type: str | None
+    parent_id: str | None
     size_bytes: int
 
     @property
@@ -30,6 +32,12 @@ class RecordHeader(NamedTuple):
     @property
     def version(self) -> RecordVersion:
         return RecordVersion(self.updated_at, self.mutation_id)
+
+    @property
+    def parent_key(self) -> RecordKey | None:
+        if self.parent_type is None or self.parent_id is None:
+            return None
+        return RecordKey(self.parent_type, self.parent_id)
 
 
 HEADERS_QUERY = select(*(SyncRecordRow.__table__.c[name] for name in RecordHeader._fields))

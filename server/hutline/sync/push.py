@@ -13,7 +13,7 @@ from hutline.notices import notify_records_changed
 from hutline.sync.content import MODEL_BY_RECORD_TYPE, write_content
 from hutline.sync.cursor import format_cursor
 from hutline.sync.headers import RecordHeader, find_headers
-from hutline.sync.merge import select_changes
+from hutline.sync.merge import list_changes, merge_batch
 from hutline.sync.models import SyncRecordRow
 from hutline.sync.record_schemas import PARENT_TYPES, RecordKey, SyncRecord
 from hutline.sync.results import build_results
@@ -32,9 +32,10 @@ def apply_batch(principal: Principal, batch: PushRequest) -> PushResponse:
     records = [record for record in batch.records if not isinstance(record, RejectedResult)]
     record_ids = {key.id for record in records for key in (record.key, record.parent_key) if key}
     stored_headers = find_headers(session, user.id, record_ids)
-    changes = select_changes(records, stored_headers)
+    current_records = merge_batch(records, stored_headers)
+    changes = list_changes(records, current_records)
     write_changes(session, user, changes, stored_headers)
-    results = build_results(session, user.id, batch.records, changes, stored_headers)
+    results = build_results(session, user.id, batch.records, current_records)
     session.commit()
 
     if changes:

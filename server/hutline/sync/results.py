@@ -1,13 +1,13 @@
 """Answers each record of a batch once the batch's changes are written."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy.orm import Session
 
 from hutline.sync.content import read_records
 from hutline.sync.errors import ResponseTooLargeError
-from hutline.sync.headers import RecordHeader, find_headers
+from hutline.sync.headers import find_headers
 from hutline.sync.merge import CurrentRecords, find_winner_key, is_parent_missing
 from hutline.sync.record_schemas import RecordKey, SyncRecord
 from hutline.sync.schemas import (
@@ -33,13 +33,8 @@ def build_results(
     session: Session,
     user_id: UUID,
     records: Sequence[ParsedRecord],
-    changes: Sequence[SyncRecord],
-    stored_headers: Mapping[RecordKey, RecordHeader],
+    current_records: CurrentRecords,
 ) -> list[PushResult]:
-    current_records: CurrentRecords = {
-        **stored_headers,
-        **{change.key: change for change in changes},
-    }
     outcomes = [get_outcome(record, current_records) for record in records]
     winner_keys = [outcome for outcome in outcomes if isinstance(outcome, RecordKey)]
     winners = read_winners(session, user_id, winner_keys) if winner_keys else {}

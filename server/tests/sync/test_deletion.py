@@ -142,3 +142,13 @@ class TestRestoredParents:
         response = device.push_batch([edit_record(deleted_plan, 2)], since=cursor)
 
         assert response["cursor"] is None
+
+
+def test_outdated_child_tombstone_is_applied_when_its_batch_deletes_the_parent(device):
+    plan = build_plan()
+    item = build_checklist_item(plan)
+    device.push_records(plan, edit_record(item, offset_ms=2, done=True))
+
+    results = device.push_records(build_tombstone(item), build_tombstone(plan))
+
+    assert results == [{"status": "applied"}] * 2
