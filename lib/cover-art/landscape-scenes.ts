@@ -43,8 +43,9 @@ function createForeground({ ridges, palette }: SceneInput): Shape[] {
 
 function createMountains(input: SceneInput): Shape[] {
   const { ridges, palette, random } = input;
+  const hasSnow = random(0, 1) > 0.5;
   return [
-    ...createRange(input, [Math.max(0, random(-14, 22)), 0]),
+    ...createRange(input, [hasSnow ? 24 : 0, 0]),
     ...createForeground(input),
     { path: createConifersPath(ridges[3], 13, 0.16, random), color: palette.ridges[3] },
   ];

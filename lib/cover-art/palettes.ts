@@ -18,17 +18,23 @@ function createPalette(
 /** The seed selects one palette of a landscape. */
 export const COVER_PALETTES: Record<Landscape, CoverPalette[]> = {
   mountains: [
-    createPalette(['#f8dcb6', '#eda283'], ['#c99496', '#93768c', '#5b5873', '#2f3e4d']),
     createPalette(['#a3c6d9', '#fbe7c6'], ['#93a5c0', '#66869e', '#41696f', '#234440']),
-    createPalette(['#b9b0d6', '#fbcfb4'], ['#a98db3', '#76699b', '#4a4a79', '#272c4c']),
     createPalette(['#fbe9c0', '#f2b877'], ['#cf9a7c', '#9c7566', '#62584f', '#333a35']),
     createPalette(['#a9cfcb', '#fbd9bd'], ['#d09c94', '#8c8695', '#4f6a76', '#27434b']),
+    createPalette(['#f8dcb6', '#eda283'], ['#c99496', '#93768c', '#5b5873', '#2f3e4d']),
+    createPalette(['#b9b0d6', '#fbcfb4'], ['#a98db3', '#76699b', '#4a4a79', '#272c4c']),
+    createPalette(['#8fbfe0', '#e6f0e8'], ['#94a9bd', '#6d927f', '#4c7452', '#294832']),
+    createPalette(['#f3c9c4', '#fde6c8'], ['#b79cad', '#7f86a0', '#4d647b', '#263c4c']),
+    createPalette(['#c5d6d8', '#f7e9c9'], ['#a8a49c', '#87886a', '#5e6847', '#333f2e']),
+    createPalette(['#f6d08f', '#ea9168'], ['#bb7a73', '#865565', '#523a55', '#2a2438']),
+    createPalette(['#97aed3', '#f6dccb'], ['#9a9cc0', '#667aa6', '#3d5680', '#1f3150']),
   ],
   lakes: [
     createPalette(['#b7d6e0', '#fbe8cc'], ['#8fb0c4', '#5b8ba0', '#366873', '#1f4546']),
     createPalette(['#d8c3d8', '#fdd5b4'], ['#a49cbf', '#6f7fa6', '#435c7e', '#22384d']),
   ],
   forest: [
+    createPalette(['#b5d2d6', '#f6ead2'], ['#93aeb4', '#5f9088', '#3a6c5f', '#1d433b']),
     createPalette(['#d3e3cf', '#f3f0d2'], ['#a1b9a0', '#78997a', '#4f7350', '#2c4a31']),
     createPalette(['#f6e6bd', '#f3cd96'], ['#a9b58f', '#6f9578', '#416f5d', '#1f4540']),
   ],
@@ -45,8 +51,9 @@ export const COVER_PALETTES: Record<Landscape, CoverPalette[]> = {
     createPalette(['#cbbccb', '#f6c19c'], ['#9a7478', '#9b6249', '#5d5940', '#2b2c27']),
   ],
   moorland: [
-    createPalette(['#c4d0d6', '#f3e7cf'], ['#a5a9b8', '#8f9472', '#86627f', '#4a3a52']),
     createPalette(['#e6d3d5', '#f9dfb4'], ['#b5a0b2', '#a98a66', '#72704a', '#4d3a4b']),
+    createPalette(['#c4d0d6', '#f3e7cf'], ['#a5a9b8', '#8f9472', '#86627f', '#4a3a52']),
+    createPalette(['#b4cfdd', '#f8ebc9'], ['#97a9bd', '#c4a262', '#ac6b42', '#5f3d30']),
   ],
   desert: [
     createPalette(['#fbe6b9', '#f5b680'], ['#d98a62', '#dc9a5c', '#b96a3e', '#6f3727']),

@@ -30,7 +30,7 @@ function normalizeValues(values: number[]): number[] {
 }
 
 /** `position` runs from 0 at the first value to 1 at the last, and is mirrored beyond them. */
-function sampleValues(values: number[], position: number): number {
+export function sampleValues(values: number[], position: number): number {
   const exactIndex = (1 - Math.abs(1 - Math.abs(position))) * (values.length - 1);
   const index = Math.min(Math.floor(exactIndex), values.length - 2);
   return interpolateNumber(values[index], values[index + 1], exactIndex - index);
@@ -44,22 +44,23 @@ function smoothValues(values: number[]): number[] {
 }
 
 /** The profile scaled to [0, 1]. Seeded relief adds peaks to a flat, monotonic or missing one. */
-function createHeights(profileM: number[], random: Random): number[] {
+function createHeights(profileM: number[], terrain: Terrain, random: Random): number[] {
   const relief = createRandomValues(random, 21).map((value, index) => value + (index % 2) * 0.6);
+  const reliefWeight = 0.12 + 0.03 * terrain.roughness;
   const profile =
     profileM.length > 1
       ? normalizeValues(profileM)
       : new Array<number>(GENERATED_PROFILE_LENGTH).fill(0);
   return normalizeValues(
     profile.map(
-      (height, index) => height + 0.22 * sampleValues(relief, index / (profile.length - 1)),
+      (height, index) => height + reliefWeight * sampleValues(relief, index / (profile.length - 1)),
     ),
   );
 }
 
 /** Four outlines. The farthest enlarges the route's summit and the second is its whole profile. */
 export function createRidges(profileM: number[], terrain: Terrain, random: Random): Point[][] {
-  const heights = createHeights(profileM, random);
+  const heights = createHeights(profileM, terrain, random);
   const summitPosition = maxIndex(heights) / (heights.length - 1);
   const centers = [summitPosition + random(0.025, 0.05), 0.5, random(0.2, 0.4), random(0.6, 0.85)];
   const positions = Array.from(

@@ -1,8 +1,8 @@
 import { maxIndex } from 'd3-array';
 
-import type { Random } from './random';
-import { getSummit } from './ridges';
-import { createPolygonPath, type Point, type Shape } from './shapes';
+import { createRandomValues, type Random } from './random';
+import { getSummit, sampleValues } from './ridges';
+import { createPolygonPath, type Point, SCENE_WIDTH, type Shape } from './shapes';
 
 const PEAK_RADIUS_POINT_COUNT = 6;
 const SHADOW_COLOR = '#241f45';
@@ -46,10 +46,11 @@ export function createShadows(ridge: Point[], baseY: number, random: Random): Sh
 /** Covers the top `depth` units of the ridge, down to an uneven snow line. */
 export function createSnow(ridge: Point[], depth: number, random: Random): Shape {
   const snowLineY = getSummit(ridge)[1] + depth;
-  const lowerEdge = ridge.map(([x, y], index): Point => {
+  const gullies = createRandomValues(random, 34);
+  const lowerEdge = ridge.map(([x, y]): Point => {
     const thickness = Math.max(0, snowLineY - y);
-    const gully = index % 3 === 0 ? random(1, 8) : random(-5, 0);
-    return [x, y + Math.max(0, thickness * 0.8 + gully * Math.min(1, thickness / 10))];
+    const coverage = 0.45 + 0.6 * sampleValues(gullies, x / SCENE_WIDTH) + random(-0.08, 0.08);
+    return [x, y + thickness * coverage];
   });
   return {
     path: createPolygonPath([...ridge, ...lowerEdge.reverse()]),
