@@ -1,0 +1,98 @@
+import { describe, expect, it } from 'vitest';
+
+import { createDevice, restartDevice } from '@/__tests__/support/device';
+import { buildFixes } from '@/__tests__/support/navigation-factories';
+import { getActivities, getRecordingState } from '@/__tests__/support/recording-device';
+import { TEST_LOGIN } from '@/dev/test-login';
+
+const OTHER_LOGIN = { ...TEST_LOGIN, email: 'other@example.com' };
+
+async function startRecordingAs(login) {
+  const device = await createDevice();
+  if (login) await device.stores.account.getState().createAccount(login);
+  await getRecordingState(device).start(null);
+  await device.services.location.emitFixes(buildFixes(5));
+  return device;
+}
+
+async function changeAccount(device, change) {
+  await change(device.stores.account.getState());
+  await new Promise(setImmediate);
+}
+
+function switchToOtherAccount(device) {
+  return changeAccount(device, async ({ signOut, createAccount }) => {
+    await signOut();
+    await createAccount(OTHER_LOGIN);
+  });
+}
+
+describe('recording ownership', () => {
+  it('gives a guest’s running recording to the account that signs in', async () => {
+    const device = await startRecordingAs(null);
+
+    await changeAccount(device, ({ createAccount }) => createAccount(TEST_LOGIN));
+
+    expect(getRecordingState(device).recording).toMatchObject({
+      status: 'recording',
+      ownerId: device.stores.account.getState().session.userId,
+    });
+  });
+
+  it('keeps recording after signing out', async () => {
+    const device = await startRecordingAs(TEST_LOGIN);
+
+    await changeAccount(device, ({ signOut }) => signOut());
+
+    expect(getRecordingState(device).recording.status).toBe('recording');
+  });
+
+  it('hides the recording and stops location updates when another account signs in', async () => {
+    const device = await startRecordingAs(TEST_LOGIN);
+
+    await switchToOtherAccount(device);
+
+    expect(getRecordingState(device).recording).toBeNull();
+    expect(device.services.location.state.getState().isTracking).toBe(false);
+  });
+
+  it('keeps it hidden from the other account after a restart', async () => {
+    const device = await startRecordingAs(TEST_LOGIN);
+    await switchToOtherAccount(device);
+
+    const restartedDevice = await restartDevice(device);
+
+    expect(getRecordingState(restartedDevice).recording).toBeNull();
+    expect(getActivities(restartedDevice)).toEqual([]);
+  });
+
+  it('returns it as paused when its owner signs in again', async () => {
+    const device = await startRecordingAs(TEST_LOGIN);
+    await switchToOtherAccount(device);
+
+    await changeAccount(device, async ({ signOut, signIn }) => {
+      await signOut();
+      await signIn(TEST_LOGIN);
+    });
+
+    expect(getRecordingState(device).recording).toMatchObject({ status: 'paused', savedTrack: { pointCount: 3 } });
+  });
+
+  it('keeps it as a guest’s when the account is deleted and its data kept', async () => {
+    const device = await startRecordingAs(TEST_LOGIN);
+
+    await changeAccount(device, ({ deleteAccount }) => deleteAccount(TEST_LOGIN.password, 'keep'));
+
+    expect(getRecordingState(await restartDevice(device)).recording).toMatchObject({ ownerId: null });
+  });
+
+  it('erases it and its track when the account is deleted and its data erased', async () => {
+    const device = await startRecordingAs(TEST_LOGIN);
+    const { id } = getRecordingState(device).recording;
+
+    await changeAccount(device, ({ deleteAccount }) => deleteAccount(TEST_LOGIN.password, 'erase'));
+
+    expect(getRecordingState(await restartDevice(device)).recording).toBeNull();
+    expect(await device.stores.tracks.readPoints(id)).toEqual([]);
+  });
+});
