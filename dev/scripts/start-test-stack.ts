@@ -16,7 +16,7 @@ const EXPORT_DIRECTORY = resolve('dev/dist');
 function exportApp(): void {
   execFileSync(
     process.execPath,
-    [require.resolve('expo/bin/cli'), 'export', 'dev', '--platform', 'web', '--no-minify'],
+    [require.resolve('expo/bin/cli'), 'export', '--no-minify', '--platform', 'web', 'dev'],
     { env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env }, stdio: 'inherit' },
   );
 }
