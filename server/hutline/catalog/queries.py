@@ -1,9 +1,9 @@
 """Reads routes from the database."""
 
-from datetime import datetime
+from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Text, bindparam, cast, func, select
 from sqlalchemy.orm import selectinload, undefer_group
 
 from hutline.catalog.errors import RouteNotFoundError
@@ -11,16 +11,25 @@ from hutline.catalog.models import RouteRow
 from hutline.catalog.schemas import Route, RouteDetail, RoutePage
 from hutline.database import db, open_snapshot
 
-ROUTES_QUERY = select(*(RouteRow.__table__.c[field_name] for field_name in Route.model_fields))
+UNIX_EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
+CHANGED_ROUTES = (
+    select(*(RouteRow.__table__.c[field_name] for field_name in Route.model_fields))
+    .where(RouteRow.updated_at > bindparam("updated_since"))
+    .order_by(RouteRow.updated_at)
+    .limit(bindparam("row_count"))
+    .subquery()
+)
+# Pydantic parses a JSON row faster than the driver decodes its array columns.
+CHANGED_ROUTES_JSON_QUERY = select(
+    cast(func.row_to_json(CHANGED_ROUTES.table_valued()), Text)
+).order_by(CHANGED_ROUTES.c.updated_at)
 ROUTE_DETAILS_QUERY = select(RouteRow).options(undefer_group("line"), selectinload("*"))
 
 
 def get_route_page(updated_since: datetime | None, limit: int) -> RoutePage:
-    query = ROUTES_QUERY.order_by(RouteRow.updated_at).limit(limit + 1)
-    if updated_since is not None:
-        query = query.where(RouteRow.updated_at > updated_since)
-    rows = db.session.execute(query).all()
-    routes = [Route.model_validate(row._asdict()) for row in rows[:limit]]
+    parameters = {"updated_since": updated_since or UNIX_EPOCH, "row_count": limit + 1}
+    rows = db.session.scalars(CHANGED_ROUTES_JSON_QUERY, parameters).all()
+    routes = [Route.model_validate_json(row) for row in rows[:limit]]
     return RoutePage(
         routes=routes,
         has_more=len(rows) > limit,
