@@ -13,6 +13,13 @@ describe('measures', () => {
     expect(imperial.formatElevation(1000)).toBe('3,281 ft');
   });
 
+  it.each([
+    [839, '≈840 m'],
+    [8989, '≈9,000 m'],
+  ])('formats an approximate %d m as %s', (metres, expectedText) => {
+    expect(metric.formatElevation(metres, { isApproximate: true })).toBe(expectedText);
+  });
+
   it('formats 20 °C as 68 °F', () => {
     expect(imperial.formatTemperature(20)).toBe('68 °F');
   });

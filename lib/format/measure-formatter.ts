@@ -11,6 +11,11 @@ export interface Measure {
   unit: string;
 }
 
+interface ElevationOptions {
+  /** Rounds to 10, or to 100 from 2,000 up, and adds "≈". */
+  isApproximate?: boolean;
+}
+
 export interface MeasureFormatter {
   formatNumber(value: number, fractionDigits?: number): string;
   /** "16.4 km", "20 km", "118 km": at most one decimal, and none from 100 up. */
@@ -18,7 +23,7 @@ export interface MeasureFormatter {
   /** "150 m" below one kilometre, otherwise as formatDistance. */
   formatShortDistance(metres: number): string;
   /** "1,120 m" */
-  formatElevation(metres: number): string;
+  formatElevation(metres: number, options?: ElevationOptions): string;
   /** "2.8 km/h" */
   formatSpeed(kmPerHour: number): string;
   /** "20 °C" */
@@ -28,7 +33,7 @@ export interface MeasureFormatter {
   /** "48 MB", "1.2 GB" */
   formatFileSize(bytes: number): string;
   getDistanceMeasure(km: number): Measure;
-  getElevationMeasure(metres: number): Measure;
+  getElevationMeasure(metres: number, options?: ElevationOptions): Measure;
   getSpeedMeasure(kmPerHour: number): Measure;
   getTemperatureMeasure(celsius: number): Measure;
   /** "5:58" and "h" */
@@ -74,8 +79,12 @@ export function createMeasureFormatter(t: TFunction, units: UnitSystem): Measure
     return { value: formatNumber(distance, distance < 100 ? 1 : 0), unit: units.distanceUnit };
   }
 
-  function getElevationMeasure(metres: number): Measure {
-    return { value: formatNumber(units.convertFromM(metres)), unit: units.elevationUnit };
+  function getElevationMeasure(metres: number, options?: ElevationOptions): Measure {
+    const elevation = units.convertFromM(metres);
+    const unit = units.elevationUnit;
+    if (!options?.isApproximate) return { value: formatNumber(elevation), unit };
+    const step = elevation < 2000 ? 10 : 100;
+    return { value: `≈${formatNumber(Math.round(elevation / step) * step)}`, unit };
   }
 
   function getSpeedMeasure(kmPerHour: number): Measure {
@@ -93,7 +102,7 @@ export function createMeasureFormatter(t: TFunction, units: UnitSystem): Measure
     getSpeedMeasure,
     getTemperatureMeasure,
     formatDistance: (km) => joinMeasure(getDistanceMeasure(km)),
-    formatElevation: (metres) => joinMeasure(getElevationMeasure(metres)),
+    formatElevation: (metres, options) => joinMeasure(getElevationMeasure(metres, options)),
     formatSpeed: (kmPerHour) => joinMeasure(getSpeedMeasure(kmPerHour)),
     formatTemperature: (celsius) => joinMeasure(getTemperatureMeasure(celsius)),
 
