@@ -78,6 +78,16 @@ describe('sign in', () => {
     expect(screen.getByLabelText('Email')).toHaveDisplayValue('ana@example.com');
   });
 
+  it('warns that a different account hides the last account’s plans', async () => {
+    const device = await createSignedInDevice();
+    await device.stores.account.getState().signOut();
+    await renderApp('/account/sign-in', device);
+
+    fireEvent.changeText(screen.getByLabelText('Email'), 'ben@example.com');
+
+    expect(await screen.findByText(/belong to ana@example.com/)).toBeOnTheScreen();
+  });
+
   it.each([
     ['an unreachable server', failRequest, /Can’t reach Hutline/],
     ['a rate limit', () => new HttpError(429, 'rateLimited'), /Too many attempts/],

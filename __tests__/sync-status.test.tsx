@@ -39,7 +39,7 @@ describe('the sync status', () => {
     await device.stores.sync.getState().syncNow();
     device.services.backend.setInterceptor(null);
     await renderApp('/profile', device);
-    expect(screen.getByText('Plan · Some of its details weren’t accepted')).toBeOnTheScreen();
+    expect(screen.getByText('Plan · Has a detail we can’t store')).toBeOnTheScreen();
 
     fireEvent.press(screen.getByRole('button', { name: 'Try again: August huts' }));
 
@@ -76,7 +76,7 @@ describe('plan edits that lost a conflict', () => {
   it('can be kept as a copy', async () => {
     await renderConflict();
 
-    fireEvent.press(screen.getByRole('button', { name: 'Keep mine as a copy' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Keep them as a copy' }));
 
     expect(await screen.findByText('Mine (copy)')).toBeOnTheScreen();
     expect(screen.getByText('Theirs')).toBeOnTheScreen();

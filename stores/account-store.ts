@@ -19,8 +19,9 @@ import type { LocalDataChoice } from './records/record-ownership';
 import type { RecordStores } from './records/record-stores';
 
 const STORAGE_KEY = 'account';
+const DAY_MS = 86_400_000;
 /** A token lasts 90 days, so one in use is renewed weekly. */
-const MIN_TOKEN_LIFETIME_MS = 83 * 24 * 60 * 60 * 1000;
+const MIN_TOKEN_LIFETIME_MS = 83 * DAY_MS;
 
 const storedAccountSchema = z.object({
   userId: z.string(),
@@ -72,6 +73,8 @@ export function createAccountStore({
   records,
 }: Dependencies): AccountStore {
   const credentialCache = createCredentialCache(services.tokenStore);
+  /** Keeps a device whose clock is weeks ahead from renewing on every sync. */
+  let nextRenewalMs = 0;
 
   return createStore<AccountState>((set, get) => {
     async function getCredentials(): Promise<TokenResponse> {
@@ -153,7 +156,9 @@ export function createAccountStore({
         const { session } = get();
         const { expiresAt } = await getCredentials();
         if (Date.parse(expiresAt) - Date.now() > MIN_TOKEN_LIFETIME_MS) return;
+        if (Date.now() < nextRenewalMs) return;
         const credentials = await api.renewToken();
+        nextRenewalMs = Date.now() + DAY_MS;
         if (get().session === session) await credentialCache.write(credentials);
       },
 

@@ -1,3 +1,5 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
@@ -29,11 +31,14 @@ export function AccountPage({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const goBack = useGoBack();
   const background = { backgroundColor: colors.background };
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, background]}>
+      {/* The picture is light in both themes. */}
+      {isFocused && <StatusBar style="dark" />}
       <ScrollView
         bounces={false}
         keyboardShouldPersistTaps="handled"

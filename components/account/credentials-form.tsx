@@ -1,10 +1,13 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useOpenTerms } from '@/components/legal/use-open-terms';
 import { AppText } from '@/components/ui/app-text';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { spacing } from '@/constants/theme';
 import type { LoginRequest } from '@/lib/api/generated/types.gen';
@@ -20,6 +23,15 @@ interface CredentialsFormProps {
   mode: SignInMode;
   defaultValues: LoginRequest;
   onChangeMode(mode: SignInMode, values: LoginRequest): void;
+}
+
+/** Warns that signing in to a different account hides the data on screen. */
+function OtherAccountNote({ control }: { control: Control<LoginRequest> }): ReactElement | null {
+  const { t } = useTranslation();
+  const lastEmail = useStore(useStores().account, (state) => state.lastAccount?.email);
+  const email = useWatch({ control, name: 'email' });
+  if (!lastEmail || email.trim().toLowerCase() === lastEmail) return null;
+  return <Banner message={t('account.access.otherAccountNote', { email: lastEmail })} />;
 }
 
 function LegalNotice(): ReactElement {
@@ -94,6 +106,7 @@ export function CredentialsForm({
           onPress={openPasswordReset}
         />
       )}
+      <OtherAccountNote control={control} />
       <FormErrorBanner message={errorMessage} />
       <View style={styles.actions}>
         <Button label={t(`account.${mode}`)} isBusy={isSubmitting} onPress={submitForm} />

@@ -3,7 +3,6 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { Banner } from '@/components/ui/banner';
 import { useGoBack } from '@/components/ui/use-go-back';
 import { useToast } from '@/components/ui/use-toast';
 import { useStores } from '@/stores/stores-context';
@@ -46,9 +45,6 @@ export function SignInScreen({ initialMode, isForMapDownload }: SignInScreenProp
 
   return (
     <AccountPage title={t(`account.access.${mode}Title`)} message={getMessage()} landscape="lakes">
-      {lastEmail && (
-        <Banner role="note" message={t('account.access.otherAccountNote', { email: lastEmail })} />
-      )}
       <CredentialsForm
         key={mode}
         mode={mode}

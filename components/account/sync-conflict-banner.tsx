@@ -19,7 +19,7 @@ function ConflictCard({ conflict }: { conflict: UnresolvedConflict }): ReactElem
   const { services, sync } = useStores();
   const showToast = useToast();
   const { title } = conflict.plan;
-  const cause = conflict.isPlanDeleted ? 'deleted' : 'changed';
+  const cause = conflict.isPlanDeleted ? 'deleted' : conflict.origin;
 
   async function keepCopy(): Promise<void> {
     const maxTitleLength = MAX_NAME_LENGTH - t('account.conflict.copyTitle', { title: '' }).length;
@@ -45,8 +45,8 @@ function ConflictCard({ conflict }: { conflict: UnresolvedConflict }): ReactElem
       <Banner
         tone="warning"
         icon="sync-alert"
-        title={t(`account.conflict.${cause}Title`, { title })}
-        message={t(`account.conflict.${cause}Message`)}
+        title={t(`account.conflict.${cause}.title`, { title })}
+        message={t(`account.conflict.${cause}.message`)}
         style={styles.message}
       />
       <View style={styles.actions}>
@@ -76,7 +76,7 @@ interface SyncConflictBannerProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Offers a copy of plan edits that lost to another device. Renders nothing if there are none. */
+/** Offers a copy of plan edits that lost a conflict. Renders nothing if there are none. */
 export function SyncConflictBanner({
   planId,
   style,

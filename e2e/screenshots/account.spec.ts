@@ -12,7 +12,8 @@ function pressButton(page: Page, name: string) {
 /** Uploads a version from the future, as another device with a fast clock would. */
 function uploadLaterVersion(page: Page, planId: string) {
   return page.evaluate(async (id) => {
-    const { account, records, services } = window.hutline.stores;
+    const { account, records, services, sync } = window.hutline.stores;
+    await sync.getState().syncNow();
     const data = { ...records.plan.getState().items[id], maxDailyKm: 17 };
     const updatedAt = new Date(Date.now() + 60_000).toISOString();
     const version = { updatedAt, mutationId: services.createId(), deleted: false };
@@ -80,6 +81,13 @@ test('account states', async ({ page }) => {
   await setOnline(page, true);
   await page.getByText('Partly synced').waitFor();
   await captureScreen(page, 'account-failed-and-conflict', { isMain: true });
+
+  await navigateTo(page, '/plans');
+  await captureScreen(page, 'account-conflict-plans', { isMain: true });
+  await navigateTo(page, `/plan/${conflictPlanId}`);
+  await captureScreen(page, 'account-conflict-planner');
+  await pressButton(page, 'Back');
+  await navigateTo(page, '/profile');
 
   await pressControl(page, 'Expire session');
   await page.getByText('Sign in again to sync').waitFor();

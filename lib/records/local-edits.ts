@@ -32,6 +32,7 @@ export function saveRecord(
     record,
     status: 'pending',
     failureReason: null,
+    ancestorIds: key.type === 'plan' ? [...previous.ancestorIds, previous.record.mutationId] : [],
     needsChildDownload: previous.needsChildDownload || (previous.record.deleted && isParent(key)),
   });
 }

@@ -22,10 +22,11 @@ import {
 /** Every record but a track chunk, whose points are stored in files. */
 export type LocalRecord = Exclude<SyncRecord, { type: 'trackChunk' }>;
 
-/** Unsynced plan edits that lost to a later version from another device. */
+/** Plan edits that lost to a later version that was made without seeing them. */
 export interface PlanConflict {
   /** The `mutationId` of the losing version. */
   id: string;
+  origin: 'thisDevice' | 'otherDevice';
   plan: PlanData;
   checklistItems: ChecklistItemData[];
 }
@@ -41,6 +42,8 @@ export interface RecordEntry {
   nextChunkIndex: number | null;
   /** True if this device dropped the children for a deletion that did not take effect. */
   needsChildDownload: boolean;
+  /** For an unsynced plan, the `mutationId` of each version that its edits were made on. */
+  ancestorIds: string[];
   conflicts: PlanConflict[];
 }
 
@@ -60,8 +63,14 @@ export const recordEntrySchema: z.ZodType<RecordEntry> = z.object({
   failureReason: zRejectionReason.nullable(),
   nextChunkIndex: z.int().nullable(),
   needsChildDownload: z.boolean(),
+  ancestorIds: z.array(z.string()),
   conflicts: z.array(
-    z.object({ id: z.string(), plan: zPlanData, checklistItems: z.array(zChecklistItemData) }),
+    z.object({
+      id: z.string(),
+      origin: z.enum(['thisDevice', 'otherDevice']),
+      plan: zPlanData,
+      checklistItems: z.array(zChecklistItemData),
+    }),
   ),
 });
 
@@ -72,6 +81,11 @@ export function createRecordEntry(record: LocalRecord, status: RecordEntry['stat
     failureReason: null,
     nextChunkIndex: null,
     needsChildDownload: false,
+    ancestorIds: [],
     conflicts: [],
   };
+}
+
+export function markSynced(entry: RecordEntry): RecordEntry {
+  return { ...entry, status: 'synced', failureReason: null, ancestorIds: [] };
 }

@@ -2,6 +2,7 @@ import type { SyncRecord } from '@/lib/api/generated/types.gen';
 import { deleteChildren } from '@/lib/records/local-edits';
 import {
   createRecordEntry,
+  markSynced,
   type LocalRecord,
   type PlanConflict,
   type RecordEntry,
@@ -23,29 +24,50 @@ export function isParentBeingDeleted(
   return parentKey !== null && isUnsyncedTombstone(getEntry(parentKey));
 }
 
+/** Returns one conflict if `loser` is a plan whose content `winner` replaces, otherwise none. */
 function findLostEdits(
   transaction: RecordTransaction,
-  { record, status }: RecordEntry,
-  remote: LocalRecord,
-): PlanConflict | null {
-  if (record.type !== 'plan' || record.data === null || status === 'synced') return null;
-  if (JSON.stringify(record.data) === JSON.stringify(remote.data)) return null;
+  loser: LocalRecord,
+  winner: LocalRecord,
+  origin: PlanConflict['origin'],
+): PlanConflict[] {
+  if (loser.type !== 'plan' || loser.data === null) return [];
+  if (JSON.stringify(loser.data) === JSON.stringify(winner.data)) return [];
 
   const checklistItems = transaction
-    .listChildren(record)
-    .flatMap(({ record: child }) => (child.type === 'checklistItem' && child.data) || []);
-  return { id: record.mutationId, plan: record.data, checklistItems };
+    .listChildren(loser)
+    .flatMap(({ record }) => (record.type === 'checklistItem' && record.data ? [record.data] : []));
+  return [{ id: loser.mutationId, origin, plan: loser.data, checklistItems }];
 }
 
-function replaceEntry(
+function keepLocalVersion(
   transaction: RecordTransaction,
   local: RecordEntry,
   remote: LocalRecord,
 ): void {
-  const conflict = findLostEdits(transaction, local, remote);
+  const { record, status, ancestorIds, conflicts } = local;
+  if (status === 'synced') {
+    // A synced version is later only if the server dropped it along with a deleted parent.
+    transaction.setEntry({ ...local, status: 'pending' });
+  } else if (ancestorIds.length > 0 && !ancestorIds.includes(remote.mutationId)) {
+    transaction.setEntry({
+      ...local,
+      ancestorIds: [...ancestorIds, remote.mutationId],
+      conflicts: [...conflicts, ...findLostEdits(transaction, remote, record, 'otherDevice')],
+    });
+  }
+}
+
+function takeRemoteVersion(
+  transaction: RecordTransaction,
+  local: RecordEntry,
+  remote: LocalRecord,
+): void {
+  const lostEdits =
+    local.status === 'synced' ? [] : findLostEdits(transaction, local.record, remote, 'thisDevice');
   const entry = {
     ...createRecordEntry(remote, 'synced'),
-    conflicts: conflict ? [...local.conflicts, conflict] : local.conflicts,
+    conflicts: [...local.conflicts, ...lostEdits],
   };
   if (!remote.deleted) {
     entry.nextChunkIndex = local.nextChunkIndex;
@@ -61,17 +83,16 @@ export function mergeRemoteRecord(transaction: RecordTransaction, remote: LocalR
   const local = transaction.getEntry(remote);
 
   if (local && local.status !== 'provisional' && isLaterVersion(local.record, remote)) {
-    // A synced version is later only if the server dropped it along with a deleted parent.
-    if (local.status === 'synced') transaction.setEntry({ ...local, status: 'pending' });
+    keepLocalVersion(transaction, local, remote);
     return;
   }
 
   if (!local) {
     transaction.setEntry(createRecordEntry(remote, 'synced'));
   } else if (!isSameVersion(local.record, remote)) {
-    replaceEntry(transaction, local, remote);
+    takeRemoteVersion(transaction, local, remote);
   } else if (local.status !== 'synced') {
-    transaction.setEntry({ ...local, status: 'synced', failureReason: null });
+    transaction.setEntry(markSynced(local));
   }
   if (remote.deleted) deleteChildren(transaction, remote);
 }

@@ -1,5 +1,5 @@
 import type { PushResult } from '@/lib/api/generated/types.gen';
-import type { LocalRecord, RecordEntry } from '@/lib/records/record-entry';
+import { markSynced, type LocalRecord, type RecordEntry } from '@/lib/records/record-entry';
 import { getParentKey, hasTrack, type RecordKey } from '@/lib/records/record-relations';
 import {
   listEntries,
@@ -52,7 +52,7 @@ export function applyPushResult(
   if (!entry || !isSameVersion(entry.record, sentRecord)) return;
 
   if (result.status === 'applied') {
-    transaction.setEntry({ ...entry, status: 'synced' });
+    transaction.setEntry(markSynced(entry));
     return;
   }
   const parentKey = getParentKey(sentRecord);

@@ -169,11 +169,40 @@ describe('losing plan edits', () => {
     ]);
   });
 
-  it('are not reported for a version that had synced', async () => {
+  it('are not reported for an edit made on the latest version', async () => {
     const { phone, tablet } = await createPairWithPlan();
     await renamePlan(tablet, 'Later');
 
     await syncDevices(tablet, phone);
+
+    expect(getConflicts(phone)).toEqual([]);
+  });
+
+  it('are offered on the winning device when they had already synced', async () => {
+    const { phone, tablet } = await createPairWithPlan();
+    await renamePlan(phone, 'Earlier');
+    await renamePlan(tablet, 'Later');
+
+    await syncDevices(phone, tablet);
+
+    expect(getConflicts(tablet)).toMatchObject([
+      { origin: 'otherDevice', plan: { title: 'Earlier' } },
+    ]);
+  });
+
+  it("are not reported for the device's own upload whose response was lost", async () => {
+    const { backend, phone } = await createPairWithPlan();
+    await renamePlan(phone, 'Earlier');
+    backend.setInterceptor(({ method }, respond) => {
+      const response = respond();
+      if (method === 'POST') throw new Error('The response was lost');
+      return response;
+    });
+    await syncDevices(phone);
+    backend.setInterceptor(null);
+    await renamePlan(phone, 'Later');
+
+    await syncDevices(phone);
 
     expect(getConflicts(phone)).toEqual([]);
   });

@@ -21,7 +21,7 @@ export interface SyncContext {
   getTables(): RecordTables;
   commit(operation: (transaction: RecordTransaction) => void): Promise<void>;
   getCursor(): string | null;
-  /** Rejects while an earlier write is only in memory, or a restart would skip that change. */
+  /** A cursor is not stored while a failed write is only in memory, or a restart would skip it. */
   saveCheckpoint(changes: Partial<SyncCheckpoint>): Promise<void>;
   readChunk: TrackFiles['readChunk'];
   writeChunk(chunk: TrackChunkData): Promise<void>;
@@ -69,13 +69,11 @@ export async function createSyncContext({
 
     async saveCheckpoint(changes) {
       await storage.retryFailedWrites();
-      const { failedWriteCount } = storage.status.getState();
-      if (failedWriteCount > 0) {
-        throw new Error(`failedWriteCount must be 0 at a checkpoint, got ${failedWriteCount}`);
-      }
       assertSessionActive();
       checkpoint = { ...checkpoint, ...changes };
-      await storage.write(getCheckpointKey(userId), checkpoint);
+      if (checkpoint.cursor === null || storage.status.getState().failedWriteCount === 0) {
+        await storage.write(getCheckpointKey(userId), checkpoint);
+      }
     },
 
     async writeChunk({ parentId, chunkIndex, points }) {

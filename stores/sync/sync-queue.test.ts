@@ -67,6 +67,18 @@ describe('the upload queue', () => {
     expect(getPlanTitles(tablet)).toEqual(['Edited in flight']);
   });
 
+  it('keeps uploading while the disk is full', async () => {
+    const { phone, tablet } = await createDevicePair();
+    phone.services.disk.freeBytes = 0;
+
+    for (const title of ['First', 'Second']) {
+      await savePlan(phone, { title });
+      await syncDevices(phone, tablet);
+    }
+
+    expect(getPlanTitles(tablet)).toEqual(['Second']);
+  });
+
   it('sends at most 500 records at a time, parents first', async () => {
     const { backend, phone } = await createDevicePair();
     for (let index = 0; index < 600; index += 1)

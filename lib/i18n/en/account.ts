@@ -28,9 +28,9 @@ export const account = {
   },
   access: {
     signInTitle: 'Welcome back',
-    signInMessage: 'Pick up your plans and activities where you left them.',
+    signInMessage: 'Pick up your treks where you left them.',
     createAccountTitle: 'Create your account',
-    createAccountMessage: 'It’s free, and everything on this phone comes with you.',
+    createAccountMessage: 'It’s free, and your plans come with you.',
     mapsMessage: 'Offline maps need an account. Your download continues afterwards.',
     otherAccountNote:
       'The plans on this phone belong to {{email}}. With a different account they are hidden until that one signs in again.',
@@ -42,7 +42,7 @@ export const account = {
   },
   reset: {
     title: 'Reset your password',
-    message: 'Enter your account’s email and we’ll send you a code.',
+    message: 'We’ll email you a code to set a new one.',
     sendCode: 'Send code',
     codeTitle: 'Check your email',
     codeMessage: 'If {{email}} has an account, a code is on its way. It works for 15 minutes.',
@@ -103,19 +103,27 @@ export const account = {
       savedRoute: 'Saved trek',
     },
     reason: {
-      invalid: 'Some of its details weren’t accepted',
+      invalid: 'Has a detail we can’t store',
       parentMissing: 'Part of it is missing from your account',
     },
   },
   conflict: {
-    changedTitle: '“{{title}}” changed on another device',
-    deletedTitle: '“{{title}}” was deleted',
-    changedMessage: 'That version is newer, so it replaced the edits you made here.',
-    deletedMessage: 'The edits you made here hadn’t synced yet.',
-    keep: 'Keep mine as a copy',
+    thisDevice: {
+      title: '“{{title}}” changed on another device',
+      message: 'That version is newer, so it replaced the edits you made here.',
+    },
+    otherDevice: {
+      title: '“{{title}}” also changed on another device',
+      message: 'This version is newer, so it replaced the edits you made there.',
+    },
+    deleted: {
+      title: '“{{title}}” was deleted',
+      message: 'It had edits that hadn’t reached all your devices.',
+    },
+    keep: 'Keep them as a copy',
     discard: 'Discard',
-    discardTitle: 'Discard your edits?',
-    discardMessage: 'Your version of “{{title}}” can’t be recovered.',
+    discardTitle: 'Discard those edits?',
+    discardMessage: 'That version of “{{title}}” can’t be recovered.',
     copyTitle: '{{title}} (copy)',
     kept: 'Saved in Plans as “{{title}}”',
   },

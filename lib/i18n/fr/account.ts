@@ -29,7 +29,7 @@ export const account: typeof english = {
     unknown: 'Une erreur est survenue. Réessayez dans un instant.',
   },
   access: {
-    signInTitle: 'Bon retour',
+    signInTitle: 'Vous revoilà',
     signInMessage: 'Retrouvez vos projets et vos activités là où vous les avez laissés.',
     createAccountTitle: 'Créez votre compte',
     createAccountMessage: 'C’est gratuit, et tout ce qui est sur ce téléphone vous suit.',
@@ -48,7 +48,7 @@ export const account: typeof english = {
     message: 'Saisissez l’e-mail de votre compte pour recevoir un code.',
     sendCode: 'Envoyer le code',
     codeTitle: 'Consultez vos e-mails',
-    codeMessage: 'Si un compte existe pour {{email}}, un code valable 15 minutes est en route.',
+    codeMessage: 'Si un compte existe pour {{email}}, un code valable 15 minutes est en route.',
     submit: 'Enregistrer et se connecter',
     sendAgain: 'Code non reçu ?',
     otherDevices: 'Vos autres appareils seront déconnectés.',
@@ -79,7 +79,7 @@ export const account: typeof english = {
     unsynced_other: '{{count}} modifications seront synchronisées à votre prochaine connexion.',
   },
   sync: {
-    now: 'Actualiser',
+    now: 'Synchroniser',
     status: {
       syncing: 'Synchronisation…',
       upToDate: 'À jour',
@@ -108,19 +108,27 @@ export const account: typeof english = {
       savedRoute: 'Trek enregistré',
     },
     reason: {
-      invalid: 'Certaines informations ont été refusées',
+      invalid: 'Une information a été refusée',
       parentMissing: 'Il en manque une partie dans votre compte',
     },
   },
   conflict: {
-    changedTitle: '« {{title}} » a été modifié sur un autre appareil',
-    deletedTitle: '« {{title}} » a été supprimé',
-    changedMessage: 'Cette version, plus récente, a remplacé les modifications faites ici.',
-    deletedMessage: 'Les modifications faites ici n’étaient pas encore synchronisées.',
-    keep: 'Garder ma version en copie',
+    thisDevice: {
+      title: '« {{title}} » a été modifié sur un autre appareil',
+      message: 'L’autre version, plus récente, a remplacé les modifications faites ici.',
+    },
+    otherDevice: {
+      title: '« {{title}} » a aussi été modifié sur un autre appareil',
+      message: 'Cette version, plus récente, a remplacé les modifications faites là-bas.',
+    },
+    deleted: {
+      title: '« {{title}} » a été supprimé',
+      message: 'Des modifications n’étaient pas encore sur tous vos appareils.',
+    },
+    keep: 'En garder une copie',
     discard: 'Abandonner',
-    discardTitle: 'Abandonner vos modifications ?',
-    discardMessage: 'Votre version de « {{title}} » ne pourra pas être récupérée.',
+    discardTitle: 'Abandonner ces modifications ?',
+    discardMessage: 'Cette version de « {{title}} » ne pourra pas être récupérée.',
     copyTitle: '{{title}} (copie)',
     kept: 'Enregistré dans Projets sous « {{title}} »',
   },
