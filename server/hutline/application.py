@@ -25,6 +25,7 @@ from hutline.tiles.extension import init_tile_source
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 MAX_REQUEST_BYTES = 8_000_000
+MAX_CONNECTION_AGE_SEC = 180
 CORS_MAX_AGE_SEC = 7200
 
 
@@ -37,8 +38,12 @@ def create_app(settings: Settings | None = None) -> APIFlask:
         # On coordinates, gzip's default level takes twice as long to save a tenth more.
         COMPRESS_LEVEL=3,
         SQLALCHEMY_DATABASE_URI=settings.DATABASE_URL,
-        # hide_parameters keeps addresses and tracks out of logged database errors.
-        SQLALCHEMY_ENGINE_OPTIONS={"pool_pre_ping": True, "hide_parameters": True},
+        SQLALCHEMY_ENGINE_OPTIONS={
+            # Keeps addresses and tracks out of logged database errors.
+            "hide_parameters": True,
+            # Replaces connections that a firewall may have dropped, without a ping per request.
+            "pool_recycle": MAX_CONNECTION_AGE_SEC,
+        },
         RATELIMIT_STORAGE_URI=settings.REDIS_URL or "memory://",
         RATELIMIT_IN_MEMORY_FALLBACK_ENABLED=True,
         RATELIMIT_HEADERS_ENABLED=True,

@@ -79,7 +79,11 @@ def render_token_error(*_details: object) -> Response:
 
 def init_authentication(app: Flask, secret_key: str) -> None:
     app.config.update(
-        JWT_SECRET_KEY=Key.from_secret(secret_key, "HS256"), JWT_DECODE_LEEWAY=CLOCK_SKEW_SEC
+        JWT_SECRET_KEY=Key.from_secret(secret_key, "HS256"),
+        JWT_DECODE_LEEWAY=CLOCK_SKEW_SEC,
+        # Bearer tokens need neither claim.
+        JWT_COOKIE_CSRF_PROTECT=False,
+        JWT_ENCODE_NBF=False,
     )
     jwt_manager = JWTManager(app)
     jwt_manager.user_lookup_loader(lambda _header, claims: find_principal(claims))

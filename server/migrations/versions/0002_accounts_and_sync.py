@@ -231,24 +231,11 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("plan_stages")
     op.drop_table("import_files")
-    op.drop_index(op.f("ix_checklist_items_plan_id_user_id"), table_name="checklist_items")
     op.drop_table("checklist_items")
-    op.drop_index(
-        op.f("ix_sync_records_user_id_restored_revision"),
-        table_name="sync_records",
-        postgresql_where=sa.text("restored_revision IS NOT NULL"),
-    )
-    op.drop_index(
-        op.f("ix_sync_records_user_id_parent_id"),
-        table_name="sync_records",
-        postgresql_where=sa.text("parent_id IS NOT NULL"),
-    )
     op.drop_table("sync_records")
     op.drop_table("reset_codes")
     op.drop_table("plans")
-    op.drop_index(op.f("ix_import_jobs_user_id"), table_name="import_jobs")
     op.drop_table("import_jobs")
-    op.drop_index(op.f("ix_device_sessions_user_id"), table_name="device_sessions")
     op.drop_table("device_sessions")
     op.drop_table("activities")
     op.drop_table("users")
