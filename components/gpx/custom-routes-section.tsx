@@ -41,7 +41,7 @@ export function CustomRoutesSection(): ReactElement {
       <ListRow
         title={t('gpx.importFile')}
         subtitle={t('gpx.importHint')}
-        leading={<IconTile icon="file-import-outline" tone="primary" size={THUMBNAIL_SIZE} />}
+        leading={<IconTile icon="file-plus-outline" tone="primary" size={THUMBNAIL_SIZE} />}
         onPress={importGpx}
       />
     </ListGroup>

@@ -44,7 +44,7 @@ function OutlineCard({ route }: ExactTrackCardProps): ReactElement {
       <Button
         variant="tinted"
         size="small"
-        icon="file-import-outline"
+        icon="plus"
         label={t('gpx.exact.add')}
         onPress={addExactTrack}
       />

@@ -45,7 +45,7 @@ export function GpxFileScreen({
           landscape="glaciers"
           title={emptyTitle}
           message={emptyMessage}
-          action={{ label: t('gpx.chooseFile'), icon: 'file-import-outline', onPress: pickGpxFile }}
+          action={{ label: t('gpx.chooseFile'), icon: 'file-plus-outline', onPress: pickGpxFile }}
         />
       ) : (
         <FileProblem

@@ -1,11 +1,16 @@
 import { test, type Page } from '@playwright/test';
+import { range } from 'd3-array';
 
 import type { RouteDetail } from '@/lib/api/generated/types.gen';
+import { getPointAtKm } from '@/lib/geo/line-queries';
+import { createRouteLine } from '@/lib/geo/route-line';
 import type { GpxDocument } from '@/lib/gpx/gpx-types';
 import { writeGpx } from '@/lib/gpx/write-gpx';
 
 import { getRouteId, navigateTo, openApp } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
+
+const SHEET_ANIMATION_MS = 1500;
 
 async function getRouteDetail(page: Page, routeName: string) {
   const routeId = await getRouteId(page, routeName);
@@ -37,6 +42,28 @@ async function chooseFile(page: Page, buttonName: string, name: string, text: st
 
 async function expandSheet(page: Page) {
   await page.getByRole('slider', { name: 'Panel height' }).click();
+  await page.waitForTimeout(SHEET_ANIMATION_MS);
+}
+
+async function scrollToEnd(page: Page) {
+  await page.mouse.move(200, 600);
+  await page.mouse.wheel(0, 10_000);
+}
+
+/** Adds bends to the straight segments of an outline, which gives it about its walked length. */
+function addBends(document: GpxDocument): GpxDocument {
+  const line = createRouteLine(document.lines[0].points);
+  const points = range(0, line.distanceKm, 0.05).map((km) => {
+    const { lat, lon, altM } = getPointAtKm(line, km);
+    return {
+      lat: lat + 0.002 * Math.sin(km * 5),
+      lon: lon + 0.002 * Math.sin(km * 8),
+      altM,
+      t: null,
+      segmentIndex: 0,
+    };
+  });
+  return { ...document, lines: [{ name: null, points }] };
 }
 
 test('GPX import', async ({ page }) => {
@@ -84,7 +111,7 @@ test('GPX import', async ({ page }) => {
   await captureScreen(page, 'gpx-custom-route');
 
   await expandSheet(page);
-  await page.getByRole('button', { name: 'Delete trek' }).hover();
+  await scrollToEnd(page);
   await captureScreen(page, 'gpx-custom-route-actions');
 
   await page.getByRole('button', { name: 'Correct place types' }).click();
@@ -107,19 +134,24 @@ test('exact track', async ({ page }) => {
   const outline = await getRouteDetail(page, 'Tour du Mont Blanc');
   await navigateTo(page, `/route/${outline.id}`);
   await expandSheet(page);
-  await page.getByRole('button', { name: 'Add an exact track' }).hover();
-  await captureScreen(page, 'exact-track-outline', { isMain: true });
+  await scrollToEnd(page);
+  await captureScreen(page, 'exact-track-outline');
 
   const otherText = writeGpx(convertToGpx(await getRouteDetail(page, 'GR20')));
   await chooseFile(page, 'Add an exact track', 'gr20.gpx', otherText);
   await page.getByText('This track is somewhere else').waitFor();
   await captureScreen(page, 'exact-track-refused');
 
-  await chooseFile(page, 'Choose another file', 'tmb-2027.gpx', writeGpx(convertToGpx(outline)));
+  await chooseFile(
+    page,
+    'Choose another file',
+    'tmb-2027.gpx',
+    writeGpx(addBends(convertToGpx(outline))),
+  );
   await page.getByText('This track follows the trek').waitFor();
   await captureScreen(page, 'exact-track-preview', { isMain: true });
 
   await page.getByRole('button', { name: 'Use this track' }).click();
-  await page.getByRole('button', { name: 'Replace' }).hover();
+  await page.getByRole('button', { name: 'Replace' }).waitFor();
   await captureScreen(page, 'exact-track-active');
 });
