@@ -147,7 +147,6 @@ describe('exporting', () => {
   async function exportPlan(routeDetail = buildRouteDetail()) {
     const device = await createDevice({ routeDetails: [routeDetail] });
     await renderApp(`/plan/${await createPlan(device)}`, device);
-    await pressControl('Plan options');
     await pressControl(/Export GPX/);
     return device.services.sharing.sharedFiles[0];
   }

@@ -21,6 +21,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { StatRow } from '@/components/ui/stat-row';
 import { spacing } from '@/constants/theme';
 import type { CustomRouteDraft } from '@/lib/custom-route/route-draft';
+import { isOvernightPoi } from '@/lib/plan/plan-pois';
 import { useServices } from '@/stores/stores-context';
 import { useFormatter } from '@/stores/use-formatter';
 
@@ -62,7 +63,7 @@ export function TrackPreview({
   const routeMarkers = [
     ...buildEndpointMarkers(line.points),
     ...buildNightMarkers(line, nightKms),
-    ...buildPoiMarkers(pois),
+    ...buildPoiMarkers(pois.filter(isOvernightPoi)),
   ];
   const ascent = line.hasElevation
     ? format.getElevationMeasure(line.ascentM)

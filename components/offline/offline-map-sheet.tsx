@@ -23,7 +23,7 @@ export function OfflineMapSheet({ download, isEstimateOnly }: OfflineMapSheetPro
   const { t } = useTranslation();
   const router = useRouter();
   const route = useRoute(routeId);
-  const { status, readyArea } = useOfflineMap(routeId);
+  const { readyArea } = useOfflineMap(routeId);
   const hasAnyMap = useStore(useStores().offlineAreas, (state) => state.areas.length > 0);
   const isEstimate = sheetMode === 'estimate';
   const estimateTitle = readyArea ? t('offline.refreshMap') : t('offline.downloadMap');
@@ -35,7 +35,7 @@ export function OfflineMapSheet({ download, isEstimateOnly }: OfflineMapSheetPro
 
   return (
     <ModalSheet
-      isOpen={isEstimate || (sheetMode === 'status' && status !== 'none')}
+      isOpen={sheetMode !== 'closed'}
       onClose={() => setSheetMode('closed')}
       title={isEstimate ? estimateTitle : t('offline.map')}
       subtitle={isEstimate ? route?.name : undefined}

@@ -25,13 +25,21 @@ export function PendingAreaPanel({
   onResume,
 }: PendingAreaPanelProps): ReactElement {
   const { t } = useTranslation();
-  const { offlineAreas } = useStores();
+  const { offlineAreas, services } = useStores();
   const showToast = useToast();
   const status = getPendingStatus(area);
   const percent = getStoredPercent(area);
 
-  function cancelDownload(): void {
-    offlineAreas
+  async function confirmCancel(): Promise<void> {
+    const isConfirmed = await services.dialogs.confirm({
+      title: t('offline.cancel.title'),
+      message: t('offline.cancel.message'),
+      confirmLabel: t('offline.cancel.confirm'),
+      cancelLabel: t('offline.cancel.keep'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await offlineAreas
       .getState()
       .cancelDownload(area.routeId)
       .catch(() => showToast(t('offline.deleteFailed')));
@@ -46,7 +54,9 @@ export function PendingAreaPanel({
           tone={isInProgress(area) ? 'primary' : 'textMuted'}
         />
         <View>
-          <AppText variant="secondaryStrong">{t(`offline.summary.${status}`, { percent })}</AppText>
+          <AppText variant="secondaryStrong">
+            {t(isRefresh ? `offline.summary.${status}` : 'offline.progress.percent', { percent })}
+          </AppText>
           {isRefresh && (
             <AppText variant="secondary" color="textMuted">
               {t('offline.progress.mapKept')}
@@ -84,7 +94,7 @@ export function PendingAreaPanel({
           tone="text"
           icon="close"
           label={t('common.cancel')}
-          onPress={cancelDownload}
+          onPress={confirmCancel}
         />
       </ButtonRow>
     </>

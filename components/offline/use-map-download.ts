@@ -5,6 +5,7 @@ import { useSignInGate } from '@/components/account/use-sign-in-gate';
 import { usePremiumGate } from '@/components/premium/use-premium-gate';
 import { useToast } from '@/components/ui/use-toast';
 import { useStores } from '@/stores/stores-context';
+import { useOfflineMap } from '@/stores/use-offline-map';
 
 export type MapSheetMode = 'closed' | 'estimate' | 'status';
 
@@ -26,6 +27,8 @@ export function useMapDownload(routeId: string): MapDownload {
   const requireSignIn = useSignInGate();
   const showToast = useToast();
   const [sheetMode, setSheetMode] = useState<MapSheetMode>('closed');
+  const hasMap = useOfflineMap(routeId).status !== 'none';
+  if (sheetMode === 'status' && !hasMap) setSheetMode('closed');
 
   async function requireAccess(): Promise<boolean> {
     if (entitlement.getState().isPremium && account.getState().session) return true;
@@ -47,8 +50,7 @@ export function useMapDownload(routeId: string): MapDownload {
   }
 
   function openSheet(): void {
-    const hasArea = offlineAreas.getState().areas.some((area) => area.routeId === routeId);
-    if (hasArea) setSheetMode('status');
+    if (hasMap) setSheetMode('status');
     else void requestEstimate();
   }
 

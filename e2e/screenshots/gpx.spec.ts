@@ -153,5 +153,8 @@ test('exact track', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Use this track' }).click();
   await page.getByRole('button', { name: 'Replace' }).waitFor();
+  await page.reload();
+  await expandSheet(page);
+  await scrollToEnd(page);
   await captureScreen(page, 'exact-track-active');
 });

@@ -56,7 +56,10 @@ test('offline maps', async ({ page }) => {
   // Requests for the highest zoom stay pending, which holds the download part of the way.
   await page.route(`${API_URL}/tiles/15/**`, () => undefined);
   await page.getByRole('button', { name: 'Download', exact: true }).click();
-  await page.getByText(/Downloading · [2-9]\d%/).waitFor({ timeout: 120_000 });
+  await page
+    .getByRole('dialog')
+    .getByText(/Downloading · [2-9]\d%/)
+    .waitFor({ timeout: 120_000 });
   await captureScreen(page, 'offline-download-progress');
 
   await page.unrouteAll({ behavior: 'ignoreErrors' });
@@ -66,7 +69,7 @@ test('offline maps', async ({ page }) => {
     await pauseDownload(areas[0].routeId);
     await downloadMap(await routes.getState().loadRoute(areas[0].routeId));
   });
-  await page.getByText('Ready').waitFor();
+  await page.getByRole('dialog').getByText('Ready').waitFor();
   await captureScreen(page, 'offline-download-ready');
 
   await page.getByRole('button', { name: 'Manage offline maps' }).click();

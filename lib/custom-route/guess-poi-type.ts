@@ -22,8 +22,11 @@ const TYPE_PATTERNS: [PoiType, RegExp][] = [
   ['lodging', /\b(lodging|accommodation|lodge|[hm]otel|hostel|inn|b&b|guest ?house|bunkhouse)\b/],
   ['lodging', /\b(gite|auberge|albergo|albergue|pension|gasthof|gasthaus|fjallstation)\b/],
   ['shop', /\b(shop|shopping|store|supermar\w+|grocery|resupply|bakery|epicerie|boulangerie)\b/],
-  ['transport', /\b(transport\w*|train|railway|airport|cable car|gare|bahnhof|telepherique)\b/],
-  ['water', /^(water|spring|source|eau|wasser|acqua|agua)\b|\b(fountain|fontaine|fuente|quelle)\b/],
+  [
+    'transport',
+    /\b(transport\w*|train|railway|halt|airport|cable car|gare|bahnhof|telepherique)\b/,
+  ],
+  ['water', /^(water|source|eau|wasser|acqua|agua)\b|\b(spring$|fountain|fontaine|fuente|quelle)/],
   ['viewpoint', /\b(viewpoint|scenic|summit|peak|mountain|lookout)\b/],
 ];
 

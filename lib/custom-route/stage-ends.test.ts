@@ -25,6 +25,12 @@ describe('getStageEndsFromDailyLimit', () => {
     expect(getStageEndsFromDailyLimit(45, 20, pois)).toEqual([18, 33, 45]);
   });
 
+  it('balances the last two stages', () => {
+    const pois = [14, 19].map((routeKm) => buildPoi({ routeKm }));
+
+    expect(getStageEndsFromDailyLimit(26, 20, pois)).toEqual([14, 26]);
+  });
+
   it('always returns at most 400 stages of at least 1 km that end at the finish', () => {
     const distances = fc.double({ min: 1, max: 10_000, noNaN: true });
     const fractions = fc.array(fc.double({ min: 0, max: 1, noNaN: true }));

@@ -1,5 +1,12 @@
+import { least } from 'd3-array';
+
 import type { Poi } from '@/lib/api/generated/types.gen';
-import { getMaxStageCount, isValidStageRange, MAX_STAGE_COUNT } from '@/lib/plan/plan-limits';
+import {
+  getMaxStageCount,
+  isValidStageRange,
+  MAX_STAGE_COUNT,
+  MIN_STAGE_KM,
+} from '@/lib/plan/plan-limits';
 import { isOvernightPoi } from '@/lib/plan/plan-pois';
 
 /** An overnight POI ends a stage only if that stage is at least this share of the daily limit. */
@@ -20,8 +27,8 @@ export function getStageEndsFromTracks(trackEndKms: number[]): number[] {
 }
 
 /**
- * Ends each stage at the furthest overnight POI within `maxDailyKm`. Where there is none, the
- * stage is an equal share of the remaining distance. `pois` must be ordered by routeKm.
+ * Ends each stage at the furthest overnight POI within `maxDailyKm`, and balances the last two.
+ * Where there is no such POI, the stage is an equal share of the remaining distance.
  */
 export function getStageEndsFromDailyLimit(
   distanceKm: number,
@@ -40,11 +47,12 @@ export function getStageEndsFromDailyLimit(
     if (Math.min(requiredCount, availableCount) === 1) return distanceKm;
     if (requiredCount >= availableCount) return startKm + remainingKm / availableCount;
 
-    const overnightKm = overnightKms.findLast((km) => km <= startKm + maxDailyKm) ?? 0;
-    const isFarEnough =
-      overnightKm - startKm >= maxDailyKm * MIN_DAILY_SHARE &&
-      isValidStageRange(startKm, overnightKm);
-    return isFarEnough ? overnightKm : startKm + remainingKm / requiredCount;
+    const equalShareEndKm = startKm + remainingKm / requiredCount;
+    const minEndKm = startKm + Math.max(MIN_STAGE_KM, maxDailyKm * MIN_DAILY_SHARE);
+    const maxEndKm = startKm + maxDailyKm;
+    const targetKm = requiredCount === 2 ? equalShareEndKm : maxEndKm;
+    const reachableKms = overnightKms.filter((km) => km >= minEndKm && km <= maxEndKm);
+    return least(reachableKms, (km) => Math.abs(km - targetKm)) ?? equalShareEndKm;
   }
 
   const endKms: number[] = [];

@@ -71,7 +71,7 @@ export const gpx = {
     daysTitle: 'Days',
     byTrack: 'One per track',
     byDistance: 'By distance',
-    dailyLimit: 'Daily limit',
+    dailyLimit: 'Longest day',
     daysNote: 'You can move every night later, in your plan.',
     distantWaypoints_one: '{{count}} waypoint over {{distance}} from the line is left out.',
     distantWaypoints_other: '{{count}} waypoints over {{distance}} from the line are left out.',
@@ -83,7 +83,7 @@ export const gpx = {
   pois: {
     title: 'Places',
     defaultName: 'Waypoint',
-    hint: 'Types are guessed from the file. Tap a place to correct it.',
+    hint: 'Types are a best guess. Tap a place to correct it.',
     typeQuestion: 'What kind of place is this?',
     emptyTitle: 'No places on this trek',
     emptyMessage: 'Its GPX file had no waypoints near the line.',

@@ -51,6 +51,7 @@ export const offline = {
   },
   progress: {
     label: 'Map download',
+    percent: '{{percent}}% downloaded',
     mapKept: 'Your current map stays until the new one is complete.',
   },
   failure: {
@@ -67,6 +68,12 @@ export const offline = {
   outdatedNote: 'The trek’s line has changed since this download. Refresh to cover all of it.',
   expiredNote: 'Your maps still work without Premium. You need it to refresh them or add more.',
   offlineNote: 'You’re offline. Downloaded maps still work.',
+  cancel: {
+    title: 'Cancel this download?',
+    message: 'The part downloaded so far will be deleted.',
+    confirm: 'Cancel download',
+    keep: 'Keep it',
+  },
   deleteTitle: 'Delete this map?',
   deleteMessage: 'You’ll need a connection and Premium to download it again.',
   deleteFailed: 'The map couldn’t be deleted completely.',

@@ -78,7 +78,7 @@ export const gpx: typeof english = {
     daysTitle: 'Jours',
     byTrack: 'Un par trace',
     byDistance: 'Par distance',
-    dailyLimit: 'Limite par jour',
+    dailyLimit: 'Maximum par jour',
     daysNote: 'Vous pourrez déplacer chaque nuit dans votre projet.',
     distantWaypoints_one: '{{count}} point à plus de {{distance}} de l’itinéraire est ignoré.',
     distantWaypoints_other: '{{count}} points à plus de {{distance}} de l’itinéraire sont ignorés.',

@@ -53,6 +53,7 @@ export const offline: typeof english = {
   },
   progress: {
     label: 'Téléchargement de la carte',
+    percent: '{{percent}} % téléchargés',
     mapKept: 'Votre carte actuelle reste disponible jusqu’à la fin.',
   },
   failure: {
@@ -71,6 +72,12 @@ export const offline: typeof english = {
   expiredNote:
     'Vos cartes fonctionnent toujours sans Premium. Il est nécessaire pour les actualiser ou en ajouter.',
   offlineNote: 'Vous êtes hors ligne. Les cartes téléchargées fonctionnent.',
+  cancel: {
+    title: 'Annuler ce téléchargement ?',
+    message: 'La partie déjà téléchargée sera supprimée.',
+    confirm: 'Annuler le téléchargement',
+    keep: 'Le garder',
+  },
   deleteTitle: 'Supprimer cette carte ?',
   deleteMessage: 'Il vous faudra une connexion et Premium pour la télécharger à nouveau.',
   deleteFailed: 'La carte n’a pas pu être entièrement supprimée.',
