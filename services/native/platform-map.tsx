@@ -24,7 +24,7 @@ export function NativePlatformMap({ markers, ...mapProps }: PlatformMapProps): R
 
   // A camera event does not say whether a gesture caused it, so the touches are watched here.
   return (
-    <View testID="native-map" style={styles.map} onTouchMove={() => mapProps.onUserMove()}>
+    <View style={styles.map} onTouchMove={() => mapProps.onUserMove()}>
       {canvases}
       {Platform.OS === 'ios' ? (
         // This provider measures the safe area of the map's own view.

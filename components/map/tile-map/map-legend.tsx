@@ -27,7 +27,7 @@ export function MapLegend({ viewport, insets, attribution }: MapLegendProps): Re
     <View style={[styles.row, { bottom: insets.bottom }]}>
       <View style={itemStyle}>
         <View style={[styles.bar, { width: scaleBar.width, borderColor: colors.text }]} />
-        <AppText testID="map-scale" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.text}>
+        <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.text}>
           {`${format.formatNumber(scaleBar.length)} ${scaleBar.unit}`}
         </AppText>
       </View>

@@ -38,7 +38,7 @@ export function TileMap({
   onViewportChange,
   onUserMove,
 }: TileMapProps): ReactElement {
-  const { colors, tints } = useTheme();
+  const { tints } = useTheme();
   const camera = useLiveCamera(target);
   const gesture = useMapGesture({
     camera,
@@ -58,7 +58,7 @@ export function TileMap({
           </CameraLayer>
         )}
         {isDark && tileSource && (
-          <View style={[styles.dimmer, { backgroundColor: colors.scrim }]} />
+          <View style={styles.dimmer} />
         )}
         <CameraLayer camera={camera} drawnViewport={drawnViewport}>
           <LineLayer lines={lines} viewport={drawnViewport} hasGrid={!tileSource} />
@@ -77,5 +77,6 @@ export function TileMap({
 
 const styles = StyleSheet.create({
   map: { flex: 1, overflow: 'hidden' },
-  dimmer: { position: 'absolute', inset: 0, opacity: 0.74, pointerEvents: 'none' },
+  // A green tint keeps dimmed terrain from turning grey.
+  dimmer: { position: 'absolute', inset: 0, backgroundColor: 'rgba(0, 12, 6, 0.72)', pointerEvents: 'none' },
 });

@@ -1,0 +1,71 @@
+import { expect, test, type Page } from '@playwright/test';
+
+import { getRouteId, navigateTo, openApp } from '../support/app';
+import { getSettledCenter, pinchAt, startDrag } from '../support/gestures';
+
+const MAP_CENTER = { x: 195, y: 220 };
+
+test.use({ hasTouch: true });
+
+test.beforeEach(async ({ page }) => {
+  await openApp(page);
+  await navigateTo(page, `/route/${await getRouteId(page, 'Marmot Circuit')}`);
+});
+
+function getNightPosition(page: Page, nightNumber: number) {
+  return getSettledCenter(page.getByRole('img', { name: `Night ${nightNumber}` }));
+}
+
+async function measureNightGap(page: Page) {
+  const first = await getNightPosition(page, 1);
+  const second = await getNightPosition(page, 2);
+  return Math.hypot(second.x - first.x, second.y - first.y);
+}
+
+test('a drag pans the map, and the recentre button brings the route back', async ({ page }) => {
+  const initialPosition = await getNightPosition(page, 1);
+
+  await startDrag(page, MAP_CENTER, { x: MAP_CENTER.x + 80, y: MAP_CENTER.y });
+  await page.mouse.up();
+  const pannedPosition = await getNightPosition(page, 1);
+  await page.getByRole('button', { name: 'Recentre the map' }).click();
+
+  expect(pannedPosition.x).toBeGreaterThan(initialPosition.x + 60);
+  expect((await getNightPosition(page, 1)).x).toBeCloseTo(initialPosition.x, 0);
+});
+
+test('a double tap zooms in by one level', async ({ page }) => {
+  const initialGap = await measureNightGap(page);
+
+  await page.mouse.dblclick(MAP_CENTER.x, MAP_CENTER.y);
+
+  expect((await measureNightGap(page)) / initialGap).toBeCloseTo(2);
+});
+
+test('a pinch zooms in', async ({ page }) => {
+  const initialGap = await measureNightGap(page);
+
+  await pinchAt(page, MAP_CENTER, 60, 240);
+
+  expect((await measureNightGap(page)) / initialGap).toBeGreaterThan(2);
+});
+
+test('a sideways drag on the profile scrubs, and leaves the sheet still', async ({ page }) => {
+  const center = await getSettledCenter(page.getByRole('slider', { name: /^Elevation profile/ }));
+
+  await startDrag(page, center, { x: center.x + 100, y: center.y - 20 });
+  await page.mouse.move(center.x + 100, center.y - 200, { steps: 6 });
+
+  await expect(page.getByRole('img', { name: 'Point selected on the profile' })).toBeVisible();
+  expect(await getSettledCenter(page.getByRole('slider', { name: /^Elevation profile/ }))).toEqual(center);
+});
+
+test('a vertical drag on the profile moves the sheet', async ({ page }) => {
+  const center = await getSettledCenter(page.getByRole('slider', { name: /^Elevation profile/ }));
+
+  await startDrag(page, center, { x: center.x, y: center.y - 220 });
+  await page.mouse.up();
+
+  const sheetHandle = page.getByRole('slider', { name: 'Panel height' });
+  await expect(sheetHandle).toHaveAttribute('aria-valuetext', 'Expanded');
+});
