@@ -34,7 +34,6 @@ export function useChartScrub(
 
   const gesture = Gesture.Race(
     createScrubGesture()
-      .withTestId('chart-scrub')
       .activeOffsetX([-SIDEWAYS_THRESHOLD, SIDEWAYS_THRESHOLD])
       .failOffsetY([-VERTICAL_THRESHOLD, VERTICAL_THRESHOLD]),
     createScrubGesture().activateAfterLongPress(HOLD_DURATION_MS),

@@ -56,7 +56,6 @@ function HandleKnob({ handle, viewport }: { handle: MapHandle; viewport: Viewpor
   }
 
   const drag = Gesture.Pan()
-    .withTestId(`map-handle-${handle.id}`)
     .runOnJS(true)
     .minDistance(2)
     .maxPointers(1)

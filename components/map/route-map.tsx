@@ -2,6 +2,7 @@ import { useImperativeHandle, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { getAdjustableProps } from '@/components/map/adjustable-props';
 import { DraggableHandles } from '@/components/map/draggable-handles';
 import {
   styleAccuracyCircle,
@@ -20,9 +21,9 @@ import { TileMap } from '@/components/map/tile-map/tile-map';
 import { useLayoutSize } from '@/components/map/use-layout-size';
 import { useMapCamera } from '@/components/map/use-map-camera';
 import { Pill } from '@/components/ui/pill';
-import { spacing, useTheme } from '@/constants/theme';
+import { spacing, TOUCH_TARGET_SIZE, useTheme } from '@/constants/theme';
 import type { MapCamera } from '@/lib/map/camera-state';
-import type { MapInsets } from '@/lib/map/viewport';
+import { MAX_ZOOM, MIN_ZOOM, type MapInsets } from '@/lib/map/viewport';
 import { selectVisibleMarkers } from '@/lib/map/visible-markers';
 import type { PlatformMapProps } from '@/services/platform-map';
 import { usePlatformComponents } from '@/stores/stores-context';
@@ -66,7 +67,8 @@ export function RouteMap({
   const offlineTiles = useOfflineTiles(routeId);
   const isOffline = useIsOffline();
   const [size, handleLayout] = useLayoutSize(useWindowDimensions());
-  const [{ target, viewport }, cameraActions] = useMapCamera({ camera, size, insets });
+  const renderer = PlatformMap && !offlineTiles && !isOffline ? 'platform' : 'tiles';
+  const [{ target, viewport }, cameraActions] = useMapCamera({ camera, size, insets, renderer });
   useImperativeHandle(ref, () => cameraActions);
 
   const dots = markers.filter((marker) => marker.size === 'dot');
@@ -97,7 +99,7 @@ export function RouteMap({
   return (
     <View role="group" aria-label={t('map.label')} style={styles.map} onLayout={handleLayout}>
       <View style={[styles.map, handles && styles.locked]}>
-        {PlatformMap && !offlineTiles && !isOffline ? (
+        {PlatformMap && renderer === 'platform' ? (
           <PlatformMap {...rendererProps} />
         ) : (
           <TileMap {...rendererProps} tileSource={offlineTiles} />
@@ -111,13 +113,33 @@ export function RouteMap({
           style={[styles.outlineLabel, { bottom: insets.bottom + OUTLINE_LABEL_OFFSET }]}
         />
       )}
-      {handles && <DraggableHandles handles={handles} viewport={viewport} />}
+      {handles ? (
+        <DraggableHandles handles={handles} viewport={viewport} />
+      ) : (
+        <View
+          style={[styles.screenReaderZoom, { bottom: insets.bottom }]}
+          {...getAdjustableProps({
+            label: t('map.zoom'),
+            min: MIN_ZOOM,
+            max: MAX_ZOOM,
+            value: viewport.zoom,
+            valueText: viewport.zoom.toFixed(0),
+            onStep: cameraActions.zoomBy,
+          })}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   map: { flex: 1, overflow: 'hidden' },
+  screenReaderZoom: {
+    position: 'absolute',
+    width: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
+    pointerEvents: 'box-none',
+  },
   locked: { pointerEvents: 'box-only' },
   outlineLabel: { position: 'absolute', left: spacing.lg, pointerEvents: 'none' },
 });

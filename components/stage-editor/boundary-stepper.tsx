@@ -19,7 +19,7 @@ import {
 import { useFormatter } from '@/stores/use-formatter';
 
 /** Two steppers share a row down to this width each, at the default text size. */
-const MIN_WIDTH = 138;
+const MIN_WIDTH = 150;
 
 interface BoundaryStepperProps {
   draft: StageDraftEditor;
@@ -87,5 +87,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.xxs,
     paddingHorizontal: spacing.xs,
   },
-  name: { flexGrow: 1 },
+  name: { marginRight: spacing.xs },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LimitWarningPills } from '@/components/planner/limit-warning-pills';
 import { usePlanLabels } from '@/components/planner/use-plan-labels';
@@ -12,6 +12,9 @@ import { getClimbMeasure } from '@/lib/catalog/route-labels';
 import type { LoadedPlan } from '@/lib/plan/loaded-plan';
 import { canSplitStage } from '@/lib/plan/stage-edits';
 import { useFormatter } from '@/stores/use-formatter';
+
+/** On a narrower screen, the icons would push the buttons under the title. */
+const MIN_WIDTH_FOR_ICONS = 360;
 
 interface StageSummaryProps {
   loadedPlan: LoadedPlan;
@@ -29,6 +32,7 @@ export function StageSummary({
   const { t } = useTranslation();
   const format = useFormatter();
   const labels = usePlanLabels();
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   const day = days[stageIndex];
 
   return (
@@ -39,13 +43,13 @@ export function StageSummary({
         </AppText>
         <View style={styles.actions}>
           <Chip
-            icon="call-split"
+            icon={hasIcons ? 'call-split' : undefined}
             label={t('stageEditor.split')}
             isDisabled={!canSplitStage(day.stage)}
             onPress={onSplit}
           />
           <Chip
-            icon="call-merge"
+            icon={hasIcons ? 'call-merge' : undefined}
             label={t('stageEditor.merge')}
             isDisabled={days.length === 1}
             onPress={onMerge}

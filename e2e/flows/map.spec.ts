@@ -13,7 +13,7 @@ test.beforeEach(async ({ page }) => {
 });
 
 function getNightPosition(page: Page, nightNumber: number) {
-  return getSettledCenter(page.getByRole('img', { name: `Night ${nightNumber}` }));
+  return getSettledCenter(page.getByRole('button', { name: `Night ${nightNumber}` }));
 }
 
 async function measureNightGap(page: Page) {
@@ -57,7 +57,9 @@ test('a sideways drag on the profile scrubs, and leaves the sheet still', async 
   await page.mouse.move(center.x + 100, center.y - 200, { steps: 6 });
 
   await expect(page.getByRole('img', { name: 'Point selected on the profile' })).toBeVisible();
-  expect(await getSettledCenter(page.getByRole('slider', { name: /^Elevation profile/ }))).toEqual(center);
+  expect(await getSettledCenter(page.getByRole('slider', { name: /^Elevation profile/ }))).toEqual(
+    center,
+  );
 });
 
 test('a vertical drag on the profile moves the sheet', async ({ page }) => {

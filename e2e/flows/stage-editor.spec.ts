@@ -19,7 +19,9 @@ function getSavedStages(page: Page) {
   );
 }
 
-test('a handle dragged past the other one stops 1 km short, with live figures', async ({ page }) => {
+test('a handle dragged past the other one stops 1 km short, with live figures', async ({
+  page,
+}) => {
   const { start, end } = await openSecondDay(page);
 
   await startDrag(page, end, start);
@@ -48,7 +50,8 @@ test('a handle dropped near where it started keeps its overnight stop', async ({
 
   await startDrag(page, end, start);
   await expect(selectedStop).toBeHidden();
-  await page.mouse.move(end.x + 1, end.y + 1, { steps: 12 });
+  await page.mouse.move(end.x, end.y, { steps: 12 });
+  await page.mouse.move(end.x + 2, end.y + 2, { steps: 2 });
   await page.mouse.up();
 
   await expect(selectedStop).toBeVisible();

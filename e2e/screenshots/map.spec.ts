@@ -17,7 +17,7 @@ test('map and profile', async ({ page }) => {
   await page.mouse.up();
   await captureScreen(page, 'map-collapsed-sheet', { isMain: true });
 
-  const night = await getSettledCenter(page.getByRole('img', { name: 'Night 1' }));
-  await page.mouse.dblclick(night.x, night.y);
+  const start = await getSettledCenter(page.getByRole('img', { name: 'Start and finish' }));
+  await page.mouse.dblclick(start.x, start.y);
   await captureScreen(page, 'map-zoomed');
 });

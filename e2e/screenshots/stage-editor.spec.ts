@@ -38,7 +38,7 @@ test('stage editor sheets', async ({ page }) => {
   await page.getByRole('button', { name: 'Done' }).click();
   await captureScreen(page, 'stage-editor-distance');
 
-  await page.getByRole('textbox').fill('40');
+  await page.getByRole('textbox').fill('36');
   await page.getByRole('button', { name: 'Done' }).click();
   await page.getByRole('button', { name: 'Merge' }).click();
   await captureScreen(page, 'stage-editor-merge');

@@ -10,7 +10,7 @@ import {
 import { convertToLatLon } from '@/lib/map/viewport';
 
 function buildRequest(camera: MapCamera, insets = NO_INSETS) {
-  return { camera, size: MAP_SIZE, insets };
+  return { camera, size: MAP_SIZE, insets, renderer: 'platform' as const };
 }
 
 function buildFollowRequest(lon: number) {
@@ -52,6 +52,14 @@ describe('applyCameraRequest', () => {
     const request = buildFitRequest(9, { ...NO_INSETS, bottom: 300 });
 
     expect(applyCameraRequest(state, request).target).toBe(state.target);
+  });
+
+  it('starts another renderer where the hiker left the map', () => {
+    const state = buildPannedState(buildFitRequest(9));
+
+    const nextState = applyCameraRequest(state, { ...state.request, renderer: 'tiles' });
+
+    expect(nextState.target).toEqual(state.viewport);
   });
 
   it('frames a new bbox even after a gesture', () => {

@@ -20,6 +20,7 @@ export interface CameraRequest {
   camera: MapCamera;
   size: Size;
   insets: MapInsets;
+  renderer: 'platform' | 'tiles';
 }
 
 export interface CameraState {
@@ -51,8 +52,11 @@ export function applyCameraRequest(state: CameraState, request: CameraRequest): 
   const isStillFollowing = previous.camera.kind === 'follow' && request.camera.kind === 'follow';
   const hasSameSubject = isStillFollowing || hasSameValues(previous.camera, request.camera);
   if (!state.isMovedByUser || !hasSameSubject) return createCameraState(request);
-  if (hasSameValues(previous.size, request.size)) return { ...state, request };
+  if (previous.renderer === request.renderer && hasSameValues(previous.size, request.size)) {
+    return { ...state, request };
+  }
 
+  // A new or resized renderer starts at `target`, which must be where the hiker left the map.
   const target = { ...state.viewport, ...request.size };
   return { ...state, request, target, viewport: target };
 }

@@ -57,9 +57,7 @@ export function TileMap({
             <TileLayer source={tileSource} viewport={drawnViewport} />
           </CameraLayer>
         )}
-        {isDark && tileSource && (
-          <View style={styles.dimmer} />
-        )}
+        {isDark && tileSource && <View style={styles.dimmer} />}
         <CameraLayer camera={camera} drawnViewport={drawnViewport}>
           <LineLayer lines={lines} viewport={drawnViewport} hasGrid={!tileSource} />
         </CameraLayer>
@@ -78,5 +76,10 @@ export function TileMap({
 const styles = StyleSheet.create({
   map: { flex: 1, overflow: 'hidden' },
   // A green tint keeps dimmed terrain from turning grey.
-  dimmer: { position: 'absolute', inset: 0, backgroundColor: 'rgba(0, 12, 6, 0.72)', pointerEvents: 'none' },
+  dimmer: {
+    position: 'absolute',
+    inset: 0,
+    backgroundColor: 'rgba(0, 12, 6, 0.72)',
+    pointerEvents: 'none',
+  },
 });

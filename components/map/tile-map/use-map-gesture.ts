@@ -52,7 +52,11 @@ function createMapGesture(
 
   function animateCamera(to: LiveCamera, duration: number): void {
     'worklet';
-    camera.set(withTiming(to, { duration, easing: Easing.out(Easing.cubic) }, reportCamera));
+    camera.set(
+      withTiming(to, { duration, easing: Easing.out(Easing.cubic) }, (isFinished) => {
+        if (isFinished) reportCamera();
+      }),
+    );
   }
 
   function getScaledCamera(scale: number, x: number, y: number): LiveCamera {
@@ -61,7 +65,6 @@ function createMapGesture(
   }
 
   const pan = Gesture.Pan()
-    .withTestId('map-pan')
     .minDistance(4)
     .averageTouches(true)
     .onStart(() => startGesture())
@@ -86,7 +89,6 @@ function createMapGesture(
     .onEnd(() => reportCamera());
 
   const doubleTap = Gesture.Tap()
-    .withTestId('map-double-tap')
     .numberOfTaps(2)
     .maxDistance(24)
     .onStart(({ x, y }) => {

@@ -8,6 +8,7 @@ export const map = {
   night: 'Night {{number}}',
   selectedPoint: 'Point selected on the profile',
   recenter: 'Recentre the map',
+  zoom: 'Map zoom',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   sheet: {

@@ -10,6 +10,7 @@ export const map: typeof english = {
   night: 'Nuit {{number}}',
   selectedPoint: 'Point sélectionné sur le profil',
   recenter: 'Recentrer la carte',
+  zoom: 'Zoom de la carte',
   zoomIn: 'Zoom avant',
   zoomOut: 'Zoom arrière',
   sheet: {
