@@ -68,7 +68,9 @@ function getMap() {
 }
 
 async function exportMarkerImage() {
-  jest.spyOn(screen.UNSAFE_getByType(Svg).instance, 'toDataURL').mockImplementation((callback) => (callback as (base64: string) => void)('AAAA'));
+  jest
+    .spyOn(screen.UNSAFE_getByType(Svg).instance, 'toDataURL')
+    .mockImplementation((callback) => (callback as (base64: string) => void)('AAAA'));
   const canvas = screen.getByTestId('marker-canvas', { includeHiddenElements: true });
   await act(async () => fireEvent(canvas, 'layout'));
 }
@@ -123,10 +125,19 @@ describe('the camera', () => {
     const props = buildProps({ target: buildViewport(5) });
     render(<NativePlatformMap {...props} />);
 
-    fireEvent(getMap(), 'cameraMove', { coordinates: { latitude: 0, longitude: 90 }, zoom: NATIVE_ZOOM });
+    fireEvent(getMap(), 'cameraMove', {
+      coordinates: { latitude: 0, longitude: 90 },
+      zoom: NATIVE_ZOOM,
+    });
     act(() => jest.advanceTimersByTime(200));
 
-    expect(props.onViewportChange).toHaveBeenCalledWith({ x: 0.75, y: 0.5, zoom: expect.closeTo(12), width: 400, height: 800 });
+    expect(props.onViewportChange).toHaveBeenCalledWith({
+      x: 0.75,
+      y: 0.5,
+      zoom: expect.closeTo(12),
+      width: 400,
+      height: 800,
+    });
   });
 
   it('reports a moving touch as a gesture', () => {

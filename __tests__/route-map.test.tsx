@@ -105,7 +105,9 @@ describe('zoom 8 to 15 downloaded, offline', () => {
     );
 
     expect(await screen.findByText(pinch.expectedScaleBar)).toBeOnTheScreen();
-    expect(queryDrawn('map-tile').at(-1)?.props.source[0].uri).toContain(`/${pinch.expectedLevel}-`);
+    expect(queryDrawn('map-tile').at(-1)?.props.source[0].uri).toContain(
+      `/${pinch.expectedLevel}-`,
+    );
     expect(queryDrawn('map-line-route')).toHaveLength(2);
   });
 });
@@ -131,7 +133,10 @@ describe('overlays', () => {
   it('reports a press on a POI', async () => {
     const poi = buildPoi({ routeKm: 2 });
     const onPress = jest.fn();
-    await renderOnDevice(buildMap({ markers: buildPoiMarkers([poi], onPress) }), await createDevice());
+    await renderOnDevice(
+      buildMap({ markers: buildPoiMarkers([poi], onPress) }),
+      await createDevice(),
+    );
 
     fireEvent.press(screen.getByRole('button', { name: 'Hut 2' }));
 
@@ -152,7 +157,9 @@ describe('ElevationProfile', () => {
 
   it('reports a scrubbed position along the whole line', async () => {
     const onScrub = jest.fn();
-    const profile = <ElevationProfile line={route.line} startKm={2} variant="compact" onScrub={onScrub} />;
+    const profile = (
+      <ElevationProfile line={route.line} startKm={2} variant="compact" onScrub={onScrub} />
+    );
     await renderOnDevice(profile, await createDevice());
 
     fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {

@@ -37,6 +37,7 @@ import { useLayoutSize } from '@/components/map/use-layout-size';
 import { IconButton } from '@/components/ui/icon-button';
 import { SheetBackground } from '@/components/ui/sheet-background';
 import { spacing, TOUCH_TARGET_SIZE, useTheme } from '@/constants/theme';
+import { getMapAreas } from '@/lib/map/map-areas';
 import { DEFAULT_MIDDLE_HEIGHT, getSheetHeights } from '@/lib/map/sheet-heights';
 
 /** The sheet waits for this much vertical travel, which leaves sideways drags to its content. */
@@ -47,7 +48,7 @@ export interface MapSheetHandle extends RouteMapHandle {
 }
 
 interface MapSheetScreenProps {
-  map: Omit<RouteMapProps, 'insets' | 'ref'>;
+  map: Omit<RouteMapProps, 'insets' | 'fitAreas' | 'ref'>;
   /** On the root of a tab there is no back button, and the tab bar covers the bottom safe area. */
   isInTabs?: boolean;
   /** Replaces the back button. */
@@ -122,24 +123,24 @@ export function MapSheetScreen({
 
   useImperativeHandle(ref, () => ({
     recenter: recenterMap,
-    zoomBy: (zoomDelta, center) => mapRef.current?.zoomBy(zoomDelta, center),
+    zoomBy: (zoomDelta) => mapRef.current?.zoomBy(zoomDelta),
     snapTo: (nextPosition) => sheetRef.current?.snapToIndex(SHEET_POSITIONS.indexOf(nextPosition)),
   }));
 
-  const mapInsets = {
-    // The buttons cover only the corners, so the map's own padding may reach between them.
-    top: Math.max(safeArea.top, Math.round(topBarSize.height) - spacing.lg),
-    right: map.handles ? TOUCH_TARGET_SIZE : 0,
-    bottom: position === 'low' ? heights.low : heights.middle,
-    left: 0,
-  };
+  const mapAreas = getMapAreas({
+    safeAreaTop: safeArea.top,
+    topBarHeight: topBarSize.height,
+    sheetHeight: position === 'low' ? heights.low : heights.middle,
+    hasBanner: Boolean(banner),
+    hasSideButtons: Boolean(mapButtons),
+  });
 
   return (
     <View
       style={[styles.screen, { backgroundColor: colors.background }]}
       onLayout={handleScreenLayout}
     >
-      <RouteMap {...map} ref={mapRef} insets={mapInsets} onUserMove={handleUserMove} />
+      <RouteMap {...map} {...mapAreas} ref={mapRef} onUserMove={handleUserMove} />
       <MapButtonColumn sheetTop={sheetTop} minSheetTop={screenSize.height - heights.middle}>
         {mapButtons}
         {!mapButtons && isMapMoved && (

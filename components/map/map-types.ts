@@ -48,5 +48,5 @@ export interface MapHandle extends HandleTrack {
 export interface RouteMapHandle {
   /** Returns to `camera`, and resumes following. */
   recenter(): void;
-  zoomBy(zoomDelta: number, center?: LatLon): void;
+  zoomBy(zoomDelta: number): void;
 }

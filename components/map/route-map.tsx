@@ -43,6 +43,8 @@ export interface RouteMapProps {
   position?: MapPosition | null;
   camera: MapCamera;
   insets?: MapInsets;
+  /** A `fit` camera takes the area in which its bbox is largest. The default is `[insets]`. */
+  fitAreas?: MapInsets[];
   /** Blocks the map's own gestures, because iOS reports its camera only once it stops. */
   handles?: MapHandle[];
   onUserMove?: () => void;
@@ -57,6 +59,7 @@ export function RouteMap({
   position,
   camera,
   insets = NO_INSETS,
+  fitAreas,
   handles,
   onUserMove,
   ref,
@@ -68,7 +71,13 @@ export function RouteMap({
   const isOffline = useIsOffline();
   const [size, handleLayout] = useLayoutSize(useWindowDimensions());
   const renderer = PlatformMap && !offlineTiles && !isOffline ? 'platform' : 'tiles';
-  const [{ target, viewport }, cameraActions] = useMapCamera({ camera, size, insets, renderer });
+  const [{ target, viewport }, cameraActions] = useMapCamera({
+    camera,
+    size,
+    insets,
+    fitAreas,
+    renderer,
+  });
   useImperativeHandle(ref, () => cameraActions);
 
   const dots = markers.filter((marker) => marker.size === 'dot');

@@ -22,7 +22,7 @@ export function useMapCamera(request: CameraRequest): [CameraState, CameraAction
 
   const actions: CameraActions = {
     recenter: () => setState((current) => createCameraState(current.request)),
-    zoomBy: (zoomDelta, center) => setState((current) => zoomCamera(current, zoomDelta, center)),
+    zoomBy: (zoomDelta) => setState((current) => zoomCamera(current, zoomDelta)),
     setViewport: (viewport) => setState((current) => ({ ...current, viewport })),
     markMovedByUser: () =>
       setState((current) =>

@@ -7,7 +7,7 @@ import {
   zoomCamera,
   type MapCamera,
 } from '@/lib/map/camera-state';
-import { convertToLatLon } from '@/lib/map/viewport';
+import { convertToLatLon, convertToScreen } from '@/lib/map/viewport';
 
 function buildRequest(camera: MapCamera, insets = NO_INSETS) {
   return { camera, size: MAP_SIZE, insets, renderer: 'platform' as const };
@@ -24,6 +24,17 @@ function buildFitRequest(east: number, insets = NO_INSETS) {
 function buildPannedState(request: ReturnType<typeof buildRequest>) {
   return { ...createCameraState(request), viewport: buildViewport(9), isMovedByUser: true };
 }
+
+describe('createCameraState', () => {
+  it('fits a tall bbox in the tall area', () => {
+    const wideArea = { ...NO_INSETS, top: 600 };
+    const tallArea = { ...NO_INSETS, left: 100, right: 100 };
+
+    const { target } = createCameraState({ ...buildFitRequest(8), fitAreas: [wideArea, tallArea] });
+
+    expect(convertToScreen(target, { lat: 47, lon: 8 }).y).toBeCloseTo(32);
+  });
+});
 
 describe('applyCameraRequest', () => {
   it('ignores a new object with the same values', () => {

@@ -20,6 +20,7 @@ export interface CameraRequest {
   camera: MapCamera;
   size: Size;
   insets: MapInsets;
+  fitAreas?: MapInsets[];
   renderer: 'platform' | 'tiles';
 }
 
@@ -39,7 +40,7 @@ export function createCameraState(request: CameraRequest): CameraState {
   const { camera, size, insets } = request;
   const target =
     camera.kind === 'fit'
-      ? fitViewport(camera.bbox, size, insets, FIT_PADDING)
+      ? fitLargestViewport(camera.bbox, request)
       : centerViewport(camera.center, camera.zoom ?? DEFAULT_CENTER_ZOOM, size, insets);
   return { request, target, viewport: target, isMovedByUser: false };
 }
@@ -61,16 +62,22 @@ export function applyCameraRequest(state: CameraState, request: CameraRequest): 
   return { ...state, request, target, viewport: target };
 }
 
-/** Zooms by `zoomDelta` levels, on `center` if given and otherwise on the visible area's centre. */
-export function zoomCamera(state: CameraState, zoomDelta: number, center?: LatLon): CameraState {
+/** Zooms by `zoomDelta` levels around the centre of the visible area. */
+export function zoomCamera(state: CameraState, zoomDelta: number): CameraState {
   const { size, insets } = state.request;
   const target = centerViewport(
-    center ?? convertFromScreen(state.viewport, getVisibleCenter(size, insets)),
+    convertFromScreen(state.viewport, getVisibleCenter(size, insets)),
     clamp(state.viewport.zoom + zoomDelta, MIN_ZOOM, MAX_ZOOM),
     size,
     insets,
   );
   return { ...state, target, viewport: target, isMovedByUser: true };
+}
+
+function fitLargestViewport(bbox: Bbox, { size, insets, fitAreas }: CameraRequest): Viewport {
+  return (fitAreas ?? [insets])
+    .map((area) => fitViewport(bbox, size, area, FIT_PADDING))
+    .reduce((largest, viewport) => (viewport.zoom > largest.zoom ? viewport : largest));
 }
 
 function hasSameValues<Value>(first: Value, second: Value): boolean {

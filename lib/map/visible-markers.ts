@@ -10,11 +10,11 @@ interface Circle extends Point {
   diameter: number;
 }
 
-/** Markers may overlap by their borders, but not by their symbols. */
-const ALLOWED_OVERLAP = 4;
+/** In points. The gap lets the line show between the markers on it. */
+const MIN_GAP = 8;
 
 /**
- * Drops the markers that are far off screen or would overlap another. A larger marker wins, then
+ * Drops the markers that are far off screen or would crowd another. A larger marker wins, then
  * an earlier one; the others appear as the hiker zooms in.
  */
 export function selectVisibleMarkers<Marker extends MarkerFootprint>(
@@ -40,7 +40,7 @@ function hasOverlap(circle: Circle, others: Circle[]): boolean {
     const other = others[index];
     const deltaX = other.x - circle.x;
     const deltaY = other.y - circle.y;
-    const minDistance = (other.diameter + circle.diameter) / 2 - ALLOWED_OVERLAP;
+    const minDistance = (other.diameter + circle.diameter) / 2 + MIN_GAP;
     if (deltaX * deltaX + deltaY * deltaY < minDistance * minDistance) return true;
   }
   return false;
