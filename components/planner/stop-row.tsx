@@ -12,8 +12,8 @@ interface StopRowProps {
   stagePoi: StagePoi;
   /** Where the stop lies, such as "4.2 km shorter". */
   position: string | null;
-  isChecked: boolean;
-  onPress: () => void;
+  isChecked?: boolean;
+  onPress?: () => void;
 }
 
 export function StopRow({ stagePoi, position, ...rowProps }: StopRowProps): ReactElement {

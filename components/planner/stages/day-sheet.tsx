@@ -47,8 +47,7 @@ export function DaySheet({
     label: t(isLastDay ? 'planner.stage.editStart' : 'planner.stage.editEnd'),
     icon: 'map-marker-distance',
     isDisabled: plan.stages.length === 1,
-    onPress: () =>
-      router.push(`/plan/${plan.id}/stage/${stageIndex}${isLastDay ? '?boundary=start' : ''}`),
+    onPress: () => router.push(`/plan/${plan.id}/stage/${stageIndex}`),
   };
   const splitAction: Action = {
     label: t('planner.stage.split'),

@@ -57,7 +57,11 @@ export function SuggestionSheet({
       footer={
         <ButtonRow>
           {hasChanges && canUndo && (
-            <Button label={t('common.undo')} variant="secondary" onPress={undoSuggestion} />
+            <Button
+              label={t('planner.suggest.undo')}
+              variant="secondary"
+              onPress={undoSuggestion}
+            />
           )}
           <Button
             label={t(hasChanges ? 'planner.suggest.keep' : 'common.done')}

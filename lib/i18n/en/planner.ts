@@ -153,6 +153,7 @@ export const planner = {
     bookingKept: 'Booking kept',
     unchanged: 'No listed lodging gives a better balance, so your nights are unchanged.',
     availability: 'Opening months are typical. Check with each place before you go.',
+    undo: 'Undo changes',
     keep: 'Keep',
   },
   displaced: {

@@ -157,6 +157,7 @@ export const planner: typeof english = {
     unchanged:
       'Aucun hébergement répertorié n’offre un meilleur équilibre : vos nuits sont inchangées.',
     availability: 'Les mois d’ouverture sont indicatifs. Vérifiez auprès de chaque hébergement.',
+    undo: 'Tout annuler',
     keep: 'Conserver',
   },
   displaced: {

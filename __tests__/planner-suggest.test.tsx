@@ -1,0 +1,96 @@
+import { screen, within } from 'expo-router/testing-library';
+
+import { buildBooking, getEndKms } from '@/__tests__/support/plan-factories';
+import { enterText, pressByRole, renderPlanner } from '@/__tests__/support/render-planner';
+import { buildPoi } from '@/__tests__/support/route-factories';
+
+// The target is 20 km a day. No hut that is open in August qualifies for the third night.
+const routeOptions = {
+  stageEndKms: [10, 36, 60, 80],
+  pois: [
+    buildPoi({ routeKm: 10 }),
+    buildPoi({ routeKm: 19 }),
+    buildPoi({ routeKm: 20, seasonOpen: [6, 7] }),
+    buildPoi({ routeKm: 41 }),
+    buildPoi({ routeKm: 60, seasonOpen: [6, 7] }),
+  ],
+};
+const AUGUST_PLAN = { routeOptions, isPremium: true, startDate: '2027-08-09' };
+
+describe('acceptance 6: Suggest for a premium hiker in August', () => {
+  it('moves each night to an open hut within 30% of the target', async () => {
+    const { getPlan } = await renderPlanner(AUGUST_PLAN);
+
+    await pressByRole('button', 'Suggest');
+
+    expect(getEndKms(getPlan())).toEqual([19, 41, 60, 80]);
+    expect(screen.getByText('Hut 19 → Hut 41')).toBeOnTheScreen();
+  });
+
+  it('marks the night that has no open lodging', async () => {
+    await renderPlanner(AUGUST_PLAN);
+
+    await pressByRole('button', 'Suggest');
+    await pressByRole('button', 'Keep');
+
+    const markedNight = screen.getByRole('button', { name: 'No open lodging found' });
+    expect(within(markedNight).getByText('Hut 60')).toBeOnTheScreen();
+  });
+});
+
+describe('Suggest', () => {
+  it('shows each day before and after', async () => {
+    await renderPlanner(AUGUST_PLAN);
+
+    await pressByRole('button', 'Suggest');
+
+    expect(await screen.findByText('Day 1 · 10 km → 19 km')).toBeOnTheScreen();
+    expect(screen.getByText('Instead of Hut 10')).toBeOnTheScreen();
+  });
+
+  it('can be undone from its sheet', async () => {
+    const { getPlan } = await renderPlanner(AUGUST_PLAN);
+    await pressByRole('button', 'Suggest');
+
+    await pressByRole('button', 'Undo changes');
+
+    expect(getEndKms(getPlan())).toEqual([10, 36, 60, 80]);
+  });
+
+  it('marks a booked night that does not qualify', async () => {
+    const booking = buildBooking({ poiId: routeOptions.pois[0].id });
+    await renderPlanner({ ...AUGUST_PLAN, stageOverrides: { 0: { booking } } });
+
+    await pressByRole('button', 'Suggest');
+
+    const markedNight = screen.getByRole('button', { name: 'Booking kept' });
+    expect(within(markedNight).getByText('Hut 10')).toBeOnTheScreen();
+  });
+
+  it('asks for a start date and then continues', async () => {
+    const { getPlan } = await renderPlanner({ ...AUGUST_PLAN, startDate: null });
+
+    await pressByRole('button', 'Suggest');
+    await enterText('Date picker', '2027-08-09');
+
+    expect(getEndKms(getPlan())).toEqual([19, 41, 60, 80]);
+  });
+
+  it('opens the paywall and changes nothing without premium', async () => {
+    const { getPlan } = await renderPlanner({ ...AUGUST_PLAN, isPremium: false });
+
+    await pressByRole('button', 'Suggest');
+
+    expect(screen).toHavePathname('/paywall');
+    expect(getEndKms(getPlan())).toEqual([10, 36, 60, 80]);
+  });
+
+  it('continues after a purchase', async () => {
+    await renderPlanner({ ...AUGUST_PLAN, isPremium: false });
+
+    await pressByRole('button', 'Suggest');
+    await pressByRole('button', 'Buy Premium');
+
+    expect(await screen.findByText('Suggested nights')).toBeOnTheScreen();
+  });
+});
