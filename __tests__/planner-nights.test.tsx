@@ -1,6 +1,6 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
-import { buildBooking } from '@/__tests__/support/plan-factories';
+import { buildBooking, buildPlanData, PLAN_ID } from '@/__tests__/support/plan-factories';
 import { enterText, pressByRole, renderPlanner } from '@/__tests__/support/render-planner';
 import { buildPoi } from '@/__tests__/support/route-factories';
 
@@ -61,6 +61,17 @@ describe("a night's sheet", () => {
     await pressByRole('button', 'Save');
 
     expect(screen.getByRole('button', { name: 'Wild camp' })).toBeOnTheScreen();
+  });
+
+  it('keeps typed text and a booking that another device made meanwhile', async () => {
+    const { stores, getPlan } = await renderPlanner({ startDate: '2027-08-09' });
+    await openFirstNight();
+    await enterText('Note', 'Cash only');
+
+    await act(() => stores.records.plan.getState().save(PLAN_ID, buildPlanData(BOOKED_PLAN)));
+    await pressByRole('button', 'Save');
+
+    expect(getPlan().stages[0]).toMatchObject({ note: 'Cash only', booking: buildBooking() });
   });
 
   it('keeps typed text when the hiker declines to discard it', async () => {

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePlanLabels } from '@/components/planner/use-plan-labels';
+import { AppText } from '@/components/ui/app-text';
 import { ListRow } from '@/components/ui/list-row';
-import { Pill } from '@/components/ui/pill';
 import { POI_STYLES } from '@/components/ui/poi-style';
-import { joinDetails } from '@/lib/plan/plan-labels';
+import { joinUnbreakableDetails } from '@/lib/plan/plan-labels';
 import type { StagePoi } from '@/lib/plan/stage-pois';
 
 interface StopRowProps {
@@ -24,13 +24,18 @@ export function StopRow({ stagePoi, position, ...rowProps }: StopRowProps): Reac
     <ListRow
       {...POI_STYLES[poi.type]}
       title={poi.name}
-      subtitle={joinDetails([
+      subtitle={joinUnbreakableDetails([
         position ?? t(`common.poiType.${poi.type}`),
         labels.formatDetour(detourM),
         labels.formatSeason(poi),
       ])}
-      trailing={opening === 'closed' && <Pill label={t('planner.night.closed')} tone="warning" />}
       {...rowProps}
-    />
+    >
+      {opening === 'closed' && (
+        <AppText variant="secondaryStrong" color="warning">
+          {t('planner.night.closed')}
+        </AppText>
+      )}
+    </ListRow>
   );
 }

@@ -40,8 +40,9 @@ export function useDistanceForm({ initialKm, minKm, maxKm }: DistanceFormOptions
     return String(roundToTenth(format.convertFromKm(km))).replace('.', decimalSeparator);
   }
 
-  /** Accepts the limits as they are displayed, rounded, and maps them to the exact ones. */
+  /** Maps the initial value and the limits, which are displayed rounded, to their exact values. */
   function parseInput(text: string): number | null {
+    if (text === formatInput(initialKm)) return initialKm;
     const distance = parseDecimal(text);
     const [min, max] = [minKm, maxKm].map((km) => roundToTenth(format.convertFromKm(km)));
     if (distance === null || distance < min || distance > max) return null;

@@ -12,8 +12,8 @@ import { useStores } from '@/stores/stores-context';
 
 export interface PlanEditor {
   /**
-   * Saves an edit and shows `successMessage`. Resolves to false when the edit was refused, the
-   * hiker declined to move a booked night, or the write failed.
+   * Saves an edit and shows `successMessage`. Resolves to false when the plan was left as it is:
+   * the edit was refused or outdated, or the hiker declined to move a booked night.
    */
   applyEdit(result: EditResult, successMessage?: string): Promise<boolean>;
   undoEdit(): Promise<void>;
@@ -56,10 +56,12 @@ export function usePlanEditor(plan: Plan): PlanEditor {
       showToast(t('planner.changedElsewhere'));
       return false;
     }
-    if (!(await plans.getState().savePlan(plan.id, result.plan))) return false;
 
-    services.haptics.play('success');
-    if (successMessage) showToast(successMessage);
+    // After a failed write the edit is still applied in memory, and the storage reports the failure.
+    if (await plans.getState().savePlan(plan.id, result.plan)) {
+      services.haptics.play('success');
+      if (successMessage) showToast(successMessage);
+    }
     return true;
   }
 

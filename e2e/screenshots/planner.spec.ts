@@ -15,6 +15,15 @@ function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name }).last().click();
 }
 
+function expandSheet(page: Page) {
+  return page.getByRole('slider', { name: 'Panel height' }).click();
+}
+
+async function openSetting(page: Page, name: string) {
+  await pressButton(page, 'Plan options');
+  await page.getByRole('dialog').getByRole('button', { name }).click();
+}
+
 async function bookNight(page: Page, stopName: string, status: string) {
   await pressButton(page, `${stopName} To book`);
   await page.getByRole('radio', { name: status }).click();
@@ -24,8 +33,10 @@ async function bookNight(page: Page, stopName: string, status: string) {
 test.beforeEach(({ page }) => openApp(page));
 
 test('stages', async ({ page }) => {
-  await openPlanner(page, AUGUST_PLAN);
+  await openPlanner(page, { ...AUGUST_PLAN, maxDailyKm: 15 });
   await captureScreen(page, 'planner', { isMain: true });
+  await expandSheet(page);
+  await captureScreen(page, 'planner-expanded', { isMain: true });
   await pressButton(page, 'Gentian Hut → Slate Tarn Refuge');
   await captureScreen(page, 'planner-day', { isMain: true });
   await pressButton(page, 'Split into two days');
@@ -41,6 +52,7 @@ test('stages', async ({ page }) => {
 
 test('nights', async ({ page }) => {
   await openPlanner(page, AUGUST_PLAN);
+  await expandSheet(page);
   await page.getByRole('tab', { name: 'Nights' }).click();
   await bookNight(page, 'Gentian Hut', 'Booked');
   await page.getByLabel('Note').fill('Half board. Arrive by 18:00.');
@@ -71,11 +83,11 @@ test('settings', async ({ page }) => {
   await pressButton(page, /^Daily limit Max/);
   await captureScreen(page, 'planner-daily-limit');
   await pressButton(page, 'Close');
-  await pressButton(page, 'Number of days:');
+  await openSetting(page, 'Number of days');
   await pressButton(page, /Increase/);
   await captureScreen(page, 'planner-day-count', { isMain: true });
   await pressButton(page, 'Close');
-  await pressButton(page, 'Direction, start and finish:');
+  await openSetting(page, 'Direction, start and finish');
   await pressButton(page, 'Start Marmot Bridge');
   await captureScreen(page, 'planner-start-picker');
   await page.getByRole('radio', { name: 'Old Mill Inn' }).click();
@@ -103,9 +115,14 @@ test('states', async ({ page }) => {
   await captureScreen(page, 'planner-missing');
 
   await openPlanner(page, {}, 'Cinder Peak and Back');
-  await pressButton(page, 'Number of days:');
+  await openSetting(page, 'Number of days');
   await pressButton(page, /Decrease/);
   await pressButton(page, 'Save');
   await page.getByRole('tab', { name: 'Nights' }).click();
   await captureScreen(page, 'planner-no-nights');
+  await page.getByRole('tab', { name: 'Checklist' }).click();
+  await captureScreen(page, 'planner-checklist');
+
+  await page.evaluate(() => window.hutline.stores.routes.setState({ results: {} }));
+  await captureScreen(page, 'planner-loading');
 });

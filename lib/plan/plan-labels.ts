@@ -56,8 +56,9 @@ export function joinDetails(details: (string | null | undefined | false)[]): str
   return details.filter(Boolean).join(' · ');
 }
 
-function preventLineBreaks(text: string): string {
-  return text.replaceAll(' ', '\u00a0');
+/** Joins short details so that a line can break only between them. */
+export function joinUnbreakableDetails(details: string[]): string {
+  return joinDetails(details.map((detail) => detail.replaceAll(' ', '\u00a0')));
 }
 
 export function createPlanLabels(t: TFunction, format: Formatter): PlanLabels {
@@ -111,7 +112,7 @@ export function createPlanLabels(t: TFunction, format: Formatter): PlanLabels {
         quality.line.hasElevation ? formatElevationChange('↓', stats.descentM, quality) : '',
         format.formatDuration(stats.walkingSec),
       ];
-      return joinDetails(details.map(preventLineBreaks));
+      return joinUnbreakableDetails(details);
     },
 
     formatDetour(detourM) {

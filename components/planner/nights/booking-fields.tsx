@@ -42,14 +42,17 @@ export function BookingFields({ control, day }: BookingFieldsProps): ReactElemen
       />
       {hasBooking && booking && (day.bookingMismatch || isStopChanged) && (
         <>
-          {!isStopChanged && !rebookedField.value && (
-            <Banner tone="danger" icon="calendar-alert" title={t('planner.night.mismatch')} />
-          )}
+          <Banner
+            tone="danger"
+            icon="calendar-alert"
+            title={t('planner.night.mismatch')}
+            message={t('planner.night.bookedFor', { booking: labels.formatBooking(booking) })}
+          />
           <ListGroup>
             <ListRow
               role="checkbox"
               title={t('planner.night.rebook')}
-              subtitle={t('planner.night.bookedFor', { booking: labels.formatBooking(booking) })}
+              subtitle={t('planner.night.rebookHint')}
               isChecked={rebookedField.value}
               onPress={() => rebookedField.onChange(!rebookedField.value)}
             />
