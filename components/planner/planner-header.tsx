@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/theme';
 import type { LoadedPlan } from '@/lib/plan/loaded-plan';
-import { joinDetails } from '@/lib/plan/plan-labels';
+import { joinDetails, joinUnbreakableDetails } from '@/lib/plan/plan-labels';
 import { isWholeRoute } from '@/lib/plan/plan-section';
 import { usePlanStatus } from '@/stores/use-plan';
 
@@ -23,50 +23,38 @@ export function PlannerHeader({ loadedPlan, onRename }: PlannerHeaderProps): Rea
   const { plan, route, planRoute } = loadedPlan;
   const status = usePlanStatus(plan);
 
-  const routeDetails = joinDetails([
+  const summary = joinDetails([
     plan.title !== route.name && route.name,
     plan.direction === 'reverse' && t('planner.header.reversed'),
     !isWholeRoute(plan) && t('planner.header.section'),
-  ]);
-  const summary = joinDetails([
     labels.formatPlanSummary(plan),
-    labels.formatAscent(planRoute.line.ascentM, planRoute),
+    joinUnbreakableDetails([labels.formatAscent(planRoute.line.ascentM, planRoute)]),
   ]);
 
   return (
     <View style={styles.header}>
-      <Touchable
-        aria-label={t('planner.header.rename', { title: plan.title })}
-        onPress={onRename}
-        style={styles.title}
-      >
-        <AppText variant="title">{plan.title}</AppText>
-      </Touchable>
-      {routeDetails !== '' && (
-        <AppText variant="secondaryStrong" color="textMuted">
-          {routeDetails}
-        </AppText>
-      )}
-      <View style={styles.summary}>
-        <AppText variant="secondary" color="textMuted" style={styles.summaryText}>
-          {summary}
-        </AppText>
+      <View style={styles.titleRow}>
+        <Touchable
+          aria-label={t('planner.header.rename', { title: plan.title })}
+          onPress={onRename}
+          style={styles.title}
+        >
+          <AppText variant="title" numberOfLines={2}>
+            {plan.title}
+          </AppText>
+        </Touchable>
         <PlanStatusPill status={status} />
       </View>
+      <AppText variant="secondary" color="textMuted">
+        {summary}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { gap: spacing.xxs },
-  // Extends the touch target to 44 pt without moving the text.
-  title: { paddingVertical: 6, marginVertical: -6 },
-  summary: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    rowGap: spacing.xs,
-  },
-  summaryText: { flexShrink: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  // The padding extends the touch target to 44 pt without moving the text.
+  title: { flex: 1, paddingVertical: 6, marginVertical: -6 },
 });

@@ -25,7 +25,7 @@ import { spacing } from '@/constants/theme';
 import type { LoadedPlan } from '@/lib/plan/loaded-plan';
 
 /** A share of the screen's height. */
-export const PLANNER_SHEET_HEIGHT = 0.72;
+export const PLANNER_SHEET_HEIGHT = 0.74;
 
 interface PlannerOverviewProps {
   loadedPlan: LoadedPlan;
@@ -80,7 +80,7 @@ export function PlannerOverview({ loadedPlan, onDelete }: PlannerOverviewProps):
         footer={<PlannerFooter loadedPlan={loadedPlan} onSuggest={runSuggest} />}
         middleHeight={PLANNER_SHEET_HEIGHT}
         scrollRef={scrollRef}
-        contentStyle={{ gap: spacing.md }}
+        contentStyle={{ gap: spacing.sm }}
       >
         <SyncConflictBanner planId={plan.id} />
         <PlannerHeader loadedPlan={loadedPlan} onRename={() => openSheet({ kind: 'rename' })} />

@@ -58,5 +58,5 @@ export function PlannerTabs({ scrollRef, ...listProps }: StageListProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  tabs: { gap: spacing.lg },
+  tabs: { gap: spacing.md },
 });

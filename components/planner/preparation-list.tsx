@@ -6,6 +6,7 @@ import { OfflineMapRow } from '@/components/offline/offline-map-row';
 import { useShareActions } from '@/components/planner/use-share-actions';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
+import { spacing } from '@/constants/theme';
 import type { LoadedPlan } from '@/lib/plan/loaded-plan';
 
 export function PreparationList({ loadedPlan }: { loadedPlan: LoadedPlan }): ReactElement {
@@ -15,7 +16,7 @@ export function PreparationList({ loadedPlan }: { loadedPlan: LoadedPlan }): Rea
   const { route } = loadedPlan;
 
   return (
-    <ListGroup title={t('planner.menu.beforeYouGo')}>
+    <ListGroup title={t('planner.menu.beforeYouGo')} style={{ marginTop: spacing.sm }}>
       <OfflineMapRow route={route} />
       {shareActions.map(({ label, ...action }) => (
         <ListRow key={label} title={label} {...action} />

@@ -72,7 +72,7 @@ export function createPlanLabels(t: TFunction, format: Formatter): PlanLabels {
   }
 
   function formatElevationChange(arrow: string, metres: number, quality: LineQuality): string {
-    return `${arrow} ${quality.lineToleranceM > 0 ? '≈' : ''}${format.formatElevation(metres)}`;
+    return `${arrow} ${format.formatElevation(metres, { isApproximate: quality.lineToleranceM > 0 })}`;
   }
 
   function formatAscent(ascentM: number, quality: LineQuality): string {

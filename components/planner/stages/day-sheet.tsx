@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { ElevationProfile } from '@/components/charts/elevation-profile';
 import { LimitWarningPills } from '@/components/planner/limit-warning-pills';
 import { getMoveActions } from '@/components/planner/stages/get-move-actions';
+import { WaterGap } from '@/components/planner/stages/water-gap';
 import { usePlanEditor } from '@/components/planner/use-plan-editor';
 import { usePlanLabels } from '@/components/planner/use-plan-labels';
 import type { OpenSheet, PlannerSheetProps } from '@/components/planner/use-planner-sheet';
@@ -95,6 +96,7 @@ export function DaySheet({
             variant="full"
           />
         )}
+        <WaterGap day={day} />
       </Card>
       <ListGroup>
         {actions.map(({ label, onPress, ...rowProps }) => (

@@ -6,6 +6,7 @@ import Sortable from 'react-native-sortables';
 import { LimitWarningPills } from '@/components/planner/limit-warning-pills';
 import { getMoveActions } from '@/components/planner/stages/get-move-actions';
 import { StageNightRow } from '@/components/planner/stages/stage-night-row';
+import { WaterGap } from '@/components/planner/stages/water-gap';
 import { usePlanLabels } from '@/components/planner/use-plan-labels';
 import type { OpenSheet } from '@/components/planner/use-planner-sheet';
 import { AppText } from '@/components/ui/app-text';
@@ -20,7 +21,9 @@ import { radii, spacing, useTheme } from '@/constants/theme';
 import { hasNight, type ItineraryDay } from '@/lib/plan/itinerary';
 import type { PlanRoute } from '@/lib/plan/plan-route';
 import type { SuggestionMark } from '@/lib/plan/suggest-stops';
-import { useFormatter } from '@/stores/use-formatter';
+
+/** A shorter gap appears only in the day's sheet. */
+const NOTABLE_WATER_GAP_KM = 8;
 
 interface StageItemProps {
   day: ItineraryDay;
@@ -40,7 +43,6 @@ export function StageItem({
 }: StageItemProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const format = useFormatter();
   const labels = usePlanLabels();
   const { id: stageId, restDayCount } = day.stage;
   const moveActions = getMoveActions(t, day, onMove);
@@ -67,11 +69,7 @@ export function StageItem({
             <AppText variant="secondary" color="textMuted">
               {labels.formatStageStats(day, planRoute)}
             </AppText>
-            <AppText variant="secondary" color="textMuted">
-              {t('planner.stage.waterGap', {
-                distance: format.formatDistance(day.longestWaterGapKm),
-              })}
-            </AppText>
+            {day.longestWaterGapKm >= NOTABLE_WATER_GAP_KM && <WaterGap day={day} />}
           </Touchable>
           {moveActions.length > 0 && (
             <Sortable.Handle>
@@ -115,5 +113,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   summary: { flex: 1, gap: 1, paddingLeft: spacing.lg, paddingVertical: spacing.md },
   handle: { width: 48, height: 64, alignItems: 'center', justifyContent: 'center' },
-  restHeader: { marginTop: spacing.sm },
+  restHeader: { marginTop: spacing.xs },
 });

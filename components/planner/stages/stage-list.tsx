@@ -61,7 +61,7 @@ export function StageList({
           onOpenSheet={onOpenSheet}
         />
       )}
-      rowGap={spacing.lg}
+      rowGap={spacing.md}
       scrollableRef={scrollRef}
       autoScrollActivationOffset={[60, 160]}
       dragActivationDelay={0}
