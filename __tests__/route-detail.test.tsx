@@ -175,21 +175,19 @@ describe('Route detail of a GPX trek without altitudes', () => {
       segmentIndex: 0,
     }));
     await device.stores.tracks.writePoints(ROUTE_ID, points);
-    await device.stores.records.customRoute
-      .getState()
-      .save(ROUTE_ID, {
-        name: 'Own Trek',
-        baseRouteId: null,
-        createdAt: '2027-01-01T00:00:00.000Z',
-        distanceKm: 10,
-        ascentM: 0,
-        descentM: 0,
-        isLoop: false,
-        pointCount: 3,
-        profileM: [],
-        pois: [],
-        stageEndKms: [10],
-      });
+    await device.stores.records.customRoute.getState().save(ROUTE_ID, {
+      name: 'Own Trek',
+      baseRouteId: null,
+      createdAt: '2027-01-01T00:00:00.000Z',
+      distanceKm: 10,
+      ascentM: 0,
+      descentM: 0,
+      isLoop: false,
+      pointCount: 3,
+      profileM: [],
+      pois: [],
+      stageEndKms: [10],
+    });
     await renderApp(`/route/${ROUTE_ID}`, device);
     await screen.findByText('Your GPX trek · One way');
   }

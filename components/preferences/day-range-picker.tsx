@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useGridCellStyle } from '@/components/preferences/use-grid-cell-style';
 import { Chip } from '@/components/ui/chip';
 import { ListGroup } from '@/components/ui/list-group';
 import { Stepper } from '@/components/ui/stepper';
@@ -26,6 +27,7 @@ export function DayRangePicker({
   onChange,
 }: DayRangePickerProps): ReactElement {
   const { t } = useTranslation();
+  const cellStyle = useGridCellStyle(PRESETS.length, 64);
   const stepperProps = {
     min: MIN_DAYS,
     max: MAX_DAYS,
@@ -44,7 +46,8 @@ export function DayRangePicker({
             aria-label={formatDayRange(t, preset)}
             isSelected={preset.minDays === minDays && preset.maxDays === maxDays}
             onPress={() => onChange(preset)}
-            style={styles.preset}
+            isCompact
+            style={cellStyle}
           />
         ))}
       </View>
@@ -69,6 +72,5 @@ export function DayRangePicker({
 const styles = StyleSheet.create({
   picker: { gap: spacing.xs, marginTop: -spacing.xs },
   presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  preset: { flexGrow: 1, minWidth: '22%' },
   stepper: { paddingLeft: spacing.lg, paddingRight: 6, paddingVertical: 6 },
 });

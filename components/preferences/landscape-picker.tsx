@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useGridCellStyle } from '@/components/preferences/use-grid-cell-style';
 import { LANDSCAPE_ICONS } from '@/components/route/route-style';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
@@ -19,6 +20,7 @@ interface LandscapePickerProps {
 export function LandscapePicker({ value, onChange }: LandscapePickerProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const cellStyle = useGridCellStyle(2, 136);
   return (
     <View style={styles.grid}>
       {LANDSCAPES.map((landscape) => {
@@ -32,7 +34,7 @@ export function LandscapePicker({ value, onChange }: LandscapePickerProps): Reac
             role="checkbox"
             aria-checked={isSelected}
             onPress={() => onChange(toggleValue(value, landscape))}
-            style={[styles.tile, { backgroundColor: colors.surface, borderColor }]}
+            style={[styles.tile, cellStyle, { backgroundColor: colors.surface, borderColor }]}
           >
             <Icon name={LANDSCAPE_ICONS[landscape]} size={24} color={contentColor} />
             <AppText variant="bodyStrong" color={contentColor}>
@@ -49,10 +51,8 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexDirection: 'row',
-    flexGrow: 1,
     alignItems: 'center',
     gap: spacing.sm,
-    minWidth: '48%',
     minHeight: 60,
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,

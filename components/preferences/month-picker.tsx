@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useGridCellStyle } from '@/components/preferences/use-grid-cell-style';
 import { Chip } from '@/components/ui/chip';
 import { spacing } from '@/constants/theme';
 import { MONTHS } from '@/lib/catalog/route-traits';
@@ -14,6 +15,7 @@ interface MonthPickerProps {
 
 export function MonthPicker({ value, onChange }: MonthPickerProps): ReactElement {
   const format = useFormatter();
+  const cellStyle = useGridCellStyle(4, 64);
   return (
     <View style={styles.grid}>
       {MONTHS.map((month) => (
@@ -24,7 +26,8 @@ export function MonthPicker({ value, onChange }: MonthPickerProps): ReactElement
           aria-label={format.formatMonth(month)}
           isSelected={value.includes(month)}
           onPress={() => onChange(toggleValue(value, month))}
-          style={styles.month}
+          isCompact
+          style={cellStyle}
         />
       ))}
     </View>
@@ -38,5 +41,4 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     marginVertical: -spacing.xs,
   },
-  month: { flexGrow: 1, minWidth: '22%' },
 });

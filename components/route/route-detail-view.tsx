@@ -12,31 +12,27 @@ import { PoiSection } from '@/components/route/poi-section';
 import { PoiSheet } from '@/components/route/poi-sheet';
 import { RouteFooter } from '@/components/route/route-footer';
 import { RouteHeader } from '@/components/route/route-header';
-import { buildMapContent, getNightKms, type MapFocus } from '@/components/route/route-map-content';
+import { getNightKms, type MapFocus } from '@/components/route/route-map-content';
 import { RoutePlansSection } from '@/components/route/route-plans-section';
 import { SaveRouteButton } from '@/components/route/save-route-button';
 import { SeasonCard } from '@/components/route/season-card';
 import { StageSection } from '@/components/route/stage-section';
 import { TransportSection } from '@/components/route/transport-section';
+import { useRouteMap } from '@/components/route/use-route-map';
 import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import type { Poi } from '@/lib/api/generated/types.gen';
 import type { LoadedRoute } from '@/lib/catalog/loaded-route';
-import { buildRouteDays } from '@/lib/catalog/route-days';
-import { usePreferences } from '@/stores/use-preferences';
 
 export function RouteDetailView({ route }: { route: LoadedRoute }): ReactElement {
   const { t } = useTranslation();
-  const { fitness } = usePreferences();
   const screenRef = useRef<MapSheetHandle>(null);
   const [scrubKm, setScrubKm] = useState<number | null>(null);
-  const [focus, setFocus] = useState<MapFocus | null>(null);
   const [openPoi, setOpenPoi] = useState<Poi | null>(null);
 
   const isCatalogRoute = route.source !== 'custom';
-  const days = buildRouteDays(route, fitness);
-  const { lines, markers, camera } = buildMapContent(route, days, focus, setOpenPoi);
+  const { days, lines, markers, camera, focus, setFocus } = useRouteMap(route, setOpenPoi);
 
   function focusMap(nextFocus: MapFocus | null): void {
     setOpenPoi(null);

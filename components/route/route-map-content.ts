@@ -17,7 +17,7 @@ const POI_ZOOM = 13;
 
 export type MapFocus = { kind: 'day'; day: ItineraryDay } | { kind: 'poi'; poi: Poi };
 
-type MapContent = Required<Pick<RouteMapProps, 'lines' | 'markers' | 'camera'>>;
+export type MapContent = Required<Pick<RouteMapProps, 'lines' | 'markers' | 'camera'>>;
 
 export function getNightKms(days: ItineraryDay[]): number[] {
   return days.slice(0, -1).map(({ stage }) => stage.endKm);

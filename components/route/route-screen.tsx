@@ -13,7 +13,10 @@ export function RouteScreen({ routeId }: { routeId: string }): ReactElement {
   const state = useLoadedRoute(routeId);
 
   if (state.status === 'loading') return <MapSheetSkeleton />;
-  if (state.status === 'ready') return <RouteDetailView route={state.route} />;
+  if (state.status === 'ready') {
+    // The map's focus is in kilometres, which an exact track or a catalogue update changes.
+    return <RouteDetailView key={state.route.distanceKm} route={state.route} />;
+  }
   return (
     <Screen title={summary?.name}>
       <ErrorState

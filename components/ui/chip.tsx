@@ -10,6 +10,8 @@ interface ChipProps extends Omit<TouchableProps, 'children' | 'onPress'> {
   label: string;
   onPress: () => void;
   isSelected?: boolean;
+  /** Narrows the padding, for a chip whose width is set by a grid. */
+  isCompact?: boolean;
   icon?: IconName;
   trailingIcon?: IconName;
   role?: 'button' | 'checkbox' | 'radio';
@@ -20,6 +22,7 @@ export function Chip({
   label,
   onPress,
   isSelected = false,
+  isCompact = false,
   icon,
   trailingIcon,
   role = 'button',
@@ -39,7 +42,11 @@ export function Chip({
       {...touchableProps}
     >
       <View
-        style={[styles.capsule, { backgroundColor: isSelected ? colors.text : colors.surface }]}
+        style={[
+          styles.capsule,
+          isCompact && styles.compact,
+          { backgroundColor: isSelected ? colors.text : colors.surface },
+        ]}
       >
         {icon && <Icon name={icon} size={16} color={contentColor} />}
         <AppText variant="label" color={contentColor} style={styles.label}>
@@ -63,5 +70,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.full,
   },
+  compact: { paddingHorizontal: spacing.xs },
   label: { flexShrink: 1 },
 });

@@ -89,10 +89,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
   titles: { flex: 1, paddingLeft: spacing.xs },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
 });

@@ -12,6 +12,7 @@ import {
   ModalSheetContent,
   type ModalSheetContentProps,
 } from '@/components/ui/modal-sheet-content';
+import { useRegisterOpenSheet } from '@/components/ui/modal-sheet-provider';
 import { SheetBackground } from '@/components/ui/sheet-background';
 
 // The content's scroll view activates within this distance, so it wins over the sheet's pan.
@@ -46,11 +47,7 @@ function StaticBackdrop(props: BottomSheetBackdropProps): ReactElement {
  * router, but not a context or the URL parameters of the screen. It mounts anew on each opening.
  */
 export function ModalSheet(props: ModalSheetProps): ReactElement {
-  const { isOpen, onClose, hasUnsavedChanges = false } = props;
-  const insets = useSafeAreaInsets();
-  const sheetRef = useRef<BottomSheetModal>(null);
-  const isPresentedRef = useRef(false);
-
+  const { isOpen } = props;
   // The last open content stays on screen during the closing animation.
   const [snapshot, setSnapshot] = useState({ props, isOpen, openCount: 0 });
   if (isOpen && snapshot.props !== props) {
@@ -58,6 +55,20 @@ export function ModalSheet(props: ModalSheetProps): ReactElement {
   } else if (!isOpen && snapshot.isOpen) {
     setSnapshot({ ...snapshot, isOpen });
   }
+
+  return <PresentedSheet key={snapshot.openCount} {...snapshot.props} isOpen={isOpen} />;
+}
+
+/** One opening of a sheet. It may still be animating out when the next one mounts. */
+function PresentedSheet({
+  hasUnsavedChanges = false,
+  ...contentProps
+}: ModalSheetProps): ReactElement {
+  const { isOpen, onClose } = contentProps;
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+  useRegisterOpenSheet(isOpen);
 
   const handleBackPress = useEffectEvent(() => {
     onClose();
@@ -80,15 +91,15 @@ export function ModalSheet(props: ModalSheetProps): ReactElement {
     };
   }, [isOpen]);
 
-  function handleAnimate(_fromIndex: number, toIndex: number): void {
-    if (toIndex !== -1 || !isPresentedRef.current) return;
+  // The library skips onAnimate when a sheet is closed before it has finished opening.
+  function handleGestureClose(): void {
+    if (!isPresentedRef.current) return;
     isPresentedRef.current = false;
     onClose();
   }
 
   return (
     <BottomSheetModal
-      key={snapshot.openCount}
       ref={sheetRef}
       accessible={false}
       accessibilityRole={null}
@@ -101,10 +112,11 @@ export function ModalSheet(props: ModalSheetProps): ReactElement {
       keyboardBlurBehavior="restore"
       stackBehavior="push"
       topInset={insets.top}
-      onAnimate={handleAnimate}
+      onAnimate={(_fromIndex, toIndex) => toIndex === -1 && handleGestureClose()}
+      onDismiss={handleGestureClose}
     >
       <BottomSheetView>
-        <ModalSheetContent {...snapshot.props} isOpen={isOpen} />
+        <ModalSheetContent {...contentProps} />
       </BottomSheetView>
     </BottomSheetModal>
   );

@@ -1,0 +1,40 @@
+import { describe, expect, it } from 'vitest';
+
+import { buildRoute } from '@/__tests__/support/discover-factories';
+import { createFormatter } from '@/lib/format/formatter';
+import { i18n } from '@/lib/i18n/i18n';
+
+import { formatClimb, formatDayRange, formatSeason } from './route-labels';
+import { MONTHS } from './route-traits';
+
+const t = i18n.getFixedT('en');
+const format = createFormatter(t, 'metric');
+
+describe('formatClimb', () => {
+  it('is exact on a track', () => {
+    expect(formatClimb(createFormatter(t, 'imperial'), buildRoute(), 1000)).toBe('3,281 ft');
+  });
+
+  it.each([
+    [8989, '≈9,000 m'],
+    [674, '≈670 m'],
+  ])('rounds %i m on an outline to %s', (metres, expectedText) => {
+    expect(formatClimb(format, buildRoute({ lineToleranceM: 800 }), metres)).toBe(expectedText);
+  });
+
+  it('is a dash without altitudes', () => {
+    expect(formatClimb(format, buildRoute({ profileM: [] }), 0)).toBe('–');
+  });
+});
+
+describe('formatDayRange', () => {
+  it('collapses equal bounds', () => {
+    expect(formatDayRange(t, { minDays: 1, maxDays: 1 })).toBe('1 day');
+  });
+});
+
+describe('formatSeason', () => {
+  it('names twelve months as the whole year', () => {
+    expect(formatSeason(t, format, MONTHS)).toBe('All year');
+  });
+});
