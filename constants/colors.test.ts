@@ -30,6 +30,10 @@ describe.each([LIGHT_THEME, DARK_THEME])('$scheme theme contrast', ({ colors, ti
     });
   });
 
+  it.each(['controlTrack', 'controlThumb'] as const)('keeps text at 4.5:1 on %s', (name) => {
+    expect(getContrastRatio(colors.text, colors[name])).toBeGreaterThanOrEqual(4.5);
+  });
+
   it.each(['background', 'surface'] as const)('outlines controls at 3:1 on %s', (name) => {
     expect(getContrastRatio(colors.controlBorder, colors[name])).toBeGreaterThanOrEqual(3);
   });

@@ -13,7 +13,16 @@ export const TONES = [
 export type Tone = (typeof TONES)[number];
 
 export type ColorName =
-  Tone | 'background' | 'surface' | 'border' | 'controlBorder' | 'onPrimary' | 'glass' | 'scrim';
+  | Tone
+  | 'background'
+  | 'surface'
+  | 'border'
+  | 'controlBorder'
+  | 'controlTrack'
+  | 'controlThumb'
+  | 'onPrimary'
+  | 'glass'
+  | 'scrim';
 
 export interface Theme {
   scheme: 'light' | 'dark';
@@ -24,7 +33,13 @@ export interface Theme {
 
 const PALETTE = {
   paper: { base: '#f1e9da', raised: '#fbf7ef', line: '#e0d6c2', outline: '#8d826c' },
-  charcoal: { base: '#1b1a17', raised: '#282622', line: '#403c35', outline: '#7d7566' },
+  charcoal: {
+    base: '#1b1a17',
+    raised: '#282622',
+    line: '#403c35',
+    outline: '#7d7566',
+    thumb: '#5a544a',
+  },
   terracotta: { 100: '#f9e6db', 300: '#e88a68', 700: '#b0452a', 900: '#42312a' },
   moss: { 100: '#e1e4d0', 300: '#9db57a', 700: '#48652f', 900: '#373b2d' },
   slate: { 100: '#dde4e5', 300: '#86aac4', 700: '#36607f', 900: '#33393c' },
@@ -56,6 +71,8 @@ export const LIGHT_THEME: Theme = {
     surface: PALETTE.paper.raised,
     border: PALETTE.paper.line,
     controlBorder: PALETTE.paper.outline,
+    controlTrack: PALETTE.paper.line,
+    controlThumb: PALETTE.paper.raised,
     onPrimary: '#ffffff',
     glass: `${PALETTE.paper.raised}eb`,
     scrim: '#000000',
@@ -71,6 +88,8 @@ export const DARK_THEME: Theme = {
     surface: PALETTE.charcoal.raised,
     border: PALETTE.charcoal.line,
     controlBorder: PALETTE.charcoal.outline,
+    controlTrack: PALETTE.stone[900],
+    controlThumb: PALETTE.charcoal.thumb,
     onPrimary: PALETTE.charcoal.base,
     glass: `${PALETTE.charcoal.raised}eb`,
     scrim: '#000000',

@@ -10,6 +10,7 @@ import type { Route } from '@/lib/api/generated/types.gen';
 
 /** Three columns cannot hold larger text without breaking inside words and numbers. */
 export const MAX_COLUMN_FONT_SCALE = 1.3;
+const MAX_BAR_PERCENT = 90;
 
 export function ComparisonTable({ routes }: { routes: Route[] }): ReactElement {
   const rows = useComparisonRows();
@@ -48,7 +49,7 @@ function TableRow({
                 style={[
                   styles.bar,
                   {
-                    width: `${(100 * magnitudes[index]) / Math.max(1, ...magnitudes)}%`,
+                    width: `${(MAX_BAR_PERCENT * magnitudes[index]) / Math.max(1, ...magnitudes)}%`,
                     backgroundColor: colors[COMPARISON_TONES[index]],
                   },
                 ]}

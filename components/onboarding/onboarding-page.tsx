@@ -39,7 +39,7 @@ export function OnboardingPage({ picture, footer, children }: OnboardingPageProp
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
-  picture: { height: '28%' },
+  picture: { height: '31%' },
   sheet: {
     flex: 1,
     marginTop: -radii.sheet,

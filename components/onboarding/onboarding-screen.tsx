@@ -1,7 +1,6 @@
-import { useFocusEffect } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SafetyNotice } from '@/components/legal/safety-notice';
 import { OnboardingPage } from '@/components/onboarding/onboarding-page';
@@ -13,6 +12,7 @@ import {
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { ProgressBar } from '@/components/ui/progress-bar';
+import { useAndroidBack } from '@/components/ui/use-android-back';
 import { spacing } from '@/constants/theme';
 import type { PreferencesData } from '@/lib/api/generated/types.gen';
 import { useStores } from '@/stores/stores-context';
@@ -38,14 +38,7 @@ export function OnboardingScreen(): ReactElement {
   const { name, Content, landscape } = STEPS[stepIndex];
   const stepNumber = Math.min(stepIndex + 1, PICKER_STEP_COUNT);
 
-  useFocusEffect(() => {
-    if (stepIndex === 0) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStepIndex(stepIndex - 1);
-      return true;
-    });
-    return () => subscription.remove();
-  });
+  useAndroidBack(stepIndex > 0, () => setStepIndex(stepIndex - 1));
 
   async function finishOnboarding(): Promise<void> {
     await updatePreferences(changes);

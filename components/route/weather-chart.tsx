@@ -81,7 +81,7 @@ function MonthColumn({ normal, isBest, topY, bottomY }: MonthColumnProps): React
     >
       <View style={[styles.range, { marginTop: topY, marginBottom: PLOT_HEIGHT - bottomY }]}>
         <ChartLabel color={labelColor} style={isBest && styles.strong}>
-          {format.getTemperatureMeasure(highC).value}
+          {format.getTemperatureMeasure(highC).value}°
         </ChartLabel>
         <View
           style={[
@@ -92,7 +92,7 @@ function MonthColumn({ normal, isBest, topY, bottomY }: MonthColumnProps): React
             },
           ]}
         />
-        <ChartLabel color={labelColor}>{format.getTemperatureMeasure(lowC).value}</ChartLabel>
+        <ChartLabel color={labelColor}>{format.getTemperatureMeasure(lowC).value}°</ChartLabel>
       </View>
       <ChartLabel color={isBest ? 'success' : 'text'} style={styles.strong}>
         {format.formatMonth(month, 'narrow')}
@@ -138,7 +138,7 @@ const styles = StyleSheet.create({
   chart: { gap: spacing.md },
   columns: { flexDirection: 'row', marginHorizontal: -spacing.xs },
   column: { flex: 1, gap: 6 },
-  range: { alignItems: 'center', gap: spacing.xxs },
+  range: { alignItems: 'center', marginHorizontal: -spacing.xs, gap: spacing.xxs },
   bar: { width: BAR_WIDTH, borderRadius: radii.full },
   strong: { fontFamily: fonts.semibold },
   rain: { marginHorizontal: 1.5, paddingVertical: spacing.xxs, borderRadius: radii.full },

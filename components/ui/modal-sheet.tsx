@@ -4,8 +4,8 @@ import {
   BottomSheetModal,
   BottomSheetView,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
@@ -14,6 +14,7 @@ import {
 } from '@/components/ui/modal-sheet-content';
 import { useRegisterOpenSheet } from '@/components/ui/modal-sheet-provider';
 import { SheetBackground } from '@/components/ui/sheet-background';
+import { useAndroidBack } from '@/components/ui/use-android-back';
 
 // The content's scroll view activates within this distance, so it wins over the sheet's pan.
 const PAN_ACTIVATION_OFFSET = 16;
@@ -69,11 +70,7 @@ function PresentedSheet({
   const sheetRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   useRegisterOpenSheet(isOpen);
-
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  useAndroidBack(isOpen, onClose);
 
   useEffect(() => {
     if (!isOpen) return;
@@ -81,9 +78,7 @@ function PresentedSheet({
     Keyboard.dismiss();
     isPresentedRef.current = true;
     sheet?.present();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
     return () => {
-      subscription.remove();
       Keyboard.dismiss();
       const wasPresented = isPresentedRef.current;
       isPresentedRef.current = false;

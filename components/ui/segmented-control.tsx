@@ -26,13 +26,13 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
   const isTabList = optionRole === 'tab';
-  const selectedStyle = { backgroundColor: colors.surface, boxShadow: shadows.control };
+  const selectedStyle = { backgroundColor: colors.controlThumb, boxShadow: shadows.control };
 
   return (
     <View
       role={isTabList ? 'tablist' : 'radiogroup'}
       aria-label={label}
-      style={[styles.track, { backgroundColor: colors.border }, style]}
+      style={[styles.track, { backgroundColor: colors.controlTrack }, style]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;

@@ -3,8 +3,8 @@ import Toast from 'react-native-root-toast';
 
 import { radii, shadows, spacing, typography, useTheme } from '@/constants/theme';
 
-// Clears the tab bar or a pinned footer.
-const BOTTOM_OFFSET = 96;
+// Clears the tab bar and a footer pinned above it.
+const BOTTOM_OFFSET = 136;
 
 let visibleToast: unknown;
 

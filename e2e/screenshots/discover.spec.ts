@@ -81,10 +81,7 @@ test('route detail', async ({ page }) => {
   await openApp(page);
   await navigateTo(page, `/route/${await getRouteId(page, TREK_NAME)}`);
   await captureScreen(page, 'route', { isMain: true });
-  await page.getByRole('heading', { name: TREK_NAME }).hover();
-  await page.mouse.down();
-  await page.mouse.move(195, 80, { steps: 12 });
-  await page.mouse.up();
+  await page.getByRole('slider', { name: 'Panel height' }).click();
   await captureScreen(page, 'route-expanded', { isMain: true });
   await createPlan(page, TREK_NAME);
   for (const [name, heading] of [

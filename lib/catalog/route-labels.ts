@@ -23,11 +23,16 @@ export function formatLocation(format: Formatter, { region, countryCode }: Route
   return `${region} · ${format.formatCountry(countryCode)}`;
 }
 
-/** An ascent or descent on `route`: a dash when unknown, marked "≈" on an outline. */
+/** An ascent or descent on `route`: a dash when unknown, rounded and marked "≈" on an outline. */
 export function getClimbMeasure(format: Formatter, route: Route, metres: number): Measure {
   if (route.profileM.length === 0) return { value: '–', unit: '' };
-  const { value, unit } = format.getElevationMeasure(metres);
-  return { value: route.lineToleranceM > 0 ? `≈${value}` : value, unit };
+  if (route.lineToleranceM === 0) return format.getElevationMeasure(metres);
+  const height = format.convertFromM(metres);
+  const step = height < 1000 ? 10 : 100;
+  return {
+    value: `≈${format.formatNumber(Math.round(height / step) * step)}`,
+    unit: format.elevationUnit,
+  };
 }
 
 export function formatClimb(format: Formatter, route: Route, metres: number): string {

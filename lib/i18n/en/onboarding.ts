@@ -4,7 +4,7 @@ export const onboarding = {
   steps: {
     time: {
       title: 'When can you get away?',
-      subtitle: 'Three quick steps, and Hutline ranks every trek for you.',
+      subtitle: 'Three quick steps to find your next trek.',
     },
     landscapes: {
       title: 'What do you want to walk through?',
@@ -14,7 +14,7 @@ export const onboarding = {
       title: 'How hard, how wild?',
       subtitle: 'You can change all of this later in Profile.',
     },
-    safety: { title: 'Before you set off', subtitle: 'Please read this once.' },
+    safety: { title: 'Stay safe out there', subtitle: 'On the trail, the decisions are yours.' },
   },
   preferencesTitle: 'Trek preferences',
   duration: 'Days of walking',

@@ -5,18 +5,18 @@ export const onboarding: typeof english = {
   understand: 'J’ai compris',
   steps: {
     time: {
-      title: 'Quand partez-vous ?',
-      subtitle: 'Trois questions, et Hutline classe les treks pour vous.',
+      title: 'Quand partez-vous ?',
+      subtitle: 'Trois étapes pour trouver votre trek.',
     },
     landscapes: {
-      title: 'Quels paysages voulez-vous traverser ?',
+      title: 'Quels paysages voulez-vous traverser ?',
       subtitle: 'Choisissez-en autant que vous voulez.',
     },
     effort: {
-      title: 'Quel effort, quel isolement ?',
+      title: 'Quel effort, quel isolement ?',
       subtitle: 'Vous pourrez tout modifier dans Profil.',
     },
-    safety: { title: 'Avant de partir', subtitle: 'Prenez le temps de lire ceci.' },
+    safety: { title: 'Partez en sécurité', subtitle: 'Sur le sentier, c’est vous qui décidez.' },
   },
   preferencesTitle: 'Préférences de trek',
   duration: 'Jours de marche',

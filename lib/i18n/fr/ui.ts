@@ -1,8 +1,8 @@
 import type { ui as english } from '@/lib/i18n/en/ui';
 
 export const ui: typeof english = {
-  decrease: 'Diminuer : {{label}}',
-  increase: 'Augmenter : {{label}}',
+  decrease: 'Diminuer : {{label}}',
+  increase: 'Augmenter : {{label}}',
   required: 'Ce champ ne peut pas être vide.',
   loading: 'Chargement',
   errorTitle: 'Un problème est survenu',

@@ -1,0 +1,132 @@
+import { act, fireEventAsync, render, screen } from '@testing-library/react-native';
+import { type ComponentProps, type ReactElement, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+import { AppProviders } from '@/components/shell/app-providers';
+import { Button } from '@/components/ui/button';
+import { ModalSheetProvider } from '@/components/ui/modal-sheet-provider';
+import { Stepper } from '@/components/ui/stepper';
+import { TextPromptSheet } from '@/components/ui/text-prompt-sheet';
+
+import { createDevice } from './support/device';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.restoreAllMocks());
+
+async function renderControl(control: ReactElement) {
+  const { stores } = await createDevice();
+  const platformComponents = { PlatformMap: null, DatePicker: () => null };
+  render(
+    <AppProviders dependencies={{ stores, platformComponents }}>
+      <ModalSheetProvider>{control}</ModalSheetProvider>
+    </AppProviders>,
+  );
+}
+
+async function pressButton(name: string) {
+  await fireEventAsync.press(screen.getByRole('button', { name }));
+  await act(() => jest.advanceTimersByTimeAsync(50));
+}
+
+describe('Button', () => {
+  it.each(['isBusy', 'isDisabled'])('ignores a press while %s', async (propName) => {
+    const onPress = jest.fn();
+    await renderControl(<Button label="Send" onPress={onPress} {...{ [propName]: true }} />);
+
+    await pressButton('Send');
+
+    expect(onPress).not.toHaveBeenCalled();
+  });
+});
+
+describe('Stepper', () => {
+  it('clamps a step to max', async () => {
+    const onChange = jest.fn();
+    await renderControl(
+      <Stepper label="Limit" value={9} step={5} min={0} max={10} onChange={onChange} />,
+    );
+
+    await pressButton('Increase: Limit');
+
+    expect(onChange).toHaveBeenCalledWith(10);
+  });
+});
+
+describe('TextPromptSheet', () => {
+  function RenamePrompt({ onSubmit }: Pick<ComponentProps<typeof TextPromptSheet>, 'onSubmit'>) {
+    const [isOpen, setIsOpen] = useState(false);
+    return (
+      <>
+        <Button label="Open" onPress={() => setIsOpen(true)} />
+        <TextPromptSheet
+          isOpen={isOpen}
+          title="Rename"
+          label="Name"
+          initialValue="Old"
+          maxLength={20}
+          onSubmit={onSubmit}
+          onClose={() => setIsOpen(false)}
+        />
+      </>
+    );
+  }
+
+  async function enterText(text: string, onSubmit = jest.fn()) {
+    await renderControl(<RenamePrompt onSubmit={onSubmit} />);
+    await pressButton('Open');
+    await fireEventAsync.changeText(screen.getByLabelText('Name'), text);
+    return onSubmit;
+  }
+
+  it('submits trimmed text', async () => {
+    const onSubmit = await enterText('  New ');
+
+    await pressButton('Save');
+
+    expect(onSubmit).toHaveBeenCalledWith('New');
+  });
+
+  it('rejects blank text', async () => {
+    const onSubmit = await enterText('  ');
+
+    await pressButton('Save');
+
+    expect(screen.getByText('This cannot be empty.')).toBeOnTheScreen();
+    expect(onSubmit).not.toHaveBeenCalled();
+  });
+
+  it('keeps the text when saving fails', async () => {
+    await enterText('New', jest.fn().mockResolvedValue(false));
+
+    await pressButton('Save');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('New');
+  });
+
+  it('starts from initialValue on each opening', async () => {
+    await enterText('New');
+    await pressButton('Close');
+
+    await pressButton('Open');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Old');
+  });
+
+  it('hides the screen behind it from screen readers', async () => {
+    await enterText('New');
+
+    expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
+  });
+
+  it('closes on the Android back button', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await enterText('Old');
+
+    await act(async () =>
+      addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }),
+    );
+
+    expect(screen.queryByLabelText('Name')).toBeNull();
+  });
+});
