@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { MONTHS } from '@/lib/catalog/route-traits';
 
+import { CUSTOM_ROUTE_FIXTURE } from './support/custom-route-fixture';
 import { createDevice } from './support/device';
 import { buildPreferences } from './support/discover-factories';
 import { renderApp, restartApp } from './support/render-app';
@@ -9,7 +10,6 @@ import {
   buildId,
   buildPoi,
   buildRouteDetail,
-  getRoutePosition,
   ROUTE_ID,
   type RouteOptions,
 } from './support/route-factories';
@@ -167,28 +167,10 @@ describe('Route detail', () => {
 describe('Route detail of a GPX trek without altitudes', () => {
   async function renderCustomRoute() {
     const device = await createDevice();
-    const points = [0, 5, 10].map((km) => ({
-      ...getRoutePosition(km),
-      t: null,
-      altM: null,
-      accM: null,
-      segmentIndex: 0,
-    }));
-    await device.stores.tracks.writePoints(ROUTE_ID, points);
-    await device.stores.records.customRoute.getState().save(ROUTE_ID, {
-      name: 'Own Trek',
-      baseRouteId: null,
-      createdAt: '2027-01-01T00:00:00.000Z',
-      distanceKm: 10,
-      ascentM: 0,
-      descentM: 0,
-      isLoop: false,
-      pointCount: 3,
-      profileM: [],
-      pois: [],
-      stageEndKms: [10],
-    });
-    await renderApp(`/route/${ROUTE_ID}`, device);
+    const { id, points, data } = CUSTOM_ROUTE_FIXTURE;
+    await device.stores.tracks.writePoints(id, points);
+    await device.stores.records.customRoute.getState().save(id, data);
+    await renderApp(`/route/${id}`, device);
     await screen.findByText('Your GPX trek · One way');
   }
 

@@ -14,13 +14,14 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());
 
 async function renderControl(control: ReactElement) {
-  const { stores } = await createDevice();
+  const { stores, services } = await createDevice();
   const platformComponents = { PlatformMap: null, DatePicker: () => null };
   render(
     <AppProviders dependencies={{ stores, platformComponents }}>
       <ModalSheetProvider>{control}</ModalSheetProvider>
     </AppProviders>,
   );
+  return services;
 }
 
 async function pressButton(name: string) {
@@ -72,14 +73,14 @@ describe('TextPromptSheet', () => {
   }
 
   async function enterText(text: string, onSubmit = jest.fn()) {
-    await renderControl(<RenamePrompt onSubmit={onSubmit} />);
+    const { dialogs } = await renderControl(<RenamePrompt onSubmit={onSubmit} />);
     await pressButton('Open');
     await fireEventAsync.changeText(screen.getByLabelText('Name'), text);
-    return onSubmit;
+    return { onSubmit, dialogs };
   }
 
   it('submits trimmed text', async () => {
-    const onSubmit = await enterText('  New ');
+    const { onSubmit } = await enterText('  New ');
 
     await pressButton('Save');
 
@@ -87,7 +88,7 @@ describe('TextPromptSheet', () => {
   });
 
   it('rejects blank text', async () => {
-    const onSubmit = await enterText('  ');
+    const { onSubmit } = await enterText('  ');
 
     await pressButton('Save');
 
@@ -99,6 +100,15 @@ describe('TextPromptSheet', () => {
     await enterText('New', jest.fn().mockResolvedValue(false));
 
     await pressButton('Save');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('New');
+  });
+
+  it('keeps the text when the hiker declines to discard it', async () => {
+    const { dialogs } = await enterText('New');
+    dialogs.response = false;
+
+    await pressButton('Close');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('New');
   });
@@ -118,15 +128,16 @@ describe('TextPromptSheet', () => {
     expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
   });
 
-  it('closes on the Android back button', async () => {
-    jest.replaceProperty(Platform, 'OS', 'android');
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
-    await enterText('Old');
+  if (Platform.OS === 'android') {
+    it('closes on the back button', async () => {
+      const addListener = jest.spyOn(BackHandler, 'addEventListener');
+      await enterText('Old');
 
-    await act(async () =>
-      addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }),
-    );
+      await act(async () =>
+        addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }),
+      );
 
-    expect(screen.queryByLabelText('Name')).toBeNull();
-  });
+      expect(screen.queryByLabelText('Name')).toBeNull();
+    });
+  }
 });

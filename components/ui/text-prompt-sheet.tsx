@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { ModalSheet } from '@/components/ui/modal-sheet';
 import { TextField } from '@/components/ui/text-field';
+import { useServices } from '@/stores/stores-context';
 
 interface TextPromptProps {
   label: string;
@@ -31,6 +32,8 @@ export function TextPromptSheet({
   onClose,
   ...promptProps
 }: TextPromptSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { dialogs } = useServices();
   const [isDirty, setIsDirty] = useState(false);
 
   function closeSheet(): void {
@@ -38,8 +41,24 @@ export function TextPromptSheet({
     onClose();
   }
 
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await dialogs.confirm({
+      title: t('ui.discardTitle'),
+      message: t('ui.discardMessage'),
+      confirmLabel: t('ui.discard'),
+      cancelLabel: t('ui.keepEditing'),
+      isDestructive: true,
+    });
+    if (isConfirmed) closeSheet();
+  }
+
   return (
-    <ModalSheet isOpen={isOpen} title={title} hasUnsavedChanges={isDirty} onClose={closeSheet}>
+    <ModalSheet
+      isOpen={isOpen}
+      title={title}
+      hasUnsavedChanges={isDirty}
+      onClose={isDirty ? confirmDiscard : closeSheet}
+    >
       <TextPrompt {...promptProps} onClose={closeSheet} onDirtyChange={setIsDirty} />
     </ModalSheet>
   );

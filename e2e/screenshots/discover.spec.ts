@@ -1,5 +1,7 @@
 import { type Page, test } from '@playwright/test';
 
+import { CUSTOM_ROUTE_FIXTURE } from '@/__tests__/support/custom-route-fixture';
+
 import { createPlan, getRouteId, navigateTo, openApp, setOnline } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
 
@@ -81,6 +83,11 @@ test('route detail', async ({ page }) => {
   await openApp(page);
   await navigateTo(page, `/route/${await getRouteId(page, TREK_NAME)}`);
   await captureScreen(page, 'route', { isMain: true });
+  await page.getByRole('slider', { name: /Elevation profile/ }).hover();
+  await page.mouse.down();
+  await page.mouse.move(260, 610, { steps: 8 });
+  await captureScreen(page, 'route-scrub');
+  await page.mouse.up();
   await page.getByRole('slider', { name: 'Panel height' }).click();
   await captureScreen(page, 'route-expanded', { isMain: true });
   await createPlan(page, TREK_NAME);
@@ -103,6 +110,17 @@ test('route detail', async ({ page }) => {
   await captureScreen(page, 'route-poi-on-map');
   await page.getByRole('button', { name: /^Day 3,/ }).dispatchEvent('click');
   await captureScreen(page, 'route-stage-on-map');
+});
+
+test('GPX trek with a long name and no altitudes', async ({ page }) => {
+  await openApp(page);
+  await page.evaluate(async ({ id, points, data }) => {
+    const { tracks, records } = window.hutline.stores;
+    await tracks.writePoints(id, points);
+    await records.customRoute.getState().save(id, data);
+  }, CUSTOM_ROUTE_FIXTURE);
+  await navigateTo(page, `/route/${CUSTOM_ROUTE_FIXTURE.id}`);
+  await captureScreen(page, 'route-custom', { isMain: true });
 });
 
 test('route that cannot be loaded', async ({ page }) => {

@@ -8,4 +8,8 @@ export const ui: typeof english = {
   errorTitle: 'Un problème est survenu',
   offline: 'Vous êtes hors ligne. Tout ce qui est sur ce téléphone reste disponible.',
   showMore: 'En afficher {{count}} de plus',
+  discardTitle: 'Abandonner votre saisie ?',
+  discardMessage: 'Elle n’a pas été enregistrée.',
+  discard: 'Abandonner',
+  keepEditing: 'Continuer la saisie',
 };
