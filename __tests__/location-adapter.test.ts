@@ -47,7 +47,11 @@ describe('nativeLocation', () => {
       activityType: Location.ActivityType.Fitness,
       pausesUpdatesAutomatically: false,
       showsBackgroundLocationIndicator: true,
-      foregroundService: { notificationTitle: 'Title', notificationBody: 'Body', killServiceOnDestroy: false },
+      foregroundService: {
+        notificationTitle: 'Title',
+        notificationBody: 'Body',
+        killServiceOnDestroy: false,
+      },
     });
   });
 
@@ -74,24 +78,38 @@ describe('background location task', () => {
   }
 
   function runTaskWithCoords(overrides) {
-    const coords = { latitude: 46, longitude: 8, altitude: 1200, accuracy: 7, altitudeAccuracy: 4, ...overrides };
+    const coords = {
+      latitude: 46,
+      longitude: 8,
+      altitude: 1200,
+      accuracy: 7,
+      altitudeAccuracy: 4,
+      ...overrides,
+    };
     return runTask({ data: { locations: [{ coords, timestamp: 1000.4 }] }, error: null });
   }
 
   it('is defined synchronously', () => {
     registerBackgroundTasks({ load: jest.fn() });
 
-    expect(TaskManager.defineTask).toHaveBeenCalledWith('hutline-location-tracking', expect.any(Function));
+    expect(TaskManager.defineTask).toHaveBeenCalledWith(
+      'hutline-location-tracking',
+      expect.any(Function),
+    );
   });
 
   it('loads the stores and then delivers the fixes', async () => {
-    expect(await runTaskWithCoords({})).toEqual([{ t: 1000, lat: 46, lon: 8, altM: 1200, accM: 7 }]);
+    expect(await runTaskWithCoords({})).toEqual([
+      { t: 1000, lat: 46, lon: 8, altM: 1200, accM: 7 },
+    ]);
   });
 
   it('converts a missing altitude to null', async () => {
     const altitudeAccuracy = Platform.OS === 'ios' ? -1 : 0;
 
-    expect(await runTaskWithCoords({ altitude: 0, altitudeAccuracy })).toMatchObject([{ altM: null }]);
+    expect(await runTaskWithCoords({ altitude: 0, altitudeAccuracy })).toMatchObject([
+      { altM: null },
+    ]);
   });
 
   it.each([null, 0, -1])('converts an accuracy of %s to a weak fix', async (accuracy) => {

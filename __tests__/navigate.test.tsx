@@ -5,7 +5,12 @@ import { addDays, toCalendarDate } from '@/lib/calendar-date';
 import { createDevice } from './support/device';
 import { buildFix, buildFixes, buildOffsetFixes, START_MS } from './support/navigation-factories';
 import { PLAN_ID } from './support/plan-factories';
-import { createPlanDevice, getActivities, getNotifications, getRecordingState } from './support/recording-device';
+import {
+  createPlanDevice,
+  getActivities,
+  getNotifications,
+  getRecordingState,
+} from './support/recording-device';
 import { renderApp, restartApp } from './support/render-app';
 import { buildPoi } from './support/route-factories';
 
@@ -141,7 +146,7 @@ describe('Navigate before Start', () => {
   it('says how far from an outline an alert starts', async () => {
     await openNavigate(await createPlanDevice({ lineToleranceM: 1100 }));
 
-    expect(await screen.findByText('Outline: alert from 1.2 km off')).toBeOnTheScreen();
+    expect(await screen.findByText('Alert from 1.2 km off the line')).toBeOnTheScreen();
   });
 });
 
@@ -179,6 +184,7 @@ describe('Navigate while recording', () => {
     const { services } = await openNavigate(await createPlanDevice());
     services.notifier.setAccess('denied');
     await pressControl('Start');
+    await emitFixes({ services }, [buildFix()]);
 
     await pressControl('Alerts cannot sound');
 

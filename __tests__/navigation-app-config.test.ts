@@ -71,7 +71,9 @@ describe('Notifee config plugin', () => {
 
     await runAndroidMod('dangerous', { platformProjectRoot });
 
-    const hasIcon = existsSync(join(platformProjectRoot, 'app/src/main/res/drawable-xxxhdpi/notification_icon.png'));
+    const hasIcon = existsSync(
+      join(platformProjectRoot, 'app/src/main/res/drawable-xxxhdpi/notification_icon.png'),
+    );
     rmSync(platformProjectRoot, { recursive: true });
     expect(hasIcon).toBe(true);
   });

@@ -12,7 +12,11 @@ describe('nativeNotifier', () => {
     await nativeNotifier.showAlert(ALERT);
 
     expect(notifee.createChannel).toHaveBeenCalledWith(
-      expect.objectContaining({ id: 'navigation-alerts', importance: AndroidImportance.HIGH, sound: 'default' }),
+      expect.objectContaining({
+        id: 'navigation-alerts',
+        importance: AndroidImportance.HIGH,
+        sound: 'default',
+      }),
     );
   });
 
@@ -23,7 +27,11 @@ describe('nativeNotifier', () => {
       id: 'off-route',
       title: 'Title',
       body: 'Body',
-      android: { channelId: 'navigation-alerts', smallIcon: 'notification_icon', pressAction: { id: 'default' } },
+      android: {
+        channelId: 'navigation-alerts',
+        smallIcon: 'notification_icon',
+        pressAction: { id: 'default' },
+      },
       ios: { sound: 'default', interruptionLevel: 'timeSensitive' },
     });
   });
@@ -33,12 +41,15 @@ describe('nativeNotifier', () => {
     ['denied', AuthorizationStatus.AUTHORIZED, true],
     ['denied', AuthorizationStatus.DENIED, false],
     ['undetermined', AuthorizationStatus.NOT_DETERMINED, false],
-  ])('reports %s for status %d when isBlocked is %s', async (expected, authorizationStatus, isBlocked) => {
-    notifee.requestPermission.mockResolvedValue({ authorizationStatus });
-    notifee.isChannelBlocked.mockResolvedValue(isBlocked);
+  ])(
+    'reports %s for status %d when isBlocked is %s',
+    async (expected, authorizationStatus, isBlocked) => {
+      notifee.requestPermission.mockResolvedValue({ authorizationStatus });
+      notifee.isChannelBlocked.mockResolvedValue(isBlocked);
 
-    expect(await nativeNotifier.requestAccess()).toBe(expected);
-  });
+      expect(await nativeNotifier.requestAccess()).toBe(expected);
+    },
+  );
 
   it('has a background event handler', () => {
     registerBackgroundTasks({ load: jest.fn() });

@@ -39,14 +39,17 @@ describe('Start', () => {
     expect(getRecordingState(device).recording.sequence.state.progress.routeKm).toBe(30);
   });
 
-  it.each(['denied', 'approximate', 'servicesOff'])('creates nothing when access is %s', async (access) => {
-    const device = await createPlanDevice();
-    device.services.location.setAccess(access);
+  it.each(['denied', 'approximate', 'servicesOff'])(
+    'creates nothing when access is %s',
+    async (access) => {
+      const device = await createPlanDevice();
+      device.services.location.setAccess(access);
 
-    expect(await getRecordingState(device).start(FIRST_DAY)).toBe('noAccess');
-    expect(getRecordingState(device)).toMatchObject({ recording: null, locationAccess: access });
-    expect(getStoredPlanStatus(device)).toBeUndefined();
-  });
+      expect(await getRecordingState(device).start(FIRST_DAY)).toBe('noAccess');
+      expect(getRecordingState(device)).toMatchObject({ recording: null, locationAccess: access });
+      expect(getStoredPlanStatus(device)).toBeUndefined();
+    },
+  );
 
   it('creates nothing when location updates fail to start', async () => {
     const device = await createPlanDevice();

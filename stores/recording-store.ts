@@ -71,7 +71,7 @@ export function createRecordingStore(dependencies: Dependencies): RecordingStore
       operation: (recording: Recording | null) => Promise<boolean>,
     ): Promise<StartResult> {
       if (!(await get().requestLocationAccess())) return 'noAccess';
-      set({ notificationAccess: await notifier.requestAccess() });
+      set({ notificationAccess: await notifier.requestAccess().catch(() => 'denied' as const) });
       return (await runExclusive(operation)) ? 'started' : 'failed';
     }
 

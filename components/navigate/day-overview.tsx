@@ -52,7 +52,7 @@ function IconLabel({
 
 /** The top of the sheet: what a hiker reads at a glance. */
 export function DayOverview({
-  loadedPlan: { plan, planRoute },
+  loadedPlan: { plan, planRoute, days },
   guidance,
   isStarted,
   onChangeDay,
@@ -90,7 +90,8 @@ export function DayOverview({
         { label: t('common.walkingTime'), ...format.getDurationMeasure(guidance.remainingSec) },
       ];
 
-  const nextPoi = nextWater ?? nextHut;
+  const nextPoi = guidance.isDayFinished ? null : (nextWater ?? nextHut);
+  const nextDay = guidance.isDayFinished ? days.at(day.stageIndex + 1) : undefined;
   const offlineMapPill = <OfflineMapPill routeId={planRoute.routeId} />;
 
   return (
@@ -118,6 +119,15 @@ export function DayOverview({
             icon="timer-outline"
             label={t('navigation.timeToGo', {
               duration: format.formatDuration(guidance.remainingSec),
+            })}
+          />
+        )}
+        {nextDay && (
+          <IconLabel
+            icon="calendar-arrow-right"
+            label={t('navigation.nextDay', {
+              number: nextDay.dayNumber,
+              distance: format.formatDistance(nextDay.distanceKm),
             })}
           />
         )}

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -50,13 +50,6 @@ function buildGuideLines(notice: NavigationNotice | null, position: LatLon | nul
   return [{ id: 'guide', points: [position, notice.course.destination], style: 'guide' }];
 }
 
-function getCamera(isFollowing: boolean, center: LatLon | undefined, bbox: Bbox | null): MapCamera {
-  if (center && (isFollowing || bbox === null)) {
-    return { kind: 'follow', center: { lat: center.lat, lon: center.lon } };
-  }
-  return { kind: 'fit', bbox: bbox ?? WORLD_BBOX };
-}
-
 export function NavigationMap({
   loadedPlan,
   stageIndex,
@@ -83,7 +76,18 @@ export function NavigationMap({
     lastChoice && lastChoice.recordingId === recordingId
       ? lastChoice
       : { recordingId, isFollowing: recording !== null, isMoved: false };
-  const camera = getCamera(choice.isFollowing, position ?? track?.lastNode?.point, overlays.bbox);
+  const [initialBbox] = useState(overlays.bbox ?? WORLD_BBOX);
+  const center = position ?? track?.lastNode?.point;
+  const camera: MapCamera =
+    center && (choice.isFollowing || overlays.bbox === null)
+      ? { kind: 'follow', center: { lat: center.lat, lon: center.lon } }
+      : { kind: 'fit', bbox: overlays.bbox ?? initialBbox };
+
+  const isOffRoute = notice?.kind === 'offRoute';
+  useEffect(() => {
+    // An expanded sheet would hide the way back.
+    if (isOffRoute) screenRef.current?.snapTo('middle');
+  }, [isOffRoute]);
 
   function moveCamera(isFollowing: boolean): void {
     setLastChoice({ recordingId, isFollowing, isMoved: false });

@@ -11,7 +11,6 @@ import { CoverArt } from '@/components/ui/cover-art';
 import { ModalSheet } from '@/components/ui/modal-sheet';
 import { Pill } from '@/components/ui/pill';
 import { spacing } from '@/constants/theme';
-import { joinDetails } from '@/lib/plan/plan-labels';
 import type { Activity } from '@/lib/records/record-types';
 import { useFormatter } from '@/stores/use-formatter';
 import { useRecord } from '@/stores/use-records';
@@ -50,7 +49,7 @@ function SummaryCard({ activity }: { activity: Activity }): ReactElement {
         <View>
           <AppText variant="heading">{name}</AppText>
           <AppText variant="secondary" color="textMuted">
-            {joinDetails([format.formatDay(startedAt), format.formatTimeRange(startedAt, endedAt)])}
+            {format.formatTimeRange(startedAt, endedAt)}
           </AppText>
         </View>
         <ActivityStatRow stats={activity} />

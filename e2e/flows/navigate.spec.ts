@@ -1,7 +1,13 @@
 import { expect, test } from '@playwright/test';
 
 import { createPlan, grantPremium, openApp, pressControl, waitForApp } from '../support/app';
-import { expectAppText, getAppButton, startFirstRecording, stopRecording, waitForFirstFix } from '../support/navigation';
+import {
+  expectAppText,
+  getAppButton,
+  startFirstRecording,
+  stopRecording,
+  waitForFirstFix,
+} from '../support/navigation';
 
 test.beforeEach(async ({ page }) => {
   await openApp(page);

@@ -1,8 +1,21 @@
-import { test, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
-import { createPlan, grantPremium, navigateTo, openApp, pressControl, waitForApp } from '../support/app';
+import {
+  createPlan,
+  grantPremium,
+  navigateTo,
+  openApp,
+  pressControl,
+  waitForApp,
+} from '../support/app';
 import { captureScreen } from '../support/capture-screen';
-import { expectAppText, getAppButton, startFirstRecording, stopRecording, waitForFirstFix } from '../support/navigation';
+import {
+  expectAppText,
+  getAppButton,
+  startFirstRecording,
+  stopRecording,
+  waitForFirstFix,
+} from '../support/navigation';
 
 async function openThirdDay(page: Page, routeName = 'Marmot Circuit') {
   await createPlan(page, routeName, { startDate: '2027-08-09' });
@@ -15,8 +28,10 @@ async function captureWithText(page: Page, text: string | RegExp, name: string, 
   await captureScreen(page, `navigate-${name}`, { isMain });
 }
 
-function toggleSheet(page: Page) {
-  return page.getByTestId('app').getByRole('slider').first().click();
+async function expandSheet(page: Page) {
+  const handle = page.getByRole('slider', { name: 'Panel height' });
+  await handle.click();
+  await expect.poll(async () => (await handle.boundingBox()).y).toBeLessThan(120);
 }
 
 test.beforeEach(async ({ page }) => {
@@ -63,9 +78,8 @@ test('Navigate through a day', async ({ page }) => {
   await pressControl(page, 'Skip 2 km');
   await pressControl(page, 'Skip 2 km');
   await captureScreen(page, 'navigate-recording', { isMain: true });
-  await toggleSheet(page);
+  await expandSheet(page);
   await captureScreen(page, 'navigate-details');
-  await toggleSheet(page);
   await pressControl(page, 'Leave the route');
   await captureWithText(page, 'You are off the route', 'off-route', true);
   await pressControl(page, 'Skip to the end of the day');
@@ -89,7 +103,7 @@ test('Navigate with a poor signal', async ({ page }) => {
 });
 
 test('Navigate with interruptions', async ({ page }) => {
-  await page.clock.setSystemTime('2027-08-11T18:00:00+02:00');
+  await page.clock.setSystemTime('2027-08-11T19:30:00+02:00');
   await grantPremium(page);
   await openThirdDay(page);
   await pressControl(page, 'Deny notifications');
@@ -116,6 +130,7 @@ test('Navigate on an outline', async ({ page }) => {
   await pressControl(page, 'Skip 2 km');
   await getAppButton(page, 'Show the whole day').click();
   await captureScreen(page, 'navigate-outline', { isMain: true });
-  await toggleSheet(page);
+  await expandSheet(page);
+  await getAppButton(page, /GPX/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'navigate-outline-details');
 });

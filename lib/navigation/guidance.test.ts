@@ -48,6 +48,15 @@ describe('computeGuidance', () => {
     expect(getGuidance(15, { target, offsetM: 200 }).remainingKm).toBeCloseTo(0.4, 3);
   });
 
+  it.each([
+    [12, true],
+    [0, false],
+  ])('at tonight’s hut with progress at km %d, isDayFinished is %s', (routeKm, expected) => {
+    const input = { routeKm, position: getRoutePosition(15), fitness: 'medium', nowMs: START_MS };
+
+    expect(computeGuidance(buildTarget(), input).isDayFinished).toBe(expected);
+  });
+
   it('finds the next water and hut, with the detour to each', () => {
     const target = buildTargetWithPois([
       { routeKm: 4, type: 'water' },

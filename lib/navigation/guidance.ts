@@ -54,12 +54,24 @@ function getRemainingDetourKm(planRoute: PlanRoute, stop: Poi, position: LatLon)
   return Math.min(getDetourM(stop, planRoute.lineToleranceM), getDistanceM(position, stop)) / 1000;
 }
 
+/** True also after a shortcut to the stop, but not on the morning of a day that starts there. */
+function hasReachedStop(
+  { stage, overnightPoi }: ItineraryDay,
+  { routeKm, position }: GuidanceInput,
+): boolean {
+  if (overnightPoi === null || position === null) return false;
+  const isPastHalfway = routeKm > (stage.startKm + stage.endKm) / 2;
+  return isPastHalfway && getDistanceM(position, overnightPoi) / 1000 <= ARRIVAL_DISTANCE_KM;
+}
+
 export function computeGuidance(
   { planRoute, days, stageIndex }: NavigationTarget,
-  { routeKm, position, fitness, nowMs }: GuidanceInput,
+  input: GuidanceInput,
 ): Guidance {
-  const day = getCurrentDay(days, stageIndex, routeKm);
+  const { position, fitness, nowMs } = input;
+  const day = getCurrentDay(days, stageIndex, input.routeKm);
   const { endKm } = day.stage;
+  const routeKm = hasReachedStop(day, input) ? endKm : input.routeKm;
   const stop = day.overnightPoi;
   const detourKm = stop && position ? getRemainingDetourKm(planRoute, stop, position) : 0;
   const remainingKm = Math.max(0, endKm - routeKm) + detourKm;

@@ -105,6 +105,10 @@ describe('advanceProgress', () => {
     expect(trackRouteKms(LOOP, [[1, 3000]])).toEqual([0]);
   });
 
+  it('makes no progress over 2 km from the path', () => {
+    expect(trackRouteKms(LOOP, [[0.3, -3000]])).toEqual([0]);
+  });
+
   it('keeps advancing on a variant that runs beside the path', () => {
     const positions = buildWalk(0, 2).map(([routeKm]) => [routeKm, 300]);
 

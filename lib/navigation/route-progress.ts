@@ -13,6 +13,7 @@ const LEG_SWITCH_RETREAT_KM = 0.2;
 const SAME_PATH_MARGIN_M = 20;
 /** Single segments of a recorded line point anywhere, so direction is taken over a window. */
 const DIRECTION_WINDOW_KM = 0.04;
+const MAX_VARIANT_DISTANCE_M = 2000;
 const MAX_OFF_PATH_STEP_KM = 0.5;
 const LOOP_WRAP_FRACTION = 0.9;
 
@@ -32,7 +33,7 @@ export function createProgress(startKm: number): RouteProgress {
   return { routeKm: startKm, furthestKm: null };
 }
 
-export function getLineBearingDeg(line: RouteLine, km: number): number {
+function getLineBearingDeg(line: RouteLine, km: number): number {
   return getBearingDeg(
     getPointAtKm(line, km - DIRECTION_WINDOW_KM),
     getPointAtKm(line, km + DIRECTION_WINDOW_KM),
@@ -81,6 +82,7 @@ export function advanceProgress(
   }
 
   // Away from the path, the nearest segment may belong to any day of the trek.
-  const isContinuous = Math.abs(stepKm) <= MAX_OFF_PATH_STEP_KM;
+  const isContinuous =
+    pathDistanceM <= MAX_VARIANT_DISTANCE_M && Math.abs(stepKm) <= MAX_OFF_PATH_STEP_KM;
   return { progress: isContinuous ? { ...progress, routeKm } : progress, pathDistanceM };
 }

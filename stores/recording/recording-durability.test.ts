@@ -2,7 +2,13 @@ import fc from 'fast-check';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { restartDevice } from '@/__tests__/support/device';
-import { buildFix, buildFixes, buildLineThrough, replayFixes, START_MS } from '@/__tests__/support/navigation-factories';
+import {
+  buildFix,
+  buildFixes,
+  buildLineThrough,
+  replayFixes,
+  START_MS,
+} from '@/__tests__/support/navigation-factories';
 import {
   createRecordingDevice,
   getActivities,
@@ -118,7 +124,10 @@ describe('after the app is killed', () => {
       geometry: { type: 'LineString', coordinates },
       cumulativeDistancesKm: [0, 5, 10],
     });
-    const fixes = buildFixes(71, (index) => ({ routeKm: 5 - Math.abs(5 - index / 10), elapsedSec: index * 60 }));
+    const fixes = buildFixes(71, (index) => ({
+      routeKm: 5 - Math.abs(5 - index / 10),
+      elapsedSec: index * 60,
+    }));
     await emitLiveFixes(device, fixes);
 
     const restartedDevice = await restartDevice(device);
@@ -132,7 +141,9 @@ describe('after the app is killed', () => {
   it('notifies and stops location updates on a background relaunch', async () => {
     const device = await relaunchInBackground(await createRecordingDevice());
 
-    expect(getNotifications(device)).toMatchObject([{ title: 'Recording and alerts have stopped' }]);
+    expect(getNotifications(device)).toMatchObject([
+      { title: 'Recording and alerts have stopped' },
+    ]);
     expect(device.services.location.state.getState().isTracking).toBe(false);
   });
 
@@ -154,7 +165,10 @@ describe('after the app is killed', () => {
       fc.asyncProperty(scenarios, async ({ writeIndex, writtenPercent, stepM }) => {
         const device = await createRecordingDevice();
         const kill = killAtWrite(device, writeIndex, writtenPercent);
-        void emitLiveFixes(device, buildFixes(121, (index) => ({ routeKm: (index * stepM) / 1000 })));
+        void emitLiveFixes(
+          device,
+          buildFixes(121, (index) => ({ routeKm: (index * stepM) / 1000 })),
+        );
         await kill;
 
         const points = await readSavedPoints(await restartDevice(device));
@@ -165,18 +179,21 @@ describe('after the app is killed', () => {
     );
   });
 
-  it.each([0, 1, 2, 3, 4])('keeps exactly one activity when killed at write %d of Stop', async (writeIndex) => {
-    const device = await createRecordingDevice();
-    await emitLiveFixes(device, buildFixes(17));
-    const kill = killAtWrite(device, writeIndex, 50);
-    void getRecordingState(device).stop();
-    await kill;
+  it.each([0, 1, 2, 3, 4])(
+    'keeps exactly one activity when killed at write %d of Stop',
+    async (writeIndex) => {
+      const device = await createRecordingDevice();
+      await emitLiveFixes(device, buildFixes(17));
+      const kill = killAtWrite(device, writeIndex, 50);
+      void getRecordingState(device).stop();
+      await kill;
 
-    const restartedDevice = await restartDevice(device);
-    await getRecordingState(restartedDevice).stop();
+      const restartedDevice = await restartDevice(device);
+      await getRecordingState(restartedDevice).stop();
 
-    expect(getActivities(restartedDevice)).toHaveLength(1);
-  });
+      expect(getActivities(restartedDevice)).toHaveLength(1);
+    },
+  );
 
   it('completes a Stop that was killed while it stored the activity', async () => {
     const device = await createRecordingDevice();

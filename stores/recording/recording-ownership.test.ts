@@ -75,7 +75,10 @@ describe('recording ownership', () => {
       await signIn(TEST_LOGIN);
     });
 
-    expect(getRecordingState(device).recording).toMatchObject({ status: 'paused', savedTrack: { pointCount: 3 } });
+    expect(getRecordingState(device).recording).toMatchObject({
+      status: 'paused',
+      savedTrack: { pointCount: 3 },
+    });
   });
 
   it('keeps it as a guest’s when the account is deleted and its data kept', async () => {
@@ -83,7 +86,9 @@ describe('recording ownership', () => {
 
     await changeAccount(device, ({ deleteAccount }) => deleteAccount(TEST_LOGIN.password, 'keep'));
 
-    expect(getRecordingState(await restartDevice(device)).recording).toMatchObject({ ownerId: null });
+    expect(getRecordingState(await restartDevice(device)).recording).toMatchObject({
+      ownerId: null,
+    });
   });
 
   it('erases it and its track when the account is deleted and its data erased', async () => {

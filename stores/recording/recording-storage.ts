@@ -62,8 +62,10 @@ export function createRecordingStorage(
       const recordings: Recording[] = [];
       for (const stored of await readStoredRecordings()) {
         if (!belongsToOwner(stored, ownerId)) continue;
-        const track = createLiveTrack(await tracks.readPoints(stored.id));
-        recordings.push(createRecording({ ...stored, ownerId }, track));
+        // An unreadable track must not keep the app from starting. The next launch retries it.
+        const points = await tracks.readPoints(stored.id).catch(() => null);
+        if (points)
+          recordings.push(createRecording({ ...stored, ownerId }, createLiveTrack(points)));
       }
       return recordings;
     },

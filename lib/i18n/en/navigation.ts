@@ -16,6 +16,7 @@ export const navigation = {
   timeToGo: '{{duration}} to go',
   waterIn: 'Water in {{distance}}',
   hutIn: 'Hut in {{distance}}',
+  nextDay: 'Next: Day {{number}} · {{distance}}',
   sunsetAt: 'Sunset {{time}}',
   afterSunset: 'You would arrive after sunset ({{time}})',
   routeError: 'The route of this plan could not be loaded. You can still record your hike.',
@@ -51,7 +52,7 @@ export const navigation = {
   alerts: {
     title: 'Off-route alert',
     enabledMessage: 'Sounds when you are over {{distance}} from the path',
-    outline: 'Outline: alert from {{distance}} off',
+    outline: 'Alert from {{distance}} off the line',
     outlineMessage: 'On this outline it sounds only from {{distance}} off the line',
     locked: 'Unlock off-route alert',
     lockedMessage: 'With Premium, a sound warns you when you leave the path',
@@ -68,7 +69,7 @@ export const navigation = {
     waitingForGps: 'Waiting for GPS',
     waitingForGpsMessage: 'This is quickest under open sky.',
     weakGps: 'Weak GPS',
-    weakGpsMessage: 'Recording and alerts wait for a better signal.',
+    weakGpsMessage: 'Your position may be wrong.',
     dayFinished: 'Day {{number}} is done',
     trekFinished: 'You have finished the trek',
     finishedMessage: 'Press Stop to save your hike.',
@@ -91,7 +92,7 @@ export const navigation = {
   },
   access: {
     openSettings: 'Open settings',
-    hint: 'Hutline cannot follow or record your hike.',
+    hint: 'Your hike cannot be recorded.',
     denied: {
       title: 'Location access is off',
       message:

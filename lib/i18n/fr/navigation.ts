@@ -18,7 +18,8 @@ export const navigation: typeof english = {
   timeToGo: 'Encore {{duration}}',
   waterIn: 'Eau à {{distance}}',
   hutIn: 'Refuge à {{distance}}',
-  sunsetAt: 'Coucher à {{time}}',
+  nextDay: 'Ensuite : jour {{number}} · {{distance}}',
+  sunsetAt: 'Soleil jusqu’à {{time}}',
   afterSunset: 'Arrivée après le coucher du soleil ({{time}})',
   routeError:
     'L’itinéraire de ce projet n’a pas pu être chargé. Vous pouvez tout de même enregistrer votre randonnée.',
@@ -55,15 +56,15 @@ export const navigation: typeof english = {
   alerts: {
     title: 'Alerte hors itinéraire',
     enabledMessage: 'Sonne à plus de {{distance}} du sentier',
-    outline: 'Tracé simplifié : alerte à {{distance}}',
-    outlineMessage: 'Sur ce tracé simplifié, elle ne sonne qu’à partir de {{distance}} d’écart',
+    outline: 'Alerte à {{distance}} du tracé',
+    outlineMessage: 'Sur ce tracé approximatif, elle ne sonne qu’à partir de {{distance}} d’écart',
     locked: 'Débloquer l’alerte hors itinéraire',
     lockedMessage: 'Avec Premium, un son vous prévient si vous quittez le sentier',
     muted: 'Les alertes sont muettes',
     mutedMessage: 'Autorisez les notifications pour l’entendre téléphone en poche',
   },
   banner: {
-    offRoute: 'Vous avez quitté l’itinéraire',
+    offRoute: 'Hors itinéraire',
     pathCourse: 'Le sentier est à {{course}}',
     farFromRoute: 'Vous êtes loin de l’itinéraire',
     routeCourse: 'Il est à {{course}}',
@@ -72,7 +73,7 @@ export const navigation: typeof english = {
     waitingForGps: 'Recherche du GPS',
     waitingForGpsMessage: 'C’est plus rapide à ciel ouvert.',
     weakGps: 'GPS faible',
-    weakGpsMessage: 'La trace et les alertes attendent un meilleur signal.',
+    weakGpsMessage: 'Votre position est incertaine.',
     dayFinished: 'Jour {{number}} terminé',
     trekFinished: 'Vous avez terminé le trek',
     finishedMessage: 'Appuyez sur Arrêter pour garder votre randonnée.',
@@ -95,7 +96,7 @@ export const navigation: typeof english = {
   },
   access: {
     openSettings: 'Ouvrir les réglages',
-    hint: 'Hutline ne peut ni suivre ni enregistrer votre randonnée.',
+    hint: 'L’enregistrement est impossible.',
     denied: {
       title: 'Accès à la position refusé',
       message:
