@@ -58,7 +58,7 @@ test('offline maps', async ({ page }) => {
   await page.getByRole('button', { name: 'Download', exact: true }).click();
   await page
     .getByRole('dialog')
-    .getByText(/Downloading · [2-9]\d%/)
+    .getByText(/[2-9]\d% downloaded/)
     .waitFor({ timeout: 120_000 });
   await captureScreen(page, 'offline-download-progress');
 
