@@ -18,6 +18,7 @@ const downloadFailureSchema = z.enum([
   'interrupted',
   'connection',
   'server',
+  'signedOut',
   'storage',
   'unavailable',
   'noCoverage',

@@ -14,7 +14,6 @@ export class DownloadError extends Error {
 export function getDownloadFailure(error: unknown): DownloadFailure {
   if (error instanceof DownloadError) return error.failure;
   if (hasErrorCode(error, 'tilesNotConfigured')) return 'unavailable';
-  // Resuming asks the hiker to sign in again.
-  if (error instanceof SignedOutError || hasErrorCode(error, 'unauthorized')) return 'interrupted';
+  if (error instanceof SignedOutError || hasErrorCode(error, 'unauthorized')) return 'signedOut';
   return error instanceof ApiError ? 'server' : 'connection';
 }

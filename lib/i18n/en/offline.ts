@@ -58,6 +58,7 @@ export const offline = {
     interrupted: 'The download is paused.',
     connection: 'No internet connection. On Wi-Fi, check whether it asks you to log in.',
     server: 'The map service isn’t responding. Try again in a few minutes.',
+    signedOut: 'You’ve been signed out. Sign in again to download maps.',
     storage: 'This phone is short of space. Free some up, then try again.',
     unavailable: 'Offline maps are unavailable at the moment.',
     noCoverage: 'The map service doesn’t cover this area.',

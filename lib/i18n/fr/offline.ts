@@ -60,6 +60,7 @@ export const offline: typeof english = {
     interrupted: 'Le téléchargement est en pause.',
     connection: 'Pas de connexion Internet. En Wi-Fi, vérifiez s’il faut vous identifier.',
     server: 'Le service de cartes ne répond pas. Réessayez dans quelques minutes.',
+    signedOut: 'Votre session est terminée. Reconnectez-vous pour télécharger des cartes.',
     storage: 'Ce téléphone manque d’espace. Libérez-en, puis réessayez.',
     unavailable: 'Les cartes hors ligne sont indisponibles pour le moment.',
     noCoverage: 'Le service de cartes ne couvre pas cette zone.',
