@@ -1,10 +1,10 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { RootSiblingParent } from 'react-native-root-siblings';
 import { useStore } from 'zustand';
 
+import { ModalSheetProvider } from '@/components/ui/modal-sheet-provider';
 import { useTheme } from '@/constants/theme';
 import { useStores } from '@/stores/stores-context';
 
@@ -20,7 +20,7 @@ export function RootStack(): ReactElement {
     <ThemeProvider value={{ ...baseTheme, colors: navigationColors }}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <RootSiblingParent>
-        <BottomSheetModalProvider>
+        <ModalSheetProvider>
           <Stack screenOptions={{ headerShown: false }}>
             <Stack.Protected guard={isOnboarded}>
               <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
@@ -31,7 +31,7 @@ export function RootStack(): ReactElement {
             {/* Not a native modal, which would cover the toasts. */}
             <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
           </Stack>
-        </BottomSheetModalProvider>
+        </ModalSheetProvider>
         <StorageBanner />
       </RootSiblingParent>
     </ThemeProvider>
