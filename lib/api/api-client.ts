@@ -40,7 +40,7 @@ export interface ApiClient {
   pullRecords(since: string | null, signal?: AbortSignal): Promise<PullResponse>;
   getRoutes(updatedSince: string | null): Promise<RoutePage>;
   getRouteDetail(routeId: string): Promise<RouteDetail>;
-  getTileMetadata(): Promise<TileMetadata>;
+  getTileMetadata(signal?: AbortSignal): Promise<TileMetadata>;
   /** Resolves to null if the tile source has no such tile. */
   getTile(zoom: number, x: number, y: number, signal?: AbortSignal): Promise<Uint8Array | null>;
 }
@@ -98,7 +98,7 @@ export function createApiClient(options: HttpClientOptions): ApiClient {
     getRouteDetail: (routeId) =>
       requestJson(zRouteDetail, { url: `/routes/${encodeURIComponent(routeId)}` }),
 
-    getTileMetadata: () => requestJson(zTileMetadata, { url: '/tiles/metadata' }),
+    getTileMetadata: (signal) => requestJson(zTileMetadata, { url: '/tiles/metadata', signal }),
     async getTile(zoom, x, y, signal) {
       try {
         return await sendRequest({

@@ -14,9 +14,14 @@ export interface DownloadedRoutes {
   routes: Route[];
 }
 
+/** Altitudes are most of a route's values, and running a schema on each one slows the launch. */
+const profileSchema = z.custom<number[]>(
+  (value) => Array.isArray(value) && value.every(Number.isFinite),
+);
+
 const downloadedRoutesSchema = z.object({
   updatedSince: z.string().nullable(),
-  routes: z.array(zRoute),
+  routes: z.array(zRoute.extend({ profileM: profileSchema })),
 });
 
 /** A cache: an unreadable file reads as null and is downloaded again. */
