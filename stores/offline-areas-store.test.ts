@@ -160,6 +160,16 @@ describe('downloadMap', () => {
     expect(getState().areas[0].failure).toBe('noCoverage');
   });
 
+  it('pauses without waiting for an unanswered metadata request', async () => {
+    device.services.backend.setInterceptor(() => new Promise(() => undefined));
+    void downloadMap(device, ROUTE_ID);
+    await vi.waitFor(() => expect(getStatus()).toBe('downloading'));
+
+    await getState().pauseDownload(ROUTE_ID);
+
+    expect(getStatus()).toBe('paused');
+  });
+
   it('downloads once when called twice', async () => {
     await Promise.all([downloadMap(device, ROUTE_ID), downloadMap(device, ROUTE_ID)]);
 
