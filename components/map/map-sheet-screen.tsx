@@ -33,7 +33,9 @@ import {
   SheetPositionContext,
   type SheetPosition,
 } from '@/components/map/sheet-handle';
+import { SheetVisibilityListener } from '@/components/map/sheet-visibility-listener';
 import { useLayoutSize } from '@/components/map/use-layout-size';
+import { useSheetPosition } from '@/components/map/use-sheet-position';
 import { IconButton } from '@/components/ui/icon-button';
 import { SheetBackground } from '@/components/ui/sheet-background';
 import { spacing, TOUCH_TARGET_SIZE, useTheme } from '@/constants/theme';
@@ -104,7 +106,8 @@ export function MapSheetScreen({
   const mapRef = useRef<RouteMapHandle>(null);
   const sheetRef = useRef<BottomSheet>(null);
   const sheetTop = useSharedValue(screenSize.height - heights.middle);
-  const [position, setPosition] = useState<SheetPosition>('middle');
+  const { position, snapTo, handleIndexChange, handleVisibilityChange } =
+    useSheetPosition(sheetRef);
   const [isMapMoved, setIsMapMoved] = useState(false);
 
   function recenterMap(): void {
@@ -117,14 +120,10 @@ export function MapSheetScreen({
     map.onUserMove?.();
   }
 
-  function handleSheetIndex(index: number): void {
-    if (index >= 0) setPosition(SHEET_POSITIONS[index]);
-  }
-
   useImperativeHandle(ref, () => ({
     recenter: recenterMap,
     zoomBy: (zoomDelta) => mapRef.current?.zoomBy(zoomDelta),
-    snapTo: (nextPosition) => sheetRef.current?.snapToIndex(SHEET_POSITIONS.indexOf(nextPosition)),
+    snapTo,
   }));
 
   const mapAreas = getMapAreas({
@@ -174,9 +173,10 @@ export function MapSheetScreen({
           accessibilityLabel={null}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
-          onAnimate={(_fromIndex, toIndex) => handleSheetIndex(toIndex)}
-          onChange={handleSheetIndex}
+          onAnimate={(_fromIndex, toIndex) => handleIndexChange(toIndex)}
+          onChange={handleIndexChange}
         >
+          <SheetVisibilityListener onChange={handleVisibilityChange} />
           <BottomSheetScrollView
             // The library forwards an Animated.ScrollView, but types its ref more narrowly.
             ref={scrollRef as Ref<BottomSheetScrollViewMethods> | undefined}

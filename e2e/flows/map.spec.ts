@@ -71,3 +71,21 @@ test('a vertical drag on the profile moves the sheet', async ({ page }) => {
   const sheetHandle = page.getByRole('slider', { name: 'Panel height' });
   await expect(sheetHandle).toHaveAttribute('aria-valuetext', 'Expanded');
 });
+
+for (const { position, tapCount } of [
+  { position: 'half-open', tapCount: 0 },
+  { position: 'expanded', tapCount: 1 },
+]) {
+  test(`the ${position} sheet keeps its height under another screen`, async ({ page }) => {
+    const sheetHandle = page.getByRole('slider', { name: 'Panel height' });
+    await getSettledCenter(sheetHandle);
+    for (let tap = 0; tap < tapCount; tap++) await sheetHandle.click();
+    const expectedCenter = await getSettledCenter(sheetHandle);
+
+    await navigateTo(page, '/safety');
+    await getSettledCenter(page.getByRole('heading').first());
+    await page.getByRole('button', { name: 'Back' }).click();
+
+    expect(await getSettledCenter(sheetHandle)).toEqual(expectedCenter);
+  });
+}
