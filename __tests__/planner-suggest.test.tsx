@@ -22,6 +22,7 @@ describe('acceptance 6: Suggest for a premium hiker in August', () => {
     const { getPlan } = await renderPlanner(AUGUST_PLAN);
 
     await pressByRole('button', 'Suggest');
+    await pressByRole('button', 'Keep');
 
     expect(getEndKms(getPlan())).toEqual([19, 41, 60, 80]);
     expect(screen.getByText('Hut 19 → Hut 41')).toBeOnTheScreen();
@@ -62,9 +63,21 @@ describe('Suggest', () => {
     await renderPlanner({ ...AUGUST_PLAN, stageOverrides: { 0: { booking } } });
 
     await pressByRole('button', 'Suggest');
+    await pressByRole('button', 'Close');
 
     const markedNight = screen.getByRole('button', { name: 'Booking kept' });
     expect(within(markedNight).getByText('Hut 10')).toBeOnTheScreen();
+  });
+
+  it('removes a mark when the date of its night changes', async () => {
+    await renderPlanner(AUGUST_PLAN);
+    await pressByRole('button', 'Suggest');
+    await pressByRole('button', 'Keep');
+
+    await pressByRole('button', /^Start date:/);
+    await enterText('Date picker', '2027-07-05');
+
+    expect(screen.queryByText('No open lodging found')).toBeNull();
   });
 
   it('asks for a start date and then continues', async () => {

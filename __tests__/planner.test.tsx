@@ -83,7 +83,7 @@ describe('stages', () => {
     const day = await screen.findByRole('button', { name: /^Start →/ });
     fireEvent(day, 'accessibilityAction', { nativeEvent: { actionName: 'Move down' } });
 
-    expect(await screen.findByText('Day moved')).toBeOnTheScreen();
+    expect(await screen.findByText('Day moved. 1 night needs a place to sleep.')).toBeOnTheScreen();
     expect(getEndKms(getPlan())).toEqual([18, 28, 45]);
   });
 });

@@ -39,9 +39,7 @@ export function PlannerHeader({ loadedPlan, onRename }: PlannerHeaderProps): Rea
           onPress={onRename}
           style={styles.title}
         >
-          <AppText variant="title" numberOfLines={2}>
-            {plan.title}
-          </AppText>
+          <AppText variant="title">{plan.title}</AppText>
         </Touchable>
         <PlanStatusPill status={status} />
       </View>
@@ -54,7 +52,13 @@ export function PlannerHeader({ loadedPlan, onRename }: PlannerHeaderProps): Rea
 
 const styles = StyleSheet.create({
   header: { gap: spacing.xxs },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
   // The padding extends the touch target to 44 pt without moving the text.
-  title: { flex: 1, paddingVertical: 6, marginVertical: -6 },
+  title: { flexShrink: 1, paddingVertical: 6, marginVertical: -6 },
 });

@@ -138,8 +138,8 @@ export function createPlanLabels(t: TFunction, format: Formatter): PlanLabels {
     },
 
     formatPlanSummary: (plan) =>
-      joinDetails([
-        formatPlanDates(plan),
+      joinUnbreakableDetails([
+        formatPlanDates(plan) ?? '',
         t('common.dayCount', { count: getTotalDayCount(plan) }),
         format.formatDistance(plan.sectionDistanceKm),
       ]),

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { buildPlan, getAppliedPlan } from '@/__tests__/support/plan-factories';
 import { buildLoadedRoute, getRoutePosition } from '@/__tests__/support/route-factories';
-import { getPointAtKm } from '@/lib/geo/line-queries';
+import { getElevationChange, getPointAtKm } from '@/lib/geo/line-queries';
 import { buildPlanRoute } from '@/lib/plan/plan-route';
 import { createStage } from '@/lib/plan/plan-stage';
 import { moveBoundary } from '@/lib/plan/stage-edits';
@@ -64,6 +64,20 @@ describe('buildPlanRoute', () => {
       ['Hut 10', 0],
       ['Hut 25', 30],
     ]);
+  });
+
+  it("gives a reversed, wrapped stage the ascent that is the route's descent there", () => {
+    const getAltitudeM = (km: number) => 1500 + 200 * Math.sin(km / 3) + 4 * Math.sin(km * 9);
+    const hillyLoop = buildLoadedRoute({ isLoop: true, getAltitudeM });
+    const expectedAscentM = getElevationChange(hillyLoop.line, 20, 40).descentM;
+
+    const { line } = buildPlanRoute(hillyLoop, {
+      ...buildSectionPlan(35.1, 45),
+      direction: 'reverse',
+    });
+
+    expect(getElevationChange(line, 14.9, 34.9).ascentM).toBeCloseTo(expectedAscentM, 6);
+    expect(line.ascentM).toBeCloseTo(hillyLoop.line.descentM, 6);
   });
 
   it('does not call a section of a loop a loop', () => {

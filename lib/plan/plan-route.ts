@@ -1,13 +1,9 @@
 import type { PlanData, PlanStage, Poi } from '@/lib/api/generated/types.gen';
 import type { LoadedRoute } from '@/lib/catalog/loaded-route';
 import type { RouteLine } from '@/lib/geo/route-line';
-import {
-  buildSectionLine,
-  buildSectionPois,
-  isWholeRoute,
-  type PlanSection,
-} from '@/lib/plan/plan-section';
+import { buildSectionPois, isWholeRoute, type PlanSection } from '@/lib/plan/plan-section';
 import { resolvePlan } from '@/lib/plan/resolve-plan';
+import { buildSectionLine } from '@/lib/plan/section-line';
 
 /** A route as a plan walks it. Every kilometre counts from the plan's start. */
 export interface PlanRoute {

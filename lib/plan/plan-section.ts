@@ -1,7 +1,5 @@
 import type { PlanData, Poi } from '@/lib/api/generated/types.gen';
 import type { LoadedRoute } from '@/lib/catalog/loaded-route';
-import { sliceLine, type LineSlice } from '@/lib/geo/line-queries';
-import { createRouteLine, type RouteLine } from '@/lib/geo/route-line';
 import { clamp } from '@/lib/math';
 import { isSameKm, KM_EPSILON } from '@/lib/plan/plan-limits';
 
@@ -36,47 +34,6 @@ export function toRouteKm(section: PlanSection, planKm: number): number {
 
 export function isWholeRoute(section: PlanSection): boolean {
   return isSameKm(section.sectionDistanceKm, section.routeDistanceKm);
-}
-
-function reverseSlice({ points, cumulativeDistancesKm }: LineSlice): LineSlice {
-  const distanceKm = cumulativeDistancesKm[cumulativeDistancesKm.length - 1];
-  return {
-    points: points.slice().reverse(),
-    cumulativeDistancesKm: cumulativeDistancesKm.map((km) => distanceKm - km).reverse(),
-  };
-}
-
-function joinSlices(first: LineSlice, second: LineSlice): LineSlice {
-  const offsetKm = first.cumulativeDistancesKm[first.cumulativeDistancesKm.length - 1];
-  return {
-    points: first.points.concat(second.points),
-    cumulativeDistancesKm: first.cumulativeDistancesKm.concat(
-      second.cumulativeDistancesKm.map((km) => offsetKm + km),
-    ),
-  };
-}
-
-function sliceOrientedLine(
-  line: RouteLine,
-  section: PlanSection,
-  startKm: number,
-  endKm: number,
-): LineSlice {
-  if (section.direction === 'forward') return sliceLine(line, startKm, endKm);
-  return reverseSlice(sliceLine(line, orientKm(section, endKm), orientKm(section, startKm)));
-}
-
-export function buildSectionLine(line: RouteLine, section: PlanSection): RouteLine {
-  const { direction, sectionStartKm, sectionDistanceKm } = section;
-  if (direction === 'forward' && sectionStartKm === 0 && isWholeRoute(section)) return line;
-
-  const endKm = sectionStartKm + sectionDistanceKm;
-  const wrappedKm = endKm - line.distanceKm;
-  let slice = sliceOrientedLine(line, section, sectionStartKm, endKm);
-  if (wrappedKm > KM_EPSILON) {
-    slice = joinSlices(slice, sliceOrientedLine(line, section, 0, wrappedKm));
-  }
-  return createRouteLine(slice.points, slice.cumulativeDistancesKm);
 }
 
 /** Returns the POIs that the section passes, in walking order, with `routeKm` as walked. */

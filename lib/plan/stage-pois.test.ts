@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { buildPlan } from '@/__tests__/support/plan-factories';
 import { buildPoi } from '@/__tests__/support/route-factories';
 import type { Poi } from '@/lib/api/generated/types.gen';
-import { findStagePois } from '@/lib/plan/stage-pois';
+import { findNightStops, findSplitStops, findStagePois } from '@/lib/plan/stage-pois';
 
 function findFirstStagePois(pois: Partial<Poi>[], lineToleranceM = 0) {
   const plan = buildPlan({ startDate: '2027-08-09' });
@@ -39,5 +39,22 @@ describe('findStagePois', () => {
 
   it('flags a POI that would leave a stage under 1 km', () => {
     expect(findFirstStagePois([{ routeKm: 29.5 }])).toMatchObject([{ canBeOvernightStop: false }]);
+  });
+});
+
+describe('stop lists', () => {
+  const pois = [0.5, 2, 9, 12, 15, 16, 19, 22, 28].map((routeKm) => buildPoi({ routeKm }));
+  const source = { pois, lineToleranceM: 0 };
+
+  it('offers a night the six nearest stops, in walking order', () => {
+    const stops = findNightStops(source, buildPlan(), 0);
+
+    expect(stops.map(({ poi }) => poi.routeKm)).toEqual([9, 12, 15, 16, 19, 22]);
+  });
+
+  it('offers a split only the stops that leave both parts 1 km', () => {
+    const stops = findSplitStops(source, buildPlan(), 0);
+
+    expect(stops.map(({ poi }) => poi.routeKm)).toEqual([2, 9, 12]);
   });
 });

@@ -24,7 +24,7 @@ export interface StagePoi {
   canBeOvernightStop: boolean;
 }
 
-const MAX_LISTED_STOP_COUNT = 8;
+const MAX_LISTED_STOP_COUNT = 6;
 
 /** Lists the POIs within 2 km of a stage and of the next one, in walking order. */
 export function findStagePois(source: PoiSource, plan: PlanData, stageIndex: number): StagePoi[] {

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { ElevationProfile } from '@/components/charts/elevation-profile';
 import { LimitWarningPills } from '@/components/planner/limit-warning-pills';
 import { getMoveActions } from '@/components/planner/stages/get-move-actions';
+import { useMoveStage } from '@/components/planner/stages/use-move-stage';
 import { WaterGap } from '@/components/planner/stages/water-gap';
 import { usePlanEditor } from '@/components/planner/use-plan-editor';
 import { usePlanLabels } from '@/components/planner/use-plan-labels';
@@ -21,7 +22,7 @@ import { ModalSheet } from '@/components/ui/modal-sheet';
 import { spacing } from '@/constants/theme';
 import type { ItineraryDay } from '@/lib/plan/itinerary';
 import { joinDetails } from '@/lib/plan/plan-labels';
-import { canSplitStage, mergeStages, reorderStage } from '@/lib/plan/stage-edits';
+import { canSplitStage, mergeStages } from '@/lib/plan/stage-edits';
 
 interface DaySheetProps extends PlannerSheetProps {
   day: ItineraryDay;
@@ -40,6 +41,7 @@ export function DaySheet({
   const labels = usePlanLabels();
   const { plan, planRoute } = loadedPlan;
   const { applyEdit } = usePlanEditor(plan);
+  const moveStage = useMoveStage(loadedPlan);
   const startDay = useStartDay(plan.id);
   const { stage, stageIndex, isLastDay } = day;
   const heading = labels.getDayHeading(day);
@@ -61,9 +63,7 @@ export function DaySheet({
     icon: 'call-merge',
     onPress: () => applyEdit(mergeStages(plan, stageIndex), t('planner.stage.merged')),
   };
-  const moveActions = getMoveActions(t, day, (toIndex) =>
-    applyEdit(reorderStage(plan, planRoute, stageIndex, toIndex), t('planner.stage.moved')),
-  );
+  const moveActions = getMoveActions(t, day, (toIndex) => moveStage(stageIndex, toIndex));
   const actions = [editAction, splitAction, ...(isLastDay ? [] : [mergeAction]), ...moveActions];
 
   function runAction(onPress: () => void): void {

@@ -1,16 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
 
 import { StageItem } from '@/components/planner/stages/stage-item';
-import { usePlanEditor } from '@/components/planner/use-plan-editor';
+import { useMoveStage } from '@/components/planner/stages/use-move-stage';
 import type { OpenSheet } from '@/components/planner/use-planner-sheet';
 import { spacing } from '@/constants/theme';
 import type { ItineraryDay } from '@/lib/plan/itinerary';
 import type { LoadedPlan } from '@/lib/plan/loaded-plan';
-import { reorderStage } from '@/lib/plan/stage-edits';
 import { getSuggestionMark, type Suggestion } from '@/lib/plan/suggest-stops';
 import { useServices } from '@/stores/stores-context';
 
@@ -28,17 +26,12 @@ export function StageList({
   scrollRef,
   onOpenSheet,
 }: StageListProps): ReactElement {
-  const { t } = useTranslation();
   const { haptics } = useServices();
-  const { plan, planRoute, days } = loadedPlan;
-  const { applyEdit } = usePlanEditor(plan);
+  const { planRoute, days } = loadedPlan;
+  const moveStage = useMoveStage(loadedPlan);
   // The grid keeps its own order until `data` changes order. Passing the dropped order while the
   // edit is pending makes it animate back if the hiker declines.
   const [droppedDays, setDroppedDays] = useState<ItineraryDay[] | null>(null);
-
-  function moveStage(fromIndex: number, toIndex: number): Promise<boolean> {
-    return applyEdit(reorderStage(plan, planRoute, fromIndex, toIndex), t('planner.stage.moved'));
-  }
 
   async function handleDrop(drop: SortableGridDragEndParams<ItineraryDay>): Promise<void> {
     if (drop.fromIndex === drop.toIndex) return;
@@ -64,6 +57,7 @@ export function StageList({
       rowGap={spacing.md}
       scrollableRef={scrollRef}
       autoScrollActivationOffset={[60, 160]}
+      autoScrollMaxVelocity={600}
       dragActivationDelay={0}
       enableActiveItemSnap={false}
       overDrag="vertical"

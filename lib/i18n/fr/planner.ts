@@ -60,6 +60,8 @@ export const planner: typeof english = {
     moveUp: 'Monter',
     moveDown: 'Descendre',
     moved: 'Étape déplacée',
+    movedWithoutStops_one: 'Étape déplacée. {{count}} nuit reste sans hébergement.',
+    movedWithoutStops_other: 'Étape déplacée. {{count}} nuits restent sans hébergement.',
     editEnd: 'Modifier le point d’arrivée',
     editStart: 'Modifier le point de départ',
     split: 'Scinder en deux jours',
