@@ -54,7 +54,8 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission:
           englishTexts.ios.NSLocationAlwaysAndWhenInUseUsageDescription,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never shown, but the App Store requires it because expo-location links Core Motion.
+        motionUsagePermission: englishTexts.ios.NSMotionUsageDescription,
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
         androidForegroundServiceIcon: './assets/images/notification-icon.png',

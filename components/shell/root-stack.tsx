@@ -10,6 +10,9 @@ import { useStores } from '@/stores/stores-context';
 
 import { StorageBanner } from './storage-banner';
 
+/** From iOS 26 a swipe anywhere goes back by default, which competes with maps and charts. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function RootStack(): ReactElement {
   const { colors, scheme } = useTheme();
   const isOnboarded = useStore(useStores().settings, (state) => state.isOnboarded);
@@ -21,7 +24,7 @@ export function RootStack(): ReactElement {
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <RootSiblingParent>
         <ModalSheetProvider>
-          <Stack screenOptions={{ headerShown: false }}>
+          <Stack screenOptions={SCREEN_OPTIONS}>
             <Stack.Protected guard={isOnboarded}>
               <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
             </Stack.Protected>
