@@ -69,8 +69,8 @@ export function DayOverview({
 
   function getAscentMeasure(): Measure {
     if (!planRoute.line.hasElevation) return { value: '–', unit: '' };
-    const { value, unit } = format.getElevationMeasure(guidance.remainingAscentM);
-    return { value: planRoute.lineToleranceM > 0 ? `≈${value}` : value, unit };
+    const isApproximate = planRoute.lineToleranceM > 0;
+    return format.getElevationMeasure(guidance.remainingAscentM, { isApproximate });
   }
 
   const distanceMeasure = format.getDistanceMeasure(guidance.remainingKm);

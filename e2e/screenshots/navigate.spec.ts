@@ -131,6 +131,6 @@ test('Navigate on an outline', async ({ page }) => {
   await getAppButton(page, 'Show the whole day').click();
   await captureScreen(page, 'navigate-outline', { isMain: true });
   await expandSheet(page);
-  await getAppButton(page, /GPX/).scrollIntoViewIfNeeded();
+  await getAppButton(page, 'Add an exact track').scrollIntoViewIfNeeded();
   await captureScreen(page, 'navigate-outline-details');
 });

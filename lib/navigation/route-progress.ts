@@ -15,7 +15,8 @@ const SAME_PATH_MARGIN_M = 20;
 const DIRECTION_WINDOW_KM = 0.04;
 const MAX_VARIANT_DISTANCE_M = 2000;
 const MAX_OFF_PATH_STEP_KM = 0.5;
-const LOOP_WRAP_FRACTION = 0.9;
+const MAX_LOOP_APPROACH_KM = 3;
+const MAX_LOOP_APPROACH_FRACTION = 0.1;
 
 export interface RouteProgress {
   routeKm: number;
@@ -75,7 +76,8 @@ export function advanceProgress(
   const stepKm = routeKm - progress.routeKm;
 
   // The hiker is approaching the start of a loop along its closing leg.
-  if (isLoop && stepKm > line.distanceKm * LOOP_WRAP_FRACTION) return { progress, pathDistanceM };
+  const approachKm = Math.min(MAX_LOOP_APPROACH_KM, line.distanceKm * MAX_LOOP_APPROACH_FRACTION);
+  if (isLoop && stepKm > line.distanceKm - approachKm) return { progress, pathDistanceM };
 
   if (pathDistanceM <= OFF_ROUTE_THRESHOLD_M) {
     return { progress: followPath(line, progress, position, routeKm), pathDistanceM };

@@ -224,6 +224,12 @@ describe('with a full disk', () => {
     });
   });
 
+  it('sends one notification', async () => {
+    expect(getNotifications(await recordOnFullDisk())).toMatchObject([
+      { title: 'Your phone is full' },
+    ]);
+  });
+
   it('refuses Stop and keeps the recording', async () => {
     const device = await recordOnFullDisk();
 

@@ -6,13 +6,16 @@ import { formatCourse } from '@/lib/navigation/navigation-text';
 import type { Notifier } from '@/services/notifier';
 
 const OFF_ROUTE_ID = 'off-route';
+const SAVE_ERROR_ID = 'recording-save-error';
 const INTERRUPTION_ID = 'recording-interrupted';
 
 /** No method rejects: a failed notification must not keep points from being saved. */
 export interface RecordingNotifications {
   showOffRoute(courseToPath: Course, units: Units): Promise<void>;
   showInterruption(): Promise<void>;
-  dismissAll(): Promise<void>;
+  showSaveError(): Promise<void>;
+  /** Dismisses the off-route and interruption notifications. */
+  dismissAlerts(): Promise<void>;
 }
 
 export function createRecordingNotifications(notifier: Notifier): RecordingNotifications {
@@ -38,7 +41,14 @@ export function createRecordingNotifications(notifier: Notifier): RecordingNotif
         i18n.t('navigation.notification.interruptedBody'),
       ),
 
-    async dismissAll() {
+    showSaveError: () =>
+      showAlert(
+        SAVE_ERROR_ID,
+        i18n.t('navigation.banner.diskFull'),
+        i18n.t('navigation.banner.diskFullMessage'),
+      ),
+
+    async dismissAlerts() {
       await Promise.allSettled([OFF_ROUTE_ID, INTERRUPTION_ID].map(notifier.dismissAlert));
     },
   };

@@ -80,6 +80,8 @@ export function createRecordingOperations(dependencies: Dependencies): Recording
     setRecording(recording);
     const savedRecording = await recordingStorage.saveRecording(recording);
     setRecording(savedRecording);
+    const isNewError = savedRecording.hasSaveError && !recording.hasSaveError;
+    if (isNewError) await notifications.showSaveError();
     return savedRecording;
   }
 
@@ -111,7 +113,7 @@ export function createRecordingOperations(dependencies: Dependencies): Recording
     if (!(await startTracking())) return false;
     const sequence = createFixSequence(restartRecorder(recording.sequence.state));
     await save({ ...recording, status: 'recording', sequence, lastSignalAtMs: Date.now() });
-    await notifications.dismissAll();
+    await notifications.dismissAlerts();
     return true;
   }
 
@@ -121,7 +123,7 @@ export function createRecordingOperations(dependencies: Dependencies): Recording
     target: NavigationTarget,
   ): Promise<void> {
     if (offRoute.status !== 'offRoute') {
-      if (previous.offRoute.status === 'offRoute') await notifications.dismissAll();
+      if (previous.offRoute.status === 'offRoute') await notifications.dismissAlerts();
     } else if (offRoute.alertCount > previous.offRoute.alertCount && filter.lastAcceptedFix) {
       const course = getCourseToLine(filter.lastAcceptedFix, target.planRoute.line);
       await notifications.showOffRoute(course, getPreferences(records).units);
@@ -152,7 +154,7 @@ export function createRecordingOperations(dependencies: Dependencies): Recording
     const status = recording.status === 'stopped' ? 'stopped' : 'paused';
     const pausedRecording = await save({ ...recording, status });
     await stopTracking();
-    await notifications.dismissAll();
+    await notifications.dismissAlerts();
     return pausedRecording;
   }
 

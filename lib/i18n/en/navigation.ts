@@ -76,7 +76,7 @@ export const navigation = {
     paused: 'Paused',
     pausedMessage: 'Nothing is recorded until you resume.',
     interrupted: 'Paused after a restart',
-    interruptedMessage: 'Your track so far is safe. Resume to carry on.',
+    interruptedMessage: 'Your track is safe. Press Resume.',
     diskFull: 'Your phone is full',
     diskFullMessage: 'The track is not being saved. Free some space and do not close Hutline.',
   },
