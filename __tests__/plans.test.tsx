@@ -41,6 +41,15 @@ describe('plans list', () => {
     expect(await screen.findByText('No plans yet')).toBeOnTheScreen();
   });
 
+  it('refuses to delete the plan that is being recorded', async () => {
+    const device = await createDeviceWithPlan(0);
+    await device.stores.recording.getState().start({ planId: PLAN_ID, stageIndex: 0 });
+    await device.stores.plans.getState().setPlanStatus(PLAN_ID, 'done');
+    await renderApp('/plans', device);
+    await fireEventAsync.press(screen.getByRole('button', { name: 'Delete' }));
+    expect(await screen.findByText(/Stop the recording before/)).toBeOnTheScreen();
+  });
+
   it('keeps a plan when the confirmation is cancelled', async () => {
     const { services } = await renderApp('/plans', await createDeviceWithPlan(35));
     services.dialogs.response = false;

@@ -17,6 +17,7 @@ export const plans = {
   dayOfTotal: 'Day {{dayNumber}} of {{dayCount}}',
   today: 'Today: {{description}}',
   restDay: 'rest day',
+  deleteWhileRecording: 'Stop the recording before you delete its plan.',
   deleteTitle: 'Delete “{{title}}”?',
   deleteMessage: 'Its stages, bookings and checklist are deleted. Recorded activities stay.',
 };

@@ -19,6 +19,7 @@ export const plans: typeof english = {
   dayOfTotal: 'Jour {{dayNumber}} sur {{dayCount}}',
   today: 'Aujourd’hui : {{description}}',
   restDay: 'jour de repos',
+  deleteWhileRecording: 'Arrêtez l’enregistrement avant de supprimer son projet.',
   deleteTitle: 'Supprimer « {{title}} » ?',
   deleteMessage:
     'Ses étapes, ses réservations et sa liste seront supprimées. Les activités restent.',
