@@ -72,18 +72,13 @@ function PresentedSheet({
   useRegisterOpenSheet(isOpen);
   useAndroidBack(isOpen, onClose);
 
+  // Not in a cleanup, which would run before the portal receives `isOpen: false` and freeze it.
   useEffect(() => {
-    if (!isOpen) return;
-    const sheet = sheetRef.current;
     Keyboard.dismiss();
-    isPresentedRef.current = true;
-    sheet?.present();
-    return () => {
-      Keyboard.dismiss();
-      const wasPresented = isPresentedRef.current;
-      isPresentedRef.current = false;
-      if (wasPresented) sheet?.dismiss();
-    };
+    const wasPresented = isPresentedRef.current;
+    isPresentedRef.current = isOpen;
+    if (isOpen) sheetRef.current?.present();
+    else if (wasPresented) sheetRef.current?.dismiss();
   }, [isOpen]);
 
   // The library skips onAnimate when a sheet is closed before it has finished opening.

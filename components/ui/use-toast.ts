@@ -27,7 +27,7 @@ export function useToast(): (message: string) => void {
       backgroundColor: colors.text,
       textColor: colors.background,
       textStyle: typography.label,
-      containerStyle: styles.toast,
+      containerStyle: [styles.toast, { borderColor: colors.controlBorder }],
     });
   };
 }
@@ -37,6 +37,7 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.xl,
     paddingHorizontal: 20,
     paddingVertical: spacing.md,
+    borderWidth: 1,
     borderRadius: radii.card,
     boxShadow: shadows.floating,
   },

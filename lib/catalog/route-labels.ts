@@ -26,13 +26,7 @@ export function formatLocation(format: Formatter, { region, countryCode }: Route
 /** An ascent or descent on `route`: a dash when unknown, rounded and marked "≈" on an outline. */
 export function getClimbMeasure(format: Formatter, route: Route, metres: number): Measure {
   if (route.profileM.length === 0) return { value: '–', unit: '' };
-  if (route.lineToleranceM === 0) return format.getElevationMeasure(metres);
-  const height = format.convertFromM(metres);
-  const step = height < 1000 ? 10 : 100;
-  return {
-    value: `≈${format.formatNumber(Math.round(height / step) * step)}`,
-    unit: format.elevationUnit,
-  };
+  return format.getElevationMeasure(metres, { isApproximate: route.lineToleranceM > 0 });
 }
 
 export function formatClimb(format: Formatter, route: Route, metres: number): string {

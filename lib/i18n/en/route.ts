@@ -5,7 +5,7 @@ export const route = {
   yourPlans: 'Your plans for this trek',
   loadErrorTitle: 'This trek could not be opened',
   loadError: 'Its details are not on this phone. Check your connection and try again.',
-  loop: 'Loop',
+  loop: 'Round trip',
   oneWay: 'One way',
   sample: 'Sample',
   sampleNote: 'This trek is fictional. Use it to try the app, never to walk.',

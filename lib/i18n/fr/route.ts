@@ -7,7 +7,7 @@ export const route: typeof english = {
   yourPlans: 'Vos projets pour ce trek',
   loadErrorTitle: 'Impossible d’ouvrir ce trek',
   loadError: 'Ses détails ne sont pas sur ce téléphone. Vérifiez votre connexion et réessayez.',
-  loop: 'Boucle',
+  loop: 'Circuit',
   oneWay: 'Traversée',
   sample: 'Exemple',
   sampleNote: 'Ce trek est fictif. Il sert à essayer l’application, jamais à marcher.',
