@@ -113,7 +113,7 @@ describe('Route detail', () => {
       pois: [buildPoi({ type: 'transport', routeKm: 0, bookingNote: 'Bus from Sion.' })],
     });
 
-    expect(screen.getByText('km 0 · Bus from Sion.')).toBeOnTheScreen();
+    expect(screen.getByText('Start · Bus from Sion.')).toBeOnTheScreen();
   });
 
   it('lists the POIs of the chosen type', async () => {

@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
   },
   hint: { flex: 1 },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

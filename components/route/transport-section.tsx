@@ -7,6 +7,7 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { PagedListGroup } from '@/components/ui/paged-list-group';
 import { POI_STYLES } from '@/components/ui/poi-style';
+import { listTransportStops } from '@/lib/catalog/transport-stops';
 import { joinDetails } from '@/lib/plan/plan-labels';
 
 const INITIAL_STOP_COUNT = 3;
@@ -14,7 +15,7 @@ const INITIAL_STOP_COUNT = 3;
 export function TransportSection({ route, onPoiPress }: PoiSectionProps): ReactElement | null {
   const { t } = useTranslation();
   const labels = usePlanLabels();
-  const stops = route.pois.filter(({ type }) => type === 'transport');
+  const stops = listTransportStops(route);
 
   if (stops.length === 0) {
     if (route.source === 'custom') return null;
@@ -34,12 +35,15 @@ export function TransportSection({ route, onPoiPress }: PoiSectionProps): ReactE
       title={t('route.transport.title')}
       items={stops}
       initialCount={INITIAL_STOP_COUNT}
-      renderItem={(poi) => (
+      renderItem={({ poi, terminus }) => (
         <ListRow
           key={poi.id}
           hasChevron
           title={poi.name}
-          subtitle={joinDetails([labels.formatWaymark(poi.routeKm), poi.bookingNote])}
+          subtitle={joinDetails([
+            terminus ? t(`map.${terminus}`) : labels.formatWaymark(poi.routeKm),
+            poi.bookingNote,
+          ])}
           onPress={() => onPoiPress(poi)}
           {...POI_STYLES.transport}
         />

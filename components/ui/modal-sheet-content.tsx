@@ -1,11 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
+import { SheetContainerHeightContext } from '@/components/ui/modal-sheet-provider';
 import { useKeyboardHeight } from '@/components/ui/use-keyboard-height';
 import { radii, spacing, useTheme } from '@/constants/theme';
 
@@ -31,7 +32,8 @@ export function ModalSheetContent({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
-  const maxHeight = useSafeAreaFrame().height - insets.top - keyboardHeight - spacing.md;
+  const maxHeight =
+    useContext(SheetContainerHeightContext) - insets.top - keyboardHeight - spacing.md;
   const paddingBottom = Math.max(insets.bottom, spacing.lg);
 
   return (

@@ -74,17 +74,18 @@ function PresentedSheet({
 
   // Not in a cleanup, which would run before the portal receives `isOpen: false` and freeze it.
   useEffect(() => {
-    Keyboard.dismiss();
-    const wasPresented = isPresentedRef.current;
+    if (isOpen === isPresentedRef.current) return;
     isPresentedRef.current = isOpen;
+    Keyboard.dismiss();
     if (isOpen) sheetRef.current?.present();
-    else if (wasPresented) sheetRef.current?.dismiss();
+    else sheetRef.current?.dismiss();
   }, [isOpen]);
 
   // The library skips onAnimate when a sheet is closed before it has finished opening.
   function handleGestureClose(): void {
     if (!isPresentedRef.current) return;
     isPresentedRef.current = false;
+    Keyboard.dismiss();
     onClose();
   }
 

@@ -35,7 +35,7 @@ export const discover: typeof english = {
     any: 'Toutes',
     quiet: 'Plus calme',
     popular: 'Populaire',
-    fitnessValue: { low: 'Forme faible', medium: 'Forme moyenne', high: 'Forme élevée' },
+    fitnessValue: { low: 'Forme modeste', medium: 'Forme moyenne', high: 'Forme élevée' },
     fitnessHints: {
       any: 'Des treks de toutes difficultés.',
       low: 'Treks faciles et modérés, sans étape de plus de {{distance}}.',
