@@ -1,4 +1,4 @@
-import type { DirectoryEntry, FileStore } from '@/services/file-store';
+import type { FileStore } from '@/services/file-store';
 import type { KeyValueStore } from '@/services/key-value-store';
 import type { TokenStore } from '@/services/token-store';
 
@@ -71,14 +71,14 @@ export function createFakeFileStore(disk: FakeDisk): FileStore {
       }
     },
     async listDirectory(path) {
-      const entries = new Map<string, DirectoryEntry>();
+      const names = new Set<string>();
+      let totalBytes = 0;
       for (const [filePath, content] of disk.files) {
         if (!filePath.startsWith(`${path}/`)) continue;
-        const [name, ...descendants] = filePath.slice(path.length + 1).split('/');
-        const isDirectory = descendants.length > 0;
-        entries.set(name, { name, isDirectory, sizeBytes: isDirectory ? 0 : content.length });
+        names.add(filePath.slice(path.length + 1).split('/')[0]);
+        totalBytes += content.length;
       }
-      return [...entries.values()];
+      return { names: [...names], totalBytes };
     },
     getUri: (path) => `file:///documents/${path}`,
     getFreeBytes: () => disk.freeBytes,

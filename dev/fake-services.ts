@@ -28,6 +28,7 @@ import {
   type FakeLinks,
   type FakeSharing,
 } from './fake-system-ui';
+import { createFakeWakeLock, type FakeWakeLock } from './fake-wake-lock';
 import { createFakeBilling, type FakeBilling } from './fakeBilling';
 
 export interface FakeServices extends DeviceServices {
@@ -42,6 +43,7 @@ export interface FakeServices extends DeviceServices {
   network: FakeNetworkMonitor;
   notifier: FakeNotifier;
   sharing: FakeSharing;
+  wakeLock: FakeWakeLock;
 }
 
 export interface FakeServiceOptions {
@@ -90,6 +92,7 @@ export function createFakeServices({
     notifier: createFakeNotifier(),
     sharing: createFakeSharing(),
     tokenStore: createFakeTokenStore(disk),
+    wakeLock: createFakeWakeLock(),
     createId: () => crypto.randomUUID(),
     getLanguageTags: () => [languageTag],
   };

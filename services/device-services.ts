@@ -14,6 +14,7 @@ import type { NetworkMonitor } from './network-monitor';
 import type { Notifier } from './notifier';
 import type { Sharing } from './sharing';
 import type { TokenStore } from './token-store';
+import type { WakeLock } from './wake-lock';
 
 /** Everything that differs between a phone, the browser preview and a test. */
 export interface DeviceServices {
@@ -33,6 +34,7 @@ export interface DeviceServices {
   notifier: Notifier;
   sharing: Sharing;
   tokenStore: TokenStore;
+  wakeLock: WakeLock;
   /** Returns a random UUID. */
   createId: () => string;
   /** Returns the device's BCP 47 language tags, most preferred first. */

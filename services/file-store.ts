@@ -1,8 +1,8 @@
-export interface DirectoryEntry {
-  name: string;
-  isDirectory: boolean;
-  /** 0 for a directory. */
-  sizeBytes: number;
+export interface DirectoryListing {
+  /** Of the direct children, in no particular order. */
+  names: string[];
+  /** Of every file below the directory. */
+  totalBytes: number;
 }
 
 /** Paths are relative to the app's document directory. Writes create missing parents. */
@@ -17,8 +17,8 @@ export interface FileStore {
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Deletes a file or a directory tree. A missing path is not an error. */
   deletePath(path: string): Promise<void>;
-  /** Resolves to an empty list if the directory does not exist. */
-  listDirectory(path: string): Promise<DirectoryEntry[]>;
+  /** Resolves to an empty listing if the directory does not exist. */
+  listDirectory(path: string): Promise<DirectoryListing>;
   /** A URI that an image view can load. Never persist it: it changes between installs. */
   getUri(path: string): string;
   /** Null if the system does not report it. */

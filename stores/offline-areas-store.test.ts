@@ -193,6 +193,14 @@ describe('a running download', () => {
     expect(listTilePaths(device).length).toBeGreaterThanOrEqual(30);
   });
 
+  it('holds the wake lock until it stops', async () => {
+    const wasHeld = device.services.wakeLock.isHeld;
+
+    await getState().pauseDownload(ROUTE_ID);
+
+    expect([wasHeld, device.services.wakeLock.isHeld]).toEqual([true, false]);
+  });
+
   it('leaves no file when cancelled', async () => {
     await getState().cancelDownload(ROUTE_ID);
 

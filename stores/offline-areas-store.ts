@@ -61,7 +61,7 @@ export function createOfflineAreasStore({
   entitlement,
   account,
 }: Dependencies): OfflineAreasStore {
-  const { fileStore } = services;
+  const { fileStore, wakeLock } = services;
   const enqueueDownload = pLimit(1);
   let activeDownload: { areaId: string; abort(): Promise<void> } | undefined;
 
@@ -120,7 +120,8 @@ export function createOfflineAreasStore({
           throw new DownloadError('noCoverage', `refresh lacks ${missingTileCount} tiles`);
         }
       } catch (error) {
-        await updateArea(areaId, { status: 'failed', failure: getDownloadFailure(error) });
+        const failure = signal.aborted ? 'interrupted' : getDownloadFailure(error);
+        await updateArea(areaId, { status: 'failed', failure });
         return;
       }
       const downloadedAt = new Date().toISOString();
@@ -139,7 +140,8 @@ export function createOfflineAreasStore({
           return completion;
         },
       };
-      await completion;
+      wakeLock.acquire();
+      await completion.finally(wakeLock.release);
     }
 
     return {

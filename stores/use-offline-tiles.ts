@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { findRouteAreas } from '@/lib/offline/offline-area';
 
-import { getTileFileName, getTilePath } from './offline-areas/tile-files';
+import { getTilePath, hasTile } from './offline-areas/tile-files';
 import { useStores } from './stores-context';
 import { useIsOffline } from './use-is-offline';
 
@@ -36,7 +36,7 @@ export function useOfflineTiles(routeId: string | undefined): OfflineTiles | nul
     maxZoom,
     attribution,
     getTileUri(z, x, y) {
-      const isStored = tileIndex?.has(getTileFileName({ z, x, y }));
+      const isStored = hasTile(tileIndex, { z, x, y });
       return isStored ? services.fileStore.getUri(getTilePath(areaId, { z, x, y })) : null;
     },
   };

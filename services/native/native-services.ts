@@ -19,6 +19,7 @@ import { nativeNotifier } from './notifier';
 import { isNativeMapSupported, NativePlatformMap } from './platform-map';
 import { nativeSharing } from './sharing';
 import { nativeTokenStore } from './token-store';
+import { nativeWakeLock } from './wake-lock';
 
 /** The services that both entry points use on a phone. Each entry supplies the other three. */
 export const nativeServices: Omit<DeviceServices, 'backend' | 'billing' | 'bundledCatalog'> = {
@@ -38,6 +39,7 @@ export const nativeServices: Omit<DeviceServices, 'backend' | 'billing' | 'bundl
   notifier: nativeNotifier,
   sharing: nativeSharing,
   tokenStore: nativeTokenStore,
+  wakeLock: nativeWakeLock,
   createId: randomUUID,
   getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
 };

@@ -13,23 +13,12 @@ interface AreaDownload {
   onProgress(changes: Partial<OfflineArea>): void;
 }
 
-function rejectOnAbort(signal: AbortSignal): Promise<never> {
-  return new Promise((_, reject) => {
-    signal.addEventListener('abort', () =>
-      reject(new DownloadError('interrupted', 'signal was aborted')),
-    );
-  });
-}
-
 /** Downloads the tiles that an area lacks. Resolves to the count that the tile source lacks too. */
 export async function downloadArea(
   dependencies: DownloadDependencies,
   { areaId, route, signal, onProgress }: AreaDownload,
 ): Promise<number> {
-  const plan = await Promise.race([
-    planDownload(dependencies, route, areaId),
-    rejectOnAbort(signal),
-  ]);
+  const plan = await planDownload(dependencies, route, areaId, signal);
   const { minZoom, maxZoom, attribution, tileCount, remainingTiles, shortfallBytes } = plan;
   let storedTileCount = tileCount - remainingTiles.length;
   let storedBytes = plan.storedBytes;

@@ -1,5 +1,3 @@
-import { sum } from 'd3-array';
-
 import type { ApiClient } from '@/lib/api/api-client';
 import type { LoadedRoute } from '@/lib/catalog/loaded-route';
 import type { TileCoordinate, ZoomRange } from '@/lib/offline/corridor-tiles';
@@ -7,7 +5,7 @@ import { getShortfallBytes, getZoomRange, listRouteTiles } from '@/lib/offline/o
 import type { FileStore } from '@/services/file-store';
 
 import { DownloadError } from './download-error';
-import { getTileFileName, readTileIndex } from './tile-files';
+import { hasTile, readTileIndex } from './tile-files';
 
 export interface DownloadDependencies {
   api: Pick<ApiClient, 'getTile' | 'getTileMetadata'>;
@@ -31,14 +29,15 @@ export async function planDownload(
   { api, fileStore }: DownloadDependencies,
   route: LoadedRoute,
   areaId: string | undefined,
+  signal?: AbortSignal,
 ): Promise<DownloadPlan> {
-  const metadata = await api.getTileMetadata();
+  const metadata = await api.getTileMetadata(signal);
   if (!metadata.isAvailable) throw new DownloadError('unavailable', 'server has no tile source');
 
   const zoomRange = getZoomRange(metadata);
   const tiles = listRouteTiles(route, zoomRange);
   const tileIndex = areaId === undefined ? undefined : await readTileIndex(fileStore, areaId);
-  const remainingTiles = tiles.filter((tile) => !tileIndex?.has(getTileFileName(tile)));
+  const remainingTiles = tiles.filter((tile) => !hasTile(tileIndex, tile));
   const estimatedBytes = remainingTiles.length * metadata.averageTileBytes;
   const freeBytes = fileStore.getFreeBytes();
   return {
@@ -46,7 +45,7 @@ export async function planDownload(
     attribution: metadata.attribution,
     tileCount: tiles.length,
     remainingTiles,
-    storedBytes: sum(tileIndex?.values() ?? []),
+    storedBytes: tileIndex?.totalBytes ?? 0,
     estimatedBytes,
     freeBytes,
     shortfallBytes: getShortfallBytes(estimatedBytes, freeBytes),

@@ -5,8 +5,11 @@ import type { FileStore } from '@/services/file-store';
 const TILE_EXTENSION = '.tile';
 const TEMPORARY_EXTENSION = '.part';
 
-/** File sizes in bytes, by tile file name. */
-export type TileIndex = ReadonlyMap<string, number>;
+export interface TileIndex {
+  /** A temporary file is listed too, but never under the name of a tile. */
+  fileNames: ReadonlySet<string>;
+  totalBytes: number;
+}
 
 export function getAreaDirectory(areaId: string): string {
   return `tiles/${areaId}`;
@@ -21,12 +24,12 @@ export function getTilePath(areaId: string, tile: TileCoordinate): string {
 }
 
 export async function readTileIndex(fileStore: FileStore, areaId: string): Promise<TileIndex> {
-  const entries = await fileStore.listDirectory(getAreaDirectory(areaId));
-  return new Map(
-    entries
-      .filter(({ name, sizeBytes }) => name.endsWith(TILE_EXTENSION) && sizeBytes > 0)
-      .map(({ name, sizeBytes }) => [name, sizeBytes]),
-  );
+  const { names, totalBytes } = await fileStore.listDirectory(getAreaDirectory(areaId));
+  return { fileNames: new Set(names), totalBytes };
+}
+
+export function hasTile(tileIndex: TileIndex | undefined, tile: TileCoordinate): boolean {
+  return tileIndex?.fileNames.has(getTileFileName(tile)) ?? false;
 }
 
 /** Writes under a temporary name first, so that a kill never leaves a truncated tile. */

@@ -111,10 +111,10 @@ export function createTrackFiles(fileStore: FileStore): TrackFiles {
   }
 
   async function readPoints(trackId: string): Promise<TrackPoint[]> {
-    const entries = await fileStore.listDirectory(getTrackDirectory(trackId));
-    const chunkIndexes = entries
-      .filter(({ name }) => name.endsWith(CHUNK_FILE_SUFFIX))
-      .map(({ name }) => Number.parseInt(name, 10))
+    const { names } = await fileStore.listDirectory(getTrackDirectory(trackId));
+    const chunkIndexes = names
+      .filter((name) => name.endsWith(CHUNK_FILE_SUFFIX))
+      .map((name) => Number.parseInt(name, 10))
       .sort((a, b) => a - b);
     const chunks = await Promise.all(chunkIndexes.map((index) => readChunk(trackId, index)));
     return chunks.flat();
