@@ -13,8 +13,9 @@ from pydantic import (
 )
 from pydantic.alias_generators import to_camel
 
-MIN_TIMESTAMP_YEAR = 1900
-MAX_TIMESTAMP_YEAR = 9000
+# Near datetime.min and datetime.max, a time zone conversion overflows.
+MIN_TIMESTAMP = datetime(1900, 1, 1, tzinfo=UTC)
+MAX_TIMESTAMP = datetime(9000, 1, 1, tzinfo=UTC)
 
 
 def remove_titles(schema: dict[str, Any]) -> None:
@@ -42,10 +43,10 @@ def reject_nul(text: str) -> str:
 
 
 def convert_to_utc(value: datetime) -> datetime:
-    # Near datetime.min and datetime.max, a time zone conversion overflows.
-    if not MIN_TIMESTAMP_YEAR <= value.year <= MAX_TIMESTAMP_YEAR:
+    if not MIN_TIMESTAMP <= value < MAX_TIMESTAMP:
         raise ValueError(
-            f"year must be within [{MIN_TIMESTAMP_YEAR}, {MAX_TIMESTAMP_YEAR}], got {value.year}"
+            f"year must be within [{MIN_TIMESTAMP.year}, {MAX_TIMESTAMP.year}) in UTC, "
+            f"got {value.isoformat()}"
         )
     return value.astimezone(UTC)
 

@@ -176,3 +176,10 @@ class TestFacts:
     def test_names_a_missing_file(self, tmp_path):
         with pytest.raises(RouteFileError, match=r"^route\.toml: cannot read the file"):
             build_route(tmp_path)
+
+
+def test_rejects_a_mistyped_revision_year(directory):
+    write_track_route(directory, revised_on="0227-01-08")
+
+    with pytest.raises(RouteFileError, match=r"route\.toml: revised_on: "):
+        build_route(directory)

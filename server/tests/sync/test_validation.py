@@ -40,6 +40,7 @@ INVALID_RECORDS_BY_DETAIL = {
     "data.text: String should have at most 80": build_checklist_item(PLAN, text="x" * 81),
     "data.order: Input should be less than": build_checklist_item(PLAN, order=2**31),
     "data.distanceKm: Input should be a finite": build_activity(distanceKm=float("nan")),
+    "data.endedAt: year must be within": build_activity(endedAt="1900-01-01T00:00:00+01:00"),
     "data.startedAt: year must be within": build_activity(startedAt="0001-01-01T00:00:00+14:00"),
     "data.points: List should have at most 1000": build_track_chunk(ACTIVITY, point_count=1001),
     ":1, got ": edit_record(build_track_chunk(ACTIVITY), chunkIndex=1),

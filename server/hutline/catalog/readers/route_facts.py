@@ -10,6 +10,7 @@ from pydantic import BaseModel, ConfigDict, Field, HttpUrl, ValidationError, mod
 from hutline.catalog.errors import RouteFileError, format_validation_error
 from hutline.catalog.readers.files import read_file_text
 from hutline.catalog.schemas import Difficulty, Landscape, Month, Name, Note
+from hutline.schemas import MAX_TIMESTAMP, MIN_TIMESTAMP
 
 FACTS_FILE_NAME = "route.toml"
 
@@ -36,7 +37,7 @@ class RouteFacts(BaseModel):
     model_config = ConfigDict(extra="forbid", str_strip_whitespace=True)
 
     slug: str = Field(pattern=r"^[a-z0-9]+(-[a-z0-9]+)*$", max_length=80)
-    revised_on: date
+    revised_on: date = Field(ge=MIN_TIMESTAMP.date(), lt=MAX_TIMESTAMP.date())
     name: Name
     region: Name
     country_code: str = Field(pattern=r"^[A-Z]{2}$")
