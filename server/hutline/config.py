@@ -1,8 +1,8 @@
 """Settings, read from environment variables of the same names."""
 
-from typing import Annotated
+from typing import Annotated, Self
 
-from pydantic import Field, field_validator
+from pydantic import Field, field_validator, model_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 DATABASE_DRIVER = "postgresql+psycopg"
@@ -54,3 +54,13 @@ class Settings(BaseSettings):
         if isinstance(origins, list):
             return origins
         return [origin.strip() for origin in origins.split(",") if origin.strip()]
+
+    @model_validator(mode="after")
+    def check_related_settings(self) -> Self:
+        if self.TILE_MIN_ZOOM > self.TILE_MAX_ZOOM:
+            raise ValueError("TILE_MIN_ZOOM must not exceed TILE_MAX_ZOOM")
+        if self.MAIL_USE_TLS and self.MAIL_USE_SSL:
+            raise ValueError("MAIL_USE_TLS and MAIL_USE_SSL must not both be true")
+        if self.MAIL_USERNAME and not self.MAIL_PASSWORD:
+            raise ValueError("MAIL_USERNAME requires MAIL_PASSWORD")
+        return self

@@ -38,3 +38,16 @@ def test_cors_origins_are_comma_separated(monkeypatch):
     monkeypatch.setenv("CORS_ORIGINS", "http://localhost:8081, http://127.0.0.1:8081,")
 
     assert Settings().CORS_ORIGINS == ["http://localhost:8081", "http://127.0.0.1:8081"]
+
+
+@pytest.mark.parametrize(
+    "overrides",
+    [
+        {"TILE_MIN_ZOOM": 16},
+        {"MAIL_USE_TLS": True, "MAIL_USE_SSL": True},
+        {"MAIL_USERNAME": "hutline"},
+    ],
+)
+def test_inconsistent_settings_are_refused(overrides):
+    with pytest.raises(ValidationError, match=" and ".join(overrides)):
+        Settings(**overrides)

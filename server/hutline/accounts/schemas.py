@@ -9,7 +9,16 @@ MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 256
 RESET_CODE_LENGTH = 8
 
-Email = Annotated[EmailStr, Field(max_length=254), AfterValidator(str.lower)]
+
+def normalize_email(email: str) -> str:
+    """Reject a non-ASCII local part, to which Flask-Mail could never send a reset code."""
+    local_part, _, _ = email.rpartition("@")
+    if not local_part.isascii():
+        raise ValueError("the part before the @ must be ASCII")
+    return email.lower()
+
+
+Email = Annotated[EmailStr, Field(max_length=254), AfterValidator(normalize_email)]
 Password = Annotated[str, Field(min_length=1, max_length=MAX_PASSWORD_LENGTH), WithoutNul]
 NewPassword = Annotated[
     str, Field(min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH), WithoutNul

@@ -73,3 +73,12 @@ def test_sign_in_fails_if_the_password_changes_during_verification(
     monkeypatch.setattr("hutline.accounts.users.verify_password", verify_during_reset)
 
     assert post_login(client).status_code == 401
+
+
+@pytest.mark.parametrize(
+    ("email", "expected_status"), [("zoë@example.com", 422), ("zoe@bücher.example.com", 201)]
+)
+def test_registration_accepts_only_an_email_that_can_be_mailed(client, email, expected_status):
+    response = client.post("/auth/register", json={"email": email, "password": PASSWORD})
+
+    assert response.status_code == expected_status
