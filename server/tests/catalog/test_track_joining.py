@@ -4,6 +4,9 @@ from hutline.catalog.builders.route import build_route
 from hutline.catalog.errors import RouteFileError
 from tests.catalog.factories import build_gpx, build_points, write_route_files
 
+LOOP = build_points((0, 0), (3, 0), (3, 3), (0, 3), (0, 0))
+LOOP_DAYS = [build_points((0, 0), (3, 0), (3, 3)), build_points((3, 3), (0, 3), (0, 0))]
+
 
 def build_eastward_points(start_km, end_km):
     return build_points((start_km, 0), (end_km, 0))
@@ -77,6 +80,41 @@ def test_joins_the_tracks_of_one_file_from_the_start(directory, ranges_km, expec
 
     assert detail.distance_km == expected_distance_km
     assert detail.geometry.coordinates[0] == (0, 0, 1000)
+
+
+@pytest.mark.parametrize(
+    "tracks",
+    [[LOOP, LOOP], [LOOP, *LOOP_DAYS], [*LOOP_DAYS, LOOP]],
+    ids=["twice", "whole, then by day", "by day, then whole"],
+)
+def test_counts_a_repeated_loop_once(directory, tracks):
+    assert build_from_tracks(directory, *tracks).detail.distance_km == 12
+
+
+def test_continues_after_a_first_day_that_is_a_loop(directory):
+    route = build_from_tracks(directory, LOOP, build_eastward_points(0, -10))
+
+    assert route.detail.distance_km == 22
+
+
+def test_reports_a_short_track_at_the_end_as_a_possible_side_trip(directory):
+    side_trip = build_points((20, 0), (20, 2))
+
+    route = build_from_tracks(directory, build_eastward_points(0, 20), side_trip)
+
+    assert "kept a.gpx track 2, 2.0 km: remove it if it is a side trip" in route.messages
+
+
+def test_omits_a_track_that_is_shorter_than_its_gap(directory):
+    tracks = [build_eastward_points(0, 9), build_eastward_points(21, 27)]
+
+    assert build_from_tracks(directory, *tracks).detail.distance_km == 9
+
+
+def test_counts_no_ascent_from_a_track_whose_altitudes_are_all_zero(directory):
+    tracks = [build_points((0, 0, 0), (5, 0, 0)), build_eastward_points(5, 9)]
+
+    assert build_from_tracks(directory, *tracks).detail.ascent_m == 0
 
 
 def test_bridges_and_reports_a_gap(directory):

@@ -16,6 +16,7 @@ from hutline.catalog.geometry.line import (
 from hutline.catalog.geometry.track_joining import (
     MAX_GAP_M,
     Chain,
+    find_possible_side_trips,
     get_chain_points,
     is_same_section,
     join_in_order,
@@ -101,11 +102,15 @@ def _read_main_line(path: Path, messages: list[str]) -> Chain:
         f"omitted {track.label}, {track.length_m / 1000:.1f} km: not part of the main line"
         for track in omitted_tracks
     )
+    messages.extend(
+        f"kept {track.label}, {track.length_m / 1000:.1f} km: remove it if it is a side trip"
+        for track in find_possible_side_trips(main_line)
+    )
     return main_line
 
 
 def _check_distinct_files(chains_by_path: dict[Path, Chain]) -> None:
-    """A stray copy such as "track (1).gpx" would otherwise be joined as the way back."""
+    """A duplicate such as "track (1).gpx" would otherwise be reversed and appended."""
     for previous_path, path in pairwise(chains_by_path):
         if is_same_section(chains_by_path[previous_path], chains_by_path[path]):
             cause = f"the track is a copy or variant of {previous_path.name}; remove one of them"

@@ -1,4 +1,4 @@
-"""Places the rows of points.csv on the line and derives the POIs."""
+"""Snaps the rows of points.csv to the line and derives the POIs."""
 
 from collections import defaultdict
 from dataclasses import dataclass

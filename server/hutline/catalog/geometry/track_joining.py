@@ -16,6 +16,9 @@ from hutline.catalog.geometry.line import (
 JOIN_TOLERANCE_M = 250.0
 # The longest boat or bus transfer that is bridged by a straight line.
 MAX_GAP_M = 30_000.0
+MIN_LOOP_M = 1000.0
+OVERLAP_SAMPLE_COUNT = 9
+MIN_DOMINANT_SHARE = 0.75
 
 
 @dataclass(frozen=True, eq=False)
@@ -41,6 +44,14 @@ def select_main_line(tracks: list[Track]) -> tuple[Chain, list[Track]]:
     if sum(track.is_reversed for track in main_line) > len(main_line) / 2:
         main_line = _reverse_chain(main_line)
     return main_line, [track for chain in other_chains for track in chain]
+
+
+def find_possible_side_trips(main_line: Chain) -> list[Track]:
+    """Return the first and last tracks if another track makes up most of `main_line`."""
+    longest_track = max(main_line, key=lambda track: track.length_m)
+    if longest_track.length_m < _get_chain_length_m(main_line) * MIN_DOMINANT_SHARE:
+        return []
+    return [track for track in (main_line[0], main_line[-1]) if track is not longest_track]
 
 
 def join_in_order(chains: list[Chain]) -> Chain:
@@ -99,11 +110,25 @@ def _find_longest_chain(tracks: list[Track]) -> Chain:
     chains: list[Chain] = []
     lengths_m: list[float] = []
     for index, track in enumerate(tracks):
-        predecessors = np.flatnonzero(is_continuation[index, :index]).tolist()
+        predecessors = [
+            before
+            for before in np.flatnonzero(is_continuation[index, :index]).tolist()
+            if not (lengths_m[before] >= MIN_LOOP_M and _is_loop_repeated(chains[before], track))
+        ]
         best_index = max(predecessors, key=lambda before: lengths_m[before], default=None)
         chains.append([track] if best_index is None else [*chains[best_index], track])
         lengths_m.append(_get_chain_length_m(chains[-1]))
     return chains[lengths_m.index(max(lengths_m))]
+
+
+def _is_loop_repeated(chain: Chain, track: Track) -> bool:
+    """A file often holds a loop twice: as one track, and as one track per day."""
+    if _get_gap_m(chain, chain) > JOIN_TOLERANCE_M:
+        return False
+    loop_points = get_chain_points(chain)
+    indices = np.linspace(0, len(track.points) - 1, OVERLAP_SAMPLE_COUNT, dtype=int)
+    offsets_m = [get_distances_m(loop_points, point).min() for point in track.points[indices]]
+    return bool(np.median(offsets_m) <= JOIN_TOLERANCE_M)
 
 
 def _get_chain_length_m(chain: Chain) -> float:
@@ -120,7 +145,9 @@ def _find_continuation(main_line: Chain, chains: list[Chain]) -> Chain | None:
     chain_ends = np.array([_get_chain_ends(chain) for chain in chains]).reshape(-1, 2, 1, 3)
     gaps_m = get_distances_m(chain_ends, _get_chain_ends(main_line)).min(axis=(1, 2))
     for chain, gap_m in sorted(zip(chains, gaps_m, strict=True), key=lambda pair: pair[1]):
-        if gap_m <= MAX_GAP_M and not _is_branch(chain, line_points, gap_m):
+        # A gap longer than the chain separates unrelated recordings; it is not a transfer.
+        max_gap_m = np.clip(_get_chain_length_m(chain), JOIN_TOLERANCE_M, MAX_GAP_M)
+        if gap_m <= max_gap_m and not _is_branch(chain, line_points, gap_m):
             return chain
     return None
 

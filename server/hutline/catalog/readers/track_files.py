@@ -100,4 +100,7 @@ def _convert_positions(positions: Sequence[RawPosition]) -> Points:
         raise ValueError(f"point {index + 1} has invalid coordinates: lat {lat}, lon {lon}")
     # Devices and elevation models write values such as -32768 for an unknown altitude.
     points[(points[:, 2] < MIN_ALTITUDE_M) | (points[:, 2] > MAX_ALTITUDE_M), 2] = np.nan
+    # Route editors without terrain data write 0 for every altitude.
+    if (points[:, 2] == 0).all():
+        points[:, 2] = np.nan
     return points
