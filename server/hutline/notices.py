@@ -8,7 +8,6 @@ from gevent import monkey
 
 from hutline.accounts.authentication import authenticate_token
 from hutline.accounts.sessions import list_session_ids
-from hutline.catalog.signals import catalog_changed
 
 MAX_MESSAGE_BYTES = 4096
 
@@ -46,6 +45,5 @@ def notify_records_changed(user_id: UUID, origin_session_id: UUID) -> None:
             socketio.emit("recordsChanged", to=str(session_id))
 
 
-@catalog_changed.connect
-def notify_catalog_changed(_sender: object) -> None:
+def notify_catalog_changed() -> None:
     socketio.emit("catalogChanged")

@@ -1,7 +1,6 @@
 import pytest
 
-from hutline.catalog.signals import catalog_changed
-from hutline.notices import socketio
+from hutline.notices import notify_catalog_changed, socketio
 from tests.sync.record_factories import build_plan
 
 
@@ -56,6 +55,6 @@ def test_open_socket_gets_no_notice_after_logout(app, device, second_device):
 def test_catalog_change_notifies_every_device(app, device, other_user_device):
     sockets = [connect_socket(app, each) for each in (device, other_user_device)]
 
-    catalog_changed.send()
+    notify_catalog_changed()
 
     assert [list_events(socket) for socket in sockets] == [["catalogChanged"]] * 2

@@ -14,8 +14,8 @@ from hutline.catalog.builders.route import BuiltRoute, build_route
 from hutline.catalog.errors import RouteNotFoundError
 from hutline.catalog.models import PoiRow, RouteRow, RouteStageRow, WeatherNormalRow
 from hutline.catalog.schemas import RouteDetail
-from hutline.catalog.signals import catalog_changed
 from hutline.database import db
+from hutline.notices import notify_catalog_changed
 
 ImportStatus = Literal["created", "updated", "unchanged"]
 TIMESTAMP_RESOLUTION = timedelta(milliseconds=1)
@@ -24,7 +24,6 @@ TIMESTAMP_RESOLUTION = timedelta(milliseconds=1)
 @dataclass(frozen=True)
 class ImportReport:
     route_id: UUID
-    name: str
     status: ImportStatus
     messages: list[str]
 
@@ -33,7 +32,7 @@ def import_route_directory(directory: Path) -> ImportReport:
     """Import one route and commit. Raises RouteFileError before anything is written."""
     route = build_route(directory)
     status = save_route(route)
-    return ImportReport(route.detail.id, route.detail.name, status, route.messages)
+    return ImportReport(route.detail.id, status, route.messages)
 
 
 def save_route(route: BuiltRoute) -> ImportStatus:
@@ -53,7 +52,7 @@ def save_route(route: BuiltRoute) -> ImportStatus:
     db.session.execute(upsert.on_conflict_do_update(index_elements=["id"], set_=upsert.excluded))
     _replace_children(detail)
     db.session.commit()
-    catalog_changed.send()
+    notify_catalog_changed()
     return "updated" if stored_row else "created"
 
 
@@ -68,7 +67,7 @@ def delete_route(slug_or_id: str) -> str:
     row.updated_at = _get_next_updated_at()
     row.deleted = True
     db.session.commit()
-    catalog_changed.send()
+    notify_catalog_changed()
     return row.name
 
 

@@ -2,7 +2,7 @@ import json
 
 import pytest
 
-from hutline.catalog.signals import catalog_changed
+from hutline.notices import socketio
 from tests.catalog.factories import build_row, write_track_route
 
 
@@ -83,15 +83,14 @@ def test_delete_rejects_an_unknown_route(run_command):
     assert result.stderr == "Error: no active route has the slug or id 'missing'\n"
 
 
-def test_signals_only_real_changes(run_command, directory):
-    senders = []
+def test_sends_a_notice_only_for_a_change(app, device, run_command, directory):
+    socket = socketio.test_client(app, auth={"token": device.token})
 
-    with catalog_changed.connected_to(lambda sender: senders.append(sender)):
-        run_command("import", write_track_route(directory))
-        run_command("import", directory)
-        run_command("delete", "test-trek")
+    run_command("import", write_track_route(directory))
+    run_command("import", directory)
+    run_command("delete", "test-trek")
 
-    assert len(senders) == 2
+    assert len(socket.get_received()) == 2
 
 
 def test_export_omits_deleted_routes(run_command, client, tmp_path):
