@@ -110,20 +110,19 @@ def _find_longest_chain(tracks: list[Track]) -> Chain:
     chains: list[Chain] = []
     lengths_m: list[float] = []
     for index, track in enumerate(tracks):
-        predecessors = [
-            before
-            for before in np.flatnonzero(is_continuation[index, :index]).tolist()
-            if not (lengths_m[before] >= MIN_LOOP_M and _is_loop_repeated(chains[before], track))
-        ]
+        predecessors = np.flatnonzero(is_continuation[index, :index]).tolist()
         best_index = max(predecessors, key=lambda before: lengths_m[before], default=None)
-        chains.append([track] if best_index is None else [*chains[best_index], track])
+        if best_index is None or _is_loop_repeated(chains[best_index], track):
+            chains.append([track])
+        else:
+            chains.append([*chains[best_index], track])
         lengths_m.append(_get_chain_length_m(chains[-1]))
     return chains[lengths_m.index(max(lengths_m))]
 
 
 def _is_loop_repeated(chain: Chain, track: Track) -> bool:
     """A file often holds a loop twice: as one track, and as one track per day."""
-    if _get_gap_m(chain, chain) > JOIN_TOLERANCE_M:
+    if _get_gap_m(chain, chain) > JOIN_TOLERANCE_M or _get_chain_length_m(chain) < MIN_LOOP_M:
         return False
     loop_points = get_chain_points(chain)
     indices = np.linspace(0, len(track.points) - 1, OVERLAP_SAMPLE_COUNT, dtype=int)
