@@ -1,3 +1,5 @@
+import json
+from functools import partial
 from pathlib import Path
 
 import sqlalchemy.exc
@@ -41,6 +43,8 @@ def create_app(settings: Settings | None = None) -> APIFlask:
         SQLALCHEMY_ENGINE_OPTIONS={
             # Keeps addresses and tracks out of logged database errors.
             "hide_parameters": True,
+            # No spaces, because a route's geometry is served as it is stored.
+            "json_serializer": partial(json.dumps, separators=(",", ":")),
             # Replaces connections that a firewall may have dropped, without a ping per request.
             "pool_recycle": MAX_CONNECTION_AGE_SEC,
         },

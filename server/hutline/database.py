@@ -3,7 +3,7 @@ from contextlib import contextmanager
 from datetime import datetime
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, MetaData, Text
+from sqlalchemy import Connection, DateTime, MetaData, Text
 from sqlalchemy.orm import DeclarativeBase, Session, registry
 
 CONSTRAINT_NAMING_CONVENTION = {
@@ -23,6 +23,11 @@ class Base(DeclarativeBase):
 
 
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+
+
+def open_autocommit_connection() -> Connection:
+    """Open a connection for a single query, which then needs no BEGIN or ROLLBACK."""
+    return db.engine.connect().execution_options(isolation_level="AUTOCOMMIT")
 
 
 @contextmanager

@@ -1,4 +1,4 @@
-"""Resolves a bearer token to its user and session."""
+"""Resolves a bearer token to its user. The token's subject is a session id."""
 
 from collections.abc import Callable
 from typing import Any, NamedTuple, TypeVar
@@ -12,10 +12,9 @@ from sqlalchemy import bindparam, func, select
 
 from hutline.accounts.errors import InvalidTokenError
 from hutline.accounts.models import DeviceSessionRow, UserRow
-from hutline.database import db
+from hutline.database import open_autocommit_connection
 from hutline.errors import render_error
 
-SESSION_ID_CLAIM = "sid"
 # The server that checks a token may have an earlier clock than the one that issued it.
 CLOCK_SKEW_SEC = 60
 
@@ -49,8 +48,8 @@ PRINCIPAL_QUERY = (
 
 def find_principal(claims: dict[str, Any]) -> Principal | None:
     # Not db.session, which would hold its connection through a slow upload or tile fetch.
-    with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
-        row = connection.execute(PRINCIPAL_QUERY, {"session_id": claims[SESSION_ID_CLAIM]}).first()
+    with open_autocommit_connection() as connection:
+        row = connection.execute(PRINCIPAL_QUERY, {"session_id": claims["sub"]}).first()
     return Principal(**row._asdict()) if row else None
 
 

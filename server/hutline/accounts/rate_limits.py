@@ -14,6 +14,12 @@ from hutline.schemas import ApiModel
 limiter = Limiter(get_remote_address)
 
 
+@limiter.request_filter
+def is_request_exempt() -> bool:
+    """Only account endpoints have limits, so tiles and polls skip the lookup."""
+    return request.blueprint != "accounts"
+
+
 class EmailBody(ApiModel):
     email: Email
 

@@ -6,7 +6,7 @@ from uuid import UUID, uuid4
 from flask_jwt_extended import create_access_token
 from sqlalchemy import delete, func, select, update
 
-from hutline.accounts.authentication import SESSION_ID_CLAIM, Principal
+from hutline.accounts.authentication import Principal
 from hutline.accounts.errors import InvalidCredentialsError, InvalidTokenError
 from hutline.accounts.models import DeviceSessionRow, UserRow
 from hutline.accounts.schemas import TokenResponse
@@ -60,10 +60,6 @@ def list_session_ids(user_id: UUID) -> list[UUID]:
 
 
 def issue_token(user_id: UUID, email: str, session_id: UUID) -> TokenResponse:
-    token = create_access_token(
-        str(user_id),
-        expires_delta=TOKEN_LIFETIME,
-        additional_claims={SESSION_ID_CLAIM: str(session_id)},
-    )
+    token = create_access_token(str(session_id), expires_delta=TOKEN_LIFETIME)
     expires_at = datetime.now(UTC) + TOKEN_LIFETIME
     return TokenResponse(token=token, expires_at=expires_at, user_id=user_id, email=email)

@@ -6,7 +6,7 @@ from sqlalchemy.dialects.postgresql import insert
 from hutline.accounts.errors import EmailTakenError, WrongPasswordError
 from hutline.accounts.models import UserRow
 from hutline.accounts.passwords import hash_password, verify_password
-from hutline.database import db
+from hutline.database import db, open_autocommit_connection
 
 
 def create_user(email: str, password: str) -> UserRow:
@@ -29,7 +29,7 @@ def lock_user(email: str) -> UserRow | None:
 
 def lock_user_by_credentials(email: str, password: str) -> UserRow | None:
     # Verification is slow, so it holds neither the lock nor a connection.
-    with db.engine.connect() as connection:
+    with open_autocommit_connection() as connection:
         password_hash = connection.scalar(
             select(UserRow.password_hash).where(UserRow.email == email)
         )

@@ -119,12 +119,15 @@ class Route(ApiModel):
     deleted: bool
 
 
-class RouteDetail(Route):
-    geometry: LineString
-    cumulative_distances_km: list[float]
+class RouteWithoutLine(Route):
     stages: list[RouteStage]
     pois: list[Poi] = Field(description="Ordered by routeKm.")
     weather: list[WeatherNormal] = Field(description="Twelve months, or empty if unknown.")
+
+
+class RouteDetail(RouteWithoutLine):
+    geometry: LineString
+    cumulative_distances_km: list[float]
 
 
 class RoutePageQuery(ApiModel):

@@ -1,9 +1,10 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint, abort
+from flask import Response
 
 from hutline.catalog.errors import RouteNotFoundError
-from hutline.catalog.queries import get_route_detail, get_route_page
+from hutline.catalog.queries import get_route_detail_json, get_route_page
 from hutline.catalog.schemas import RouteDetail, RoutePage, RoutePageQuery
 
 blueprint = APIBlueprint("catalog", __name__)
@@ -21,9 +22,9 @@ def list_routes(query: RoutePageQuery) -> RoutePage:
 @blueprint.get("/routes/<uuid:route_id>")
 @blueprint.output(RouteDetail)
 @blueprint.doc(operation_id="getRoute")
-def get_route(route_id: UUID) -> RouteDetail:
+def get_route(route_id: UUID) -> Response:
     """Get a route with its line, stages, POIs and weather, even if it is deleted."""
     try:
-        return get_route_detail(route_id)
+        return Response(get_route_detail_json(route_id), mimetype="application/json")
     except RouteNotFoundError as error:
         abort(404, str(error))
