@@ -39,7 +39,7 @@ export function ElevationProfile({
   const points = buildElevationSeries(line, { startKm, endKm }, ELEVATION_BUCKET_COUNT);
   if (points.length === 0) return <ChartPlaceholder message={t('map.chart.noElevation')} />;
 
-  const [min, max] = getValueRange(points).map(format.formatElevation);
+  const [min, max] = getValueRange(points).map((altM) => format.formatElevation(altM));
   const dotKms = [...nightKms, ...(positionKm === null ? [] : [positionKm])]
     .filter((km) => km >= startKm && km <= endKm)
     .map((km) => km - startKm);

@@ -3,10 +3,13 @@ import { range } from 'd3-array';
 /** In metres or feet. */
 const ELEVATION_STEPS = [50, 100, 200, 250, 500, 1000, 2000, 2500, 5000, 10_000];
 const MAX_ELEVATION_INTERVALS = 3;
+/** A coastal track may dip this share of its height under 0 without a negative tick. */
+const SEA_LEVEL_NOISE_RATIO = 0.05;
 const DISTANCE_STEP_FACTORS = [1, 2, 5, 10];
 
-/** Returns 2 to 4 round values that enclose `min` and `max`, given in the hiker's units. */
-export function getElevationTicks(min: number, max: number): number[] {
+/** Returns 2 to 4 round values that enclose `lowest` and `max`, given in the hiker's units. */
+export function getElevationTicks(lowest: number, max: number): number[] {
+  const min = lowest < 0 && -lowest < max * SEA_LEVEL_NOISE_RATIO ? 0 : lowest;
   const step =
     ELEVATION_STEPS.find(
       (candidate) =>

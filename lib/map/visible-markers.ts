@@ -11,7 +11,7 @@ interface Circle extends Point {
 }
 
 /** In points. The gap lets the line show between the markers on it. */
-const MIN_GAP = 8;
+const MIN_GAP = 10;
 
 /**
  * Drops the markers that are far off screen or would crowd another. A larger marker wins, then
