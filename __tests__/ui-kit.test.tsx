@@ -1,11 +1,13 @@
 import { act, fireEventAsync, render, screen } from '@testing-library/react-native';
 import { type ComponentProps, type ReactElement, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
 import { AppProviders } from '@/components/shell/app-providers';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ModalSheetProvider } from '@/components/ui/modal-sheet-provider';
 import { Stepper } from '@/components/ui/stepper';
+import { TextField } from '@/components/ui/text-field';
 import { TextPromptSheet } from '@/components/ui/text-prompt-sheet';
 
 import { createDevice } from './support/device';
@@ -50,6 +52,20 @@ describe('Stepper', () => {
     await pressButton('Increase: Limit');
 
     expect(onChange).toHaveBeenCalledWith(10);
+  });
+});
+
+describe('screen reader announcements', () => {
+  it.each([
+    ['a field error', <TextField key="field" label="Name" error="Too long" />, [['Too long']]],
+    ['an alert', <Banner key="alert" tone="danger" title="Off route" />, [['Off route']]],
+    ['no note', <Banner key="note" role="note" message="Confirm dates" />, []],
+  ])('announces %s', async (_name, control, expectedCalls) => {
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+    await renderControl(control);
+
+    expect(announce.mock.calls).toEqual(expectedCalls);
   });
 });
 

@@ -19,7 +19,7 @@ export function PickerSection({ title, detail, hint, children }: PickerSectionPr
       {title ? <SectionHeader title={title} detail={detail} /> : null}
       {children}
       {hint ? (
-        <AppText aria-live="polite" variant="secondary" color="textMuted" style={styles.hint}>
+        <AppText variant="secondary" color="textMuted" style={styles.hint}>
           {hint}
         </AppText>
       ) : null}

@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { radii, shadows, spacing, type Tone, useTheme } from '@/constants/theme';
 
 interface BannerProps {
@@ -42,12 +43,13 @@ export function Banner({
     ? { backgroundColor: colors[tone], boxShadow: shadows.floating }
     : { backgroundColor: tints[tone] };
   const defaultRole = tone === 'danger' ? 'alert' : 'status';
+  useAnnouncement(role === 'note' ? undefined : (title ?? message));
 
   return (
     <View style={[styles.banner, isSolid && styles.solid, fillStyle, style]}>
       <Icon name={icon} size={isSolid ? 28 : 20} color={accentColor} />
       <View style={styles.body}>
-        <View accessible role={role ?? defaultRole} aria-live={role === 'note' ? 'off' : 'polite'}>
+        <View accessible role={role ?? defaultRole}>
           {title ? (
             <AppText variant={isSolid ? 'heading' : 'bodyStrong'} color={accentColor}>
               {title}

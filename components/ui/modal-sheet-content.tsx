@@ -1,6 +1,6 @@
-import { type ReactElement, type ReactNode, useContext } from 'react';
+import { type ReactElement, type ReactNode, useContext, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, TextInput, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -35,6 +35,18 @@ export function ModalSheetContent({
   const maxHeight =
     useContext(SheetContainerHeightContext) - insets.top - keyboardHeight - spacing.md;
   const paddingBottom = Math.max(insets.bottom, spacing.lg);
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+
+  // The keyboard shrinks the scroll view after the field gained focus, which can hide the field.
+  function revealFocusedInput({ nativeEvent }: LayoutChangeEvent): void {
+    const viewportHeight = nativeEvent.layout.height;
+    const input = TextInput.State.currentlyFocusedInput();
+    if (!input || !contentRef.current) return;
+    input.measureLayout(contentRef.current, (_x, y, _width, height) => {
+      scrollRef.current?.scrollTo({ y: Math.max(0, y + height + spacing.xxl - viewportHeight) });
+    });
+  }
 
   return (
     <View
@@ -67,9 +79,12 @@ export function ModalSheetContent({
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        ref={scrollRef}
+        onLayout={keyboardHeight > 0 ? revealFocusedInput : undefined}
       >
-        {children}
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          {children}
+        </View>
       </ScrollView>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </View>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { AccessibilityInfo, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
@@ -36,9 +36,10 @@ export function Stepper({
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
   const { tints } = useTheme();
+  // In Yoga a growing child stretches its content-sized row, so a labelled value must not grow.
+  const valueBoxStyle = [styles.valueBox, isLabelHidden && styles.stretched];
   const valueText = (
     <AppText
-      aria-live="polite"
       variant="bodyStrong"
       align="center"
       style={[styles.value, !isLabelHidden && styles.labelledValue]}
@@ -46,6 +47,11 @@ export function Stepper({
       {formatValue(value)}
     </AppText>
   );
+
+  function changeValue(nextValue: number): void {
+    AccessibilityInfo.announceForAccessibility(formatValue(nextValue));
+    onChange(nextValue);
+  }
 
   return (
     <View style={[styles.row, style]}>
@@ -66,25 +72,25 @@ export function Stepper({
           icon="minus"
           label={t('ui.decrease', { label })}
           isDisabled={value <= min}
-          onPress={() => onChange(Math.max(min, value - step))}
+          onPress={() => changeValue(Math.max(min, value - step))}
         />
         {onValuePress ? (
           <Touchable
             aria-label={`${label}: ${formatValue(value)}`}
             onPress={() => onValuePress()}
-            style={styles.valueBox}
+            style={valueBoxStyle}
           >
             {valueText}
           </Touchable>
         ) : (
-          <View style={styles.valueBox}>{valueText}</View>
+          <View style={valueBoxStyle}>{valueText}</View>
         )}
         <IconButton
           hasHaptic
           icon="plus"
           label={t('ui.increase', { label })}
           isDisabled={value >= max}
-          onPress={() => onChange(Math.min(max, value + step))}
+          onPress={() => changeValue(Math.min(max, value + step))}
         />
       </View>
     </View>
@@ -102,7 +108,6 @@ const styles = StyleSheet.create({
   },
   stretched: { flexGrow: 1 },
   valueBox: {
-    flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'center',
     minWidth: TOUCH_TARGET_SIZE,

@@ -13,6 +13,7 @@ import {
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { fonts, radii, spacing, TOUCH_TARGET_SIZE, useTheme } from '@/constants/theme';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -48,18 +49,25 @@ export function TextField({
   // A bottom sheet moves above the keyboard only while an input is registered as its target.
   const sheetKeyboardState = useBottomSheetInternal(true)?.animatedKeyboardState;
   const validBorderColor = isFocused ? colors.primary : colors.border;
+  useAnnouncement(error);
 
   function handleFocus(event: FocusEvent): void {
     const { target } = event.nativeEvent;
-    sheetKeyboardState?.set({ ...sheetKeyboardState.get(), target });
+    // `modify` reads and writes on the UI thread, so it cannot overwrite a queued keyboard event.
+    sheetKeyboardState?.modify((state) => {
+      'worklet';
+      return { ...state, target };
+    });
     setIsFocused(true);
     onFocus?.(event);
   }
 
   function handleBlur(event: BlurEvent): void {
-    if (sheetKeyboardState && sheetKeyboardState.get().target === event.nativeEvent.target) {
-      sheetKeyboardState.set({ ...sheetKeyboardState.get(), target: undefined });
-    }
+    const { target } = event.nativeEvent;
+    sheetKeyboardState?.modify((state) => {
+      'worklet';
+      return state.target === target ? { ...state, target: undefined } : state;
+    });
     setIsFocused(false);
     onBlur?.(event);
   }
@@ -101,7 +109,7 @@ export function TextField({
       {error ? (
         <AppText
           role="alert"
-          aria-live="polite"
+
           variant="secondary"
           color="danger"
           style={styles.note}
