@@ -215,7 +215,7 @@ describe('a ready area', () => {
     const listDirectory = vi.spyOn(device.services.fileStore, 'listDirectory');
     const stores = createStores(device.services);
 
-    await stores.offlineAreas.getState().load();
+    await stores.load();
 
     expect(stores.offlineAreas.getState().areas).toMatchObject([{ status: 'ready' }]);
     expect(listDirectory).not.toHaveBeenCalled();

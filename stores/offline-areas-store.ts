@@ -7,13 +7,13 @@ import {
   createOfflineArea,
   findRouteAreas,
   isInProgress,
-  offlineAreaSchema,
   type OfflineArea,
 } from '@/lib/offline/offline-area';
 import type { DeviceServices } from '@/services/device-services';
 
 import type { AccountStore } from './account-store';
 import type { EntitlementStore } from './entitlement-store';
+import { createAreaStorage } from './offline-areas/area-storage';
 import { downloadArea } from './offline-areas/download-area';
 import { DownloadError, getDownloadFailure } from './offline-areas/download-error';
 import {
@@ -21,13 +21,14 @@ import {
   type DownloadDependencies,
   type DownloadPlan,
 } from './offline-areas/plan-download';
-import { getAreaDirectory, readTileIndex, type TileIndex } from './offline-areas/tile-files';
+import { readTileIndex, type TileIndex } from './offline-areas/tile-files';
 import type { VersionedStorage } from './persistence/versioned-storage';
+import type { RecordStores } from './records/record-stores';
 
-const KEY_PREFIX = 'offlineArea/';
 const INTERRUPTED = { status: 'failed', failure: 'interrupted' } as const;
 
 interface OfflineAreasState {
+  /** Of the current owner. */
   areas: OfflineArea[];
   /** By area id. Filled by `loadTileIndex`, so that launching the app lists no directory. */
   tileIndexes: Partial<Record<string, TileIndex>>;
@@ -51,6 +52,7 @@ export type OfflineAreasStore = StoreApi<OfflineAreasState>;
 interface Dependencies {
   services: DeviceServices;
   storage: VersionedStorage;
+  records: RecordStores;
   entitlement: EntitlementStore;
   account: AccountStore;
 }
@@ -58,10 +60,13 @@ interface Dependencies {
 export function createOfflineAreasStore({
   services,
   storage,
+  records,
   entitlement,
   account,
 }: Dependencies): OfflineAreasStore {
   const { fileStore, wakeLock } = services;
+  const areaStorage = createAreaStorage(storage, fileStore);
+  const enqueueReload = pLimit(1);
   const enqueueDownload = pLimit(1);
   let activeDownload: { areaId: string; abort(): Promise<void> } | undefined;
 
@@ -74,12 +79,13 @@ export function createOfflineAreasStore({
       return get().areas.find(({ id }) => id === areaId);
     }
 
-    function updateArea(areaId: string, changes: Partial<OfflineArea>): Promise<boolean> {
+    async function updateArea(areaId: string, changes: Partial<OfflineArea>): Promise<boolean> {
       set(({ areas }) => ({
         areas: areas.map((area) => (area.id === areaId ? { ...area, ...changes } : area)),
         freeBytes: fileStore.getFreeBytes(),
       }));
-      return storage.write(KEY_PREFIX + areaId, findArea(areaId));
+      const area = findArea(areaId);
+      return area !== undefined && areaStorage.writeArea(area);
     }
 
     function setTileIndex(areaId: string, tileIndex: TileIndex | undefined): void {
@@ -95,10 +101,7 @@ export function createOfflineAreasStore({
       await stopDownload(area);
       set(({ areas }) => ({ areas: areas.filter(({ id }) => id !== area.id) }));
       setTileIndex(area.id, undefined);
-      // After a kill during the deletion, the area is neither shown as ready nor orphaned.
-      await storage.write(KEY_PREFIX + area.id, { ...area, ...INTERRUPTED });
-      await fileStore.deletePath(getAreaDirectory(area.id));
-      await storage.remove(KEY_PREFIX + area.id);
+      await areaStorage.deleteAreas([area]);
       get().measureFreeSpace();
     }
 
@@ -144,20 +147,36 @@ export function createOfflineAreasStore({
       await completion.finally(wakeLock.release);
     }
 
+    async function loadAreas(): Promise<void> {
+      const storedAreas = await areaStorage.readAreas();
+      const { ownerId } = records.owner.getState();
+      const restoredAreas = storedAreas
+        .filter((area) => area.ownerId === ownerId && !findArea(area.id))
+        .map((area) => (isInProgress(area) ? { ...area, ...INTERRUPTED } : area));
+      set(({ areas }) => ({ areas: [...restoredAreas, ...areas] }));
+    }
+
+    records.owner.subscribe(({ ownerId, isErasing }, { ownerId: previousOwnerId }) => {
+      if (ownerId === previousOwnerId && !isErasing) return;
+      const isTransfer = ownerId === null || previousOwnerId === null;
+      set({ areas: [], tileIndexes: {} });
+      const downloadStop = activeDownload?.abort();
+      // A deletion that fails stays marked, and the next load repeats it.
+      enqueueReload(async () => {
+        await downloadStop;
+        if (isErasing) await areaStorage.eraseOwner(ownerId);
+        else if (isTransfer) await areaStorage.transferAreas(previousOwnerId, ownerId);
+        await loadAreas();
+      }).catch(() => undefined);
+    });
+
     return {
       areas: [],
       tileIndexes: {},
       freeBytes: null,
       measureFreeSpace: () => set({ freeBytes: fileStore.getFreeBytes() }),
 
-      async load() {
-        const storedAreas = [...(await storage.readAll(KEY_PREFIX, offlineAreaSchema)).values()];
-        set({
-          areas: storedAreas.map((area) =>
-            isInProgress(area) ? { ...area, ...INTERRUPTED } : area,
-          ),
-        });
-      },
+      load: () => enqueueReload(loadAreas),
 
       async loadTileIndex(areaId) {
         setTileIndex(areaId, await readTileIndex(fileStore, areaId));
@@ -172,7 +191,9 @@ export function createOfflineAreasStore({
         const { pendingArea, readyArea } = findRouteAreas(get().areas, route.id);
         if (!entitlement.getState().isPremium || (pendingArea && isInProgress(pendingArea))) return;
         const createdAt = readyArea?.createdAt ?? new Date().toISOString();
-        const area = pendingArea ?? createOfflineArea(services.createId(), route, createdAt);
+        const { ownerId } = records.owner.getState();
+        const area =
+          pendingArea ?? createOfflineArea(route, { id: services.createId(), ownerId, createdAt });
         if (!pendingArea) set(({ areas }) => ({ areas: [...areas, area] }));
         void updateArea(area.id, { status: 'queued', failure: null });
         await enqueueDownload(() => startQueuedDownload(area.id, route));

@@ -21,6 +21,7 @@ interface ExactTrackPreviewProps {
   /** Aligned with `outline`. */
   track: RouteLine;
   isReversed: boolean;
+  hasOutlineAltitudes: boolean;
   maxGapM: number;
 }
 
@@ -29,6 +30,7 @@ export function ExactTrackPreview({
   fileName,
   track,
   isReversed,
+  hasOutlineAltitudes,
   maxGapM,
 }: ExactTrackPreviewProps): ReactElement {
   const { t } = useTranslation();
@@ -78,6 +80,7 @@ export function ExactTrackPreview({
       saveLabel={t('gpx.exact.use')}
       onSave={saveTrack}
     >
+      {hasOutlineAltitudes && <Banner role="note" message={t('gpx.exact.outlineAltitudesNote')} />}
       {isReversed && (
         <Banner role="note" icon="swap-horizontal" message={t('gpx.exact.reversedNote')} />
       )}

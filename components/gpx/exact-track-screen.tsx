@@ -64,6 +64,7 @@ function TrackAlignmentResult({
       fileName={file.fileName}
       track={alignment.line}
       isReversed={alignment.isReversed}
+      hasOutlineAltitudes={alignment.hasOutlineAltitudes}
       maxGapM={candidate.maxGapM}
     />
   );

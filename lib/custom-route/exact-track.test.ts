@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { buildRouteLine, type Vertex } from '@/__tests__/support/gpx-factories';
+import { buildPolyline, buildRouteLine, type Vertex } from '@/__tests__/support/gpx-factories';
 import { buildBooking, buildPlan } from '@/__tests__/support/plan-factories';
 import {
   buildId,
@@ -9,6 +9,7 @@ import {
   getRoutePosition,
 } from '@/__tests__/support/route-factories';
 import type { LoadedRoute } from '@/lib/catalog/loaded-route';
+import { createRouteLine } from '@/lib/geo/route-line';
 import { resolvePlan } from '@/lib/plan/resolve-plan';
 
 import { alignTrack } from './align-track';
@@ -103,6 +104,14 @@ describe('alignTrack', () => {
     const route = applyTrack(loop, [20, 0], [0, 0], [0, 10], [20, 10], [20, 0]);
 
     expect(getEndKms(route)).toEqual([20, 30, 50, 60]);
+  });
+
+  it('keeps the ascent of each stage when the track has no altitudes', () => {
+    const points = buildPolyline(...WINDING_TRACK).map((point) => ({ ...point, altM: null }));
+
+    const { stages } = applyExactTrack(OUTLINE, alignTrack(OUTLINE, createRouteLine(points)).line);
+
+    expect(stages.map((stage) => Math.round(stage.ascentM / 10) * 10)).toEqual([600, 600, 600]);
   });
 
   it('rejects a track of another region with its distance', () => {

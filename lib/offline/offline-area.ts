@@ -27,6 +27,8 @@ const downloadFailureSchema = z.enum([
 /** One directory of tiles. A refresh is a second area, which replaces the first once ready. */
 export const offlineAreaSchema = z.object({
   id: z.uuid(),
+  /** Null for a guest. An area shows where its owner walks, so no other account sees it. */
+  ownerId: z.string().nullable(),
   routeId: z.string(),
   routeDistanceKm: z.number(),
   bbox: z.tuple([z.number(), z.number(), z.number(), z.number()]),
@@ -52,9 +54,12 @@ export interface RouteAreas {
   pendingArea: OfflineArea | undefined;
 }
 
-export function createOfflineArea(id: string, route: LoadedRoute, createdAt: string): OfflineArea {
+export function createOfflineArea(
+  route: LoadedRoute,
+  identity: Pick<OfflineArea, 'id' | 'ownerId' | 'createdAt'>,
+): OfflineArea {
   return {
-    id,
+    ...identity,
     routeId: route.id,
     routeDistanceKm: route.distanceKm,
     bbox: route.line.bbox,
@@ -66,7 +71,6 @@ export function createOfflineArea(id: string, route: LoadedRoute, createdAt: str
     storedTileCount: 0,
     status: 'queued',
     failure: null,
-    createdAt,
     downloadedAt: null,
   };
 }

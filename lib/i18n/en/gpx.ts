@@ -121,6 +121,8 @@ export const gpx = {
       'Your places, nights and bookings move onto it, and off-route alerts start at {{distance}}.',
     reversedNote:
       'The file runs the other way, so it has been turned round. Plans keep their direction.',
+    outlineAltitudesNote:
+      'This file has no heights, so the outline’s are kept. Ascent stays approximate.',
     bypassedNote: 'This track passes over {{distance}} from {{names}}. Check those nights.',
     use: 'Use this track',
     added: 'Exact track added',

@@ -130,6 +130,8 @@ export const gpx: typeof english = {
       'Vos lieux, nuits et réservations y sont reportés, et les alertes de sortie d’itinéraire se déclenchent à {{distance}}.',
     reversedNote:
       'Le fichier va dans l’autre sens : il a été inversé. Vos projets gardent leur sens.',
+    outlineAltitudesNote:
+      'Ce fichier n’a pas d’altitudes : celles du tracé d’origine sont conservées. La montée reste approximative.',
     bypassedNote: 'Cette trace passe à plus de {{distance}} de : {{names}}. Vérifiez ces nuits.',
     use: 'Utiliser cette trace',
     added: 'Trace exacte ajoutée',
