@@ -29,6 +29,7 @@ MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 MAX_REQUEST_BYTES = 8_000_000
 MAX_CONNECTION_AGE_SEC = 180
 CORS_MAX_AGE_SEC = 7200
+RATE_LIMIT_TIMEOUT_SEC = 1
 
 
 def create_app(settings: Settings | None = None) -> APIFlask:
@@ -49,6 +50,10 @@ def create_app(settings: Settings | None = None) -> APIFlask:
             "pool_recycle": MAX_CONNECTION_AGE_SEC,
         },
         RATELIMIT_STORAGE_URI=settings.REDIS_URL or "memory://",
+        RATELIMIT_STORAGE_OPTIONS={
+            "socket_timeout": RATE_LIMIT_TIMEOUT_SEC,
+            "socket_connect_timeout": RATE_LIMIT_TIMEOUT_SEC,
+        },
         RATELIMIT_IN_MEMORY_FALLBACK_ENABLED=True,
         RATELIMIT_HEADERS_ENABLED=True,
     )

@@ -40,9 +40,11 @@ def accept_connection(auth: object = None) -> bool:
 
 
 def notify_records_changed(user_id: UUID, origin_session_id: UUID) -> None:
-    for session_id in list_session_ids(user_id):
-        if session_id != origin_session_id:
-            socketio.emit("recordsChanged", to=str(session_id))
+    session_ids = list_session_ids(user_id)
+    rooms = [str(session_id) for session_id in session_ids if session_id != origin_session_id]
+    # An empty list of rooms would broadcast to every user.
+    if rooms:
+        socketio.emit("recordsChanged", to=rooms)  # type: ignore[arg-type]  # The stubs omit lists.
 
 
 def notify_catalog_changed() -> None:

@@ -1,6 +1,7 @@
 import pytest
 
 from hutline.notices import notify_catalog_changed, socketio
+from tests.devices import post_login
 from tests.sync.record_factories import build_plan
 
 
@@ -31,6 +32,29 @@ def test_push_notifies_only_the_other_devices_of_the_user(
     device.push_records(build_plan())
 
     assert [list_events(socket) for socket in sockets] == [[], ["recordsChanged"], []]
+
+
+def test_push_from_the_only_device_notifies_nobody(app, device, other_user_device):
+    sockets = [connect_socket(app, each) for each in (device, other_user_device)]
+
+    device.push_records(build_plan())
+
+    assert [list_events(socket) for socket in sockets] == [[], []]
+
+
+def test_push_publishes_once_and_holds_no_database_connection(client, device, engine, monkeypatch):
+    post_login(client)
+    post_login(client)
+    connection_counts = []
+
+    def record_connection_count(_event, **_options):
+        connection_counts.append(engine.pool.checkedout())
+
+    monkeypatch.setattr(socketio, "emit", record_connection_count)
+
+    device.push_records(build_plan())
+
+    assert connection_counts == [0]
 
 
 def test_replay_sends_no_notice(app, device, second_device):

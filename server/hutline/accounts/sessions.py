@@ -11,7 +11,7 @@ from hutline.accounts.errors import InvalidCredentialsError, InvalidTokenError
 from hutline.accounts.models import DeviceSessionRow, UserRow
 from hutline.accounts.schemas import TokenResponse
 from hutline.accounts.users import lock_user_by_credentials
-from hutline.database import db
+from hutline.database import db, open_autocommit_connection
 
 TOKEN_LIFETIME = timedelta(days=90)
 
@@ -56,7 +56,9 @@ def list_session_ids(user_id: UUID) -> list[UUID]:
     query = select(DeviceSessionRow.id).where(
         DeviceSessionRow.user_id == user_id, DeviceSessionRow.expires_at > func.now()
     )
-    return list(db.session.scalars(query))
+    # Not db.session, which would hold its connection while a notice waits for Redis.
+    with open_autocommit_connection() as connection:
+        return list(connection.scalars(query))
 
 
 def issue_token(user_id: UUID, email: str, session_id: UUID) -> TokenResponse:
