@@ -72,15 +72,24 @@ describe('acceptance 10: Start without location permission', () => {
   }
 
   it.each([
-    ['denied', 'Location access is off'],
-    ['approximate', 'Precise location is off'],
-    ['servicesOff', 'Location services are off'],
-  ])('explains %s access and opens the settings', async (access, title) => {
+    ['denied', 'Location access is off', 'settings'],
+    ['approximate', 'Precise location is off', 'settings'],
+    ['servicesOff', 'Location services are off', 'locationSettings'],
+  ])('explains %s access and opens the settings', async (access, title, expectedTarget) => {
     const { services } = await startWithAccess(access);
 
     await pressControl('Open settings', { container: within(await screen.findByLabelText(title)) });
 
-    expect(services.links.openedTargets).toEqual(['settings']);
+    expect(services.links.openedTargets).toEqual([expectedTarget]);
+  });
+
+  it('removes the explanation once location is switched on', async () => {
+    const { services } = await startWithAccess('servicesOff');
+
+    services.location.setAccess('granted');
+    await advanceTime(6000);
+
+    expect(screen.queryByText('Location services are off')).not.toBeOnTheScreen();
   });
 
   it('creates no activity and starts no tracking', async () => {

@@ -20,7 +20,7 @@ export interface FakeSharing extends Sharing {
 }
 
 export interface FakeLinks extends Links {
-  /** URLs, `settings` and `subscriptions`, in call order. */
+  /** URLs, `settings`, `locationSettings` and `subscriptions`, in call order. */
   openedTargets: string[];
 }
 
@@ -64,6 +64,7 @@ export function createFakeLinks(): FakeLinks {
     openedTargets,
     openUrl: async (url) => void openedTargets.push(url),
     openSettings: async () => void openedTargets.push('settings'),
+    openLocationSettings: async () => void openedTargets.push('locationSettings'),
     openSubscriptions: async () => void openedTargets.push('subscriptions'),
   };
 }

@@ -1,39 +1,29 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 
+import { useAccessProblem } from '@/components/navigate/use-access-problem';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ModalSheet } from '@/components/ui/modal-sheet';
 import { spacing } from '@/constants/theme';
-import type { LocationAccess } from '@/services/location';
-import { useServices, useStores } from '@/stores/stores-context';
-
-type AccessProblem = Exclude<LocationAccess, 'granted' | 'undetermined'>;
 
 interface AccessSheetProps {
   isOpen: boolean;
   onClose(): void;
 }
 
-export function useAccessProblem(): AccessProblem | null {
-  const access = useStore(useStores().recording, (state) => state.locationAccess);
-  return access === 'granted' || access === 'undetermined' ? null : access;
-}
-
 /** Explains why tracking cannot start. */
 export function AccessSheet({ isOpen, onClose }: AccessSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { links } = useServices();
   const problem = useAccessProblem();
-  const textKey = `navigation.access.${problem ?? 'denied'}` as const;
+  const textKey = `navigation.access.${problem?.reason ?? 'denied'}` as const;
 
   function openSettings(): void {
     onClose();
-    void links.openSettings();
+    problem?.openSettings();
   }
 
   return (

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useAccessProblem } from '@/components/navigate/access-sheet';
 import { describeNotice } from '@/components/navigate/describe-notice';
+import { useAccessProblem } from '@/components/navigate/use-access-problem';
 import { useAlertStatus } from '@/components/navigate/use-alert-status';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Pill } from '@/components/ui/pill';
 import type { NavigationNotice } from '@/lib/navigation/navigation-notice';
 import type { PlanRoute } from '@/lib/plan/plan-route';
-import { useServices, useStores } from '@/stores/stores-context';
+import { useStores } from '@/stores/stores-context';
 import { useFormatter } from '@/stores/use-formatter';
 
 interface NavigationBannerProps {
@@ -31,7 +31,6 @@ function AlertLimitation({ lineToleranceM }: { lineToleranceM: number }): ReactE
 function StatusBanner({ notice, planRoute }: NavigationBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormatter();
-  const { links } = useServices();
   const accessProblem = useAccessProblem();
 
   if (accessProblem) {
@@ -40,9 +39,9 @@ function StatusBanner({ notice, planRoute }: NavigationBannerProps): ReactElemen
         variant="solid"
         tone="warning"
         icon="map-marker-off-outline"
-        title={t(`navigation.access.${accessProblem}.title`)}
+        title={t(`navigation.access.${accessProblem.reason}.title`)}
         message={t('navigation.access.hint')}
-        action={{ label: t('navigation.access.openSettings'), onPress: () => links.openSettings() }}
+        action={{ label: t('navigation.access.openSettings'), onPress: accessProblem.openSettings }}
       />
     );
   }

@@ -71,8 +71,11 @@ export function useLiveState(): LiveState {
   const watchedPosition = useWatchedPosition(isVisible && hasAccess && !isTracking);
 
   useEffect(() => {
-    // The hiker may be returning from the system settings.
-    if (isVisible) void store.getState().refreshAccess();
+    if (!isVisible) return;
+    // Polled, because Android's quick settings switch location without an app state change.
+    const { refreshAccess } = store.getState();
+    void refreshAccess();
+    return subscribeToClock(refreshAccess);
   }, [isVisible, store]);
 
   const recordedPosition = recording && getRecordedPosition(recording);

@@ -27,6 +27,7 @@ async function explainSystemScreen(title: string): Promise<void> {
 const browserLinks: Links = {
   openUrl: async (url) => void window.open(url, '_blank', 'noopener'),
   openSettings: () => explainSystemScreen('Settings'),
+  openLocationSettings: () => explainSystemScreen('Location settings'),
   openSubscriptions: () => explainSystemScreen('Subscriptions'),
 };
 

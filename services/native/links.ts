@@ -11,5 +11,9 @@ const SUBSCRIPTIONS_URL =
 export const nativeLinks: Links = {
   openUrl: async (url) => void (await openBrowserAsync(url)),
   openSettings: () => Linking.openSettings(),
+  openLocationSettings: () =>
+    Platform.OS === 'android'
+      ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : Linking.openSettings(),
   openSubscriptions: () => Linking.openURL(SUBSCRIPTIONS_URL),
 };
