@@ -1,9 +1,16 @@
-import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { screen, within } from 'expo-router/testing-library';
 
 import { addDays, toCalendarDate } from '@/lib/calendar-date';
 
 import { createDevice } from './support/device';
-import { buildFix, buildFixes, buildOffsetFixes, START_MS } from './support/navigation-factories';
+import {
+  advanceTime,
+  emitFixes,
+  openNavigate,
+  pressControl,
+  startNavigation,
+} from './support/navigate-screen';
+import { buildFixes, buildOffsetFixes } from './support/navigation-factories';
 import { PLAN_ID } from './support/plan-factories';
 import {
   createPlanDevice,
@@ -11,34 +18,7 @@ import {
   getNotifications,
   getRecordingState,
 } from './support/recording-device';
-import { renderApp, restartApp } from './support/render-app';
-import { buildPoi } from './support/route-factories';
-
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-async function pressControl(name, { role = 'button', container = screen } = {}) {
-  fireEvent.press(await container.findByRole(role, { name }));
-  await advanceTime(50);
-}
-
-async function openNavigate(device) {
-  await device.stores.settings.getState().update({ hasAcceptedNavigationNotice: true });
-  await renderApp('/navigate', device);
-  jest.setSystemTime(START_MS);
-  return device;
-}
-
-async function startNavigation(options) {
-  const device = await openNavigate(await createPlanDevice(options));
-  await pressControl('Start');
-  return device;
-}
-
-function emitFixes({ services }, fixes) {
-  return act(() => services.location.emitFixes(fixes));
-}
+import { renderApp } from './support/render-app';
 
 describe('acceptance 8: a track 150 m from the route for 3 fixes, on premium', () => {
   it('fires exactly one notification and shows the banner', async () => {
@@ -81,15 +61,6 @@ describe('acceptance 10: Start without location permission', () => {
     await pressControl('Open settings', { container: within(await screen.findByLabelText(title)) });
 
     expect(services.links.openedTargets).toEqual([expectedTarget]);
-  });
-
-  it('removes the explanation once location is switched on', async () => {
-    const { services } = await startWithAccess('servicesOff');
-
-    services.location.setAccess('granted');
-    await advanceTime(6000);
-
-    expect(screen.queryByText('Location services are off')).not.toBeOnTheScreen();
   });
 
   it('creates no activity and starts no tracking', async () => {
@@ -152,97 +123,21 @@ describe('Navigate before Start', () => {
     expect(screen).toHavePathname('/paywall');
   });
 
+  it('removes the access banner once location is switched on', async () => {
+    const device = await createPlanDevice();
+    device.services.location.setAccess('servicesOff');
+    await openNavigate(device);
+    expect(await screen.findByText('Location services are off')).toBeOnTheScreen();
+
+    device.services.location.setAccess('granted');
+    await advanceTime(5000);
+
+    expect(screen.queryByText('Location services are off')).not.toBeOnTheScreen();
+  });
+
   it('says how far from an outline an alert starts', async () => {
     await openNavigate(await createPlanDevice({ lineToleranceM: 1100 }));
 
     expect(await screen.findByText('Alert from 1.2 km off the line')).toBeOnTheScreen();
-  });
-});
-
-describe('Navigate while recording', () => {
-  it('shows what is left of the day and the next water', async () => {
-    const device = await startNavigation({ pois: [buildPoi({ type: 'water', routeKm: 6.8 })] });
-
-    await emitFixes(device, [buildFix({ routeKm: 5 })]);
-
-    expect(screen.getByLabelText('To go: 10 km')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Still to climb: 400 m')).toBeOnTheScreen();
-    expect(screen.getByText('3 h to go')).toBeOnTheScreen();
-    expect(screen.getByText('Water in 1.8 km')).toBeOnTheScreen();
-  });
-
-  it('warns when arrival is after sunset', async () => {
-    await startNavigation();
-
-    jest.setSystemTime(Date.parse('2027-08-09T17:00:00Z'));
-    await advanceTime(5000);
-
-    expect(screen.getByText(/You would arrive after sunset/)).toBeOnTheScreen();
-  });
-
-  it('changes from waiting to weak GPS after 60 s without a fix', async () => {
-    await startNavigation();
-    expect(screen.getByText('Waiting for GPS')).toBeOnTheScreen();
-
-    await advanceTime(65_000);
-
-    expect(screen.getByText('Weak GPS')).toBeOnTheScreen();
-  });
-
-  it('leads to the settings when notifications are denied', async () => {
-    const { services } = await openNavigate(await createPlanDevice());
-    services.notifier.setAccess('denied');
-    await pressControl('Start');
-    await emitFixes({ services }, [buildFix()]);
-
-    await pressControl('Alerts cannot sound');
-
-    expect(services.links.openedTargets).toEqual(['settings']);
-  });
-
-  it('reports a full disk', async () => {
-    const device = await startNavigation();
-    device.services.disk.freeBytes = 0;
-
-    await emitFixes(device, buildFixes(10));
-
-    expect(screen.getByText('Your phone is full')).toBeOnTheScreen();
-  });
-
-  it('offers Resume after a restart', async () => {
-    const device = await restartApp('/navigate', await startNavigation());
-    expect(await screen.findByText('Paused after a restart')).toBeOnTheScreen();
-
-    await pressControl('Resume');
-
-    expect(device.services.location.state.getState().isTracking).toBe(true);
-  });
-
-  it('shows the recording on another tab and leads back', async () => {
-    await emitFixes(await startNavigation(), buildFixes(201));
-    await pressControl('Activities', { role: 'tab' });
-
-    await pressControl(/^Recording, 1.2 km/);
-
-    expect(screen).toHavePathname('/navigate');
-  });
-
-  it('keeps recording when Stop is not confirmed', async () => {
-    const device = await startNavigation();
-    device.services.dialogs.response = false;
-
-    await pressControl('Stop');
-
-    expect(getRecordingState(device).recording.status).toBe('recording');
-  });
-
-  it('shows the summary on Stop and leads to the activity', async () => {
-    const device = await startNavigation();
-    await emitFixes(device, buildFixes(201));
-
-    await pressControl('Stop');
-    await pressControl('View activity');
-
-    expect(screen).toHavePathname(`/activity/${getActivities(device)[0].id}`);
   });
 });

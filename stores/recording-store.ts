@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { DeviceServices } from '@/services/device-services';
@@ -16,12 +17,17 @@ import { createTargetLoader } from './recording/target-loader';
 import type { RecordStores } from './records/record-stores';
 import type { RoutesStore } from './routes-store';
 
+const PROGRESS_STORAGE_KEY = 'progressByPlanId';
+const progressSchema = z.record(z.string(), z.number());
+
 /** After `noAccess`, `locationAccess` holds the reason. */
 export type StartResult = 'started' | 'noAccess' | 'failed';
 
 interface RecordingState {
   /** The current owner's unfinished recording. */
   recording: Recording | null;
+  /** Where each plan's last recording on this device stopped, as a fraction of its distance. */
+  progressByPlanId: Partial<Record<string, number>>;
   locationAccess: LocationAccess;
   notificationAccess: NotificationAccess;
   /** Call after the records have loaded. A recording that was running resumes as paused. */
@@ -60,6 +66,10 @@ export function createRecordingStore(dependencies: Dependencies): RecordingStore
       recordingStorage,
       loadTarget: createTargetLoader(records, routes),
       setRecording: (recording) => set({ recording }),
+      async savePlanProgress(planId, fraction) {
+        set({ progressByPlanId: { ...get().progressByPlanId, [planId]: fraction } });
+        await storage.write(PROGRESS_STORAGE_KEY, get().progressByPlanId);
+      },
     });
 
     /** Runs `operation` after all earlier ones, on the recording as they left it. */
@@ -96,6 +106,12 @@ export function createRecordingStore(dependencies: Dependencies): RecordingStore
       });
     }
 
+    function refreshTarget(): Promise<void> {
+      return runExclusive(async (recording) => {
+        if (recording) await operations.refreshTarget(recording);
+      });
+    }
+
     function saveRecording(): Promise<void> {
       return runExclusive(async (recording) => {
         if (recording) await operations.save(recording);
@@ -104,6 +120,7 @@ export function createRecordingStore(dependencies: Dependencies): RecordingStore
 
     return {
       recording: null,
+      progressByPlanId: {},
       locationAccess: 'undetermined',
       notificationAccess: 'undetermined',
 
@@ -112,7 +129,11 @@ export function createRecordingStore(dependencies: Dependencies): RecordingStore
           const receivedAtMs = Date.now();
           return runExclusive(async (recording) => {
             if (recording?.status !== 'recording') return;
-            await operations.applyFixes(recording, fixes, receivedAtMs);
+            await operations.applyFixes(
+              await operations.refreshTarget(recording),
+              fixes,
+              receivedAtMs,
+            );
           });
         });
         // Saving on the return to the foreground clears a full-disk error once space is freed.
@@ -121,6 +142,9 @@ export function createRecordingStore(dependencies: Dependencies): RecordingStore
           if (isErasing && ownerId !== null) void eraseOwner(ownerId);
           if (ownerId !== previous.ownerId) void changeOwner(previous.ownerId, ownerId);
         });
+        records.plan.subscribe(refreshTarget);
+        records.customRoute.subscribe(refreshTarget);
+        set({ progressByPlanId: (await storage.read(PROGRESS_STORAGE_KEY, progressSchema)) ?? {} });
         await runExclusive(operations.restore);
       },
 

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { ActivityStatRow } from '@/components/activities/activity-stat-row';
 import { AppText } from '@/components/ui/app-text';
@@ -12,9 +13,12 @@ import { ModalSheet } from '@/components/ui/modal-sheet';
 import { Pill } from '@/components/ui/pill';
 import { spacing } from '@/constants/theme';
 import type { Activity } from '@/lib/records/record-types';
+import { useStores } from '@/stores/stores-context';
 import { useFormatter } from '@/stores/use-formatter';
 import { useRecord } from '@/stores/use-records';
 import { useRoute } from '@/stores/use-routes';
+
+const PLAN_END_TOLERANCE_KM = 0.5;
 
 interface SummarySheetProps {
   /** The sheet is open while this names an activity. */
@@ -58,6 +62,26 @@ function SummaryCard({ activity }: { activity: Activity }): ReactElement {
   );
 }
 
+/** For a hiker at the plan's end whose tracked distance is too short to complete it. */
+function MarkDoneButton({ planId }: { planId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const { recording, plans } = useStores();
+  const plan = useRecord('plan', planId);
+  const isDone = useRecord('planStatus', planId)?.status === 'done';
+  const fraction = useStore(recording, (state) => state.progressByPlanId[planId] ?? 0);
+  if (!plan || isDone || (1 - fraction) * plan.sectionDistanceKm > PLAN_END_TOLERANCE_KM)
+    return null;
+
+  return (
+    <Button
+      variant="secondary"
+      icon="flag-checkered"
+      label={t('navigation.summary.markDone')}
+      onPress={() => plans.getState().setPlanStatus(planId, 'done')}
+    />
+  );
+}
+
 export function SummarySheet({ activityId, onClose }: SummarySheetProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
@@ -76,6 +100,7 @@ export function SummarySheet({ activityId, onClose }: SummarySheetProps): ReactE
       footer={<Button label={t('navigation.summary.viewActivity')} onPress={openActivity} />}
     >
       {activity && <SummaryCard activity={activity} />}
+      {activity?.planId ? <MarkDoneButton planId={activity.planId} /> : null}
     </ModalSheet>
   );
 }

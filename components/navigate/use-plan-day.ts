@@ -17,6 +17,7 @@ export const NO_PLAN_ID = 'none';
 export function usePlanDay({ planId, stageIndex }: Partial<PlanDay>): PlanDay | null {
   const { records, recording } = useStores();
   const recordedDay = useStore(recording, (state) => state.recording?.planDay);
+  const progressByPlanId = useStore(recording, (state) => state.progressByPlanId);
   const statuses = useStore(records.planStatus, (state) => state.items);
   const plans = useRecords('plan');
   const activities = useRecords('activity');
@@ -30,6 +31,9 @@ export function usePlanDay({ planId, stageIndex }: Partial<PlanDay>): PlanDay | 
   if (plan.id === planId && stageIndex !== undefined && stageIndex in plan.stages) {
     return { planId, stageIndex };
   }
-  const trackedKm = getTrackedKm(plan.id, activities);
-  return { planId: plan.id, stageIndex: selectDefaultStageIndex(plan, trackedKm, today) };
+  const fraction = progressByPlanId[plan.id];
+  // The sum stands in when the plan was walked with another device.
+  const progressKm =
+    fraction === undefined ? getTrackedKm(plan.id, activities) : fraction * plan.sectionDistanceKm;
+  return { planId: plan.id, stageIndex: selectDefaultStageIndex(plan, progressKm, today) };
 }

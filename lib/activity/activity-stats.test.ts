@@ -60,6 +60,12 @@ describe('computeActivityStats', () => {
     expect(computeActivityStats(points)).toEqual({ distanceKm: 0, movingSec: 0, ascentM: 0 });
   });
 
+  it('counts no ascent for altitude noise at rest', () => {
+    const points = buildPoints(120, (index) => ({ routeKm: 0, altM: index % 2 ? 506 : 494 }));
+
+    expect(computeActivityStats(points).ascentM).toBe(0);
+  });
+
   it('ignores displacement under twice the accuracy', () => {
     const points = buildPoints(20, (index) => ({ routeKm: index % 2 ? 0.059 : 0, accM: 30 }));
 

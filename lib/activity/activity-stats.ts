@@ -39,10 +39,9 @@ export function accumulateStats(state: StatsState, point: TrackPoint): StatsStat
     return { ...state, anchor: point, ascent: { ...state.ascent, referenceAltM: point.altM } };
   }
 
-  const ascent = accumulateAscent(state.ascent, point.altM, RECORDED_ASCENT_THRESHOLD_M);
   const displacementM = getDistanceM(anchor, point);
   const thresholdM = Math.max(MIN_DISPLACEMENT_M, DISPLACEMENT_ACCURACY_FACTOR * (point.accM ?? 0));
-  if (displacementM < thresholdM) return ascent === state.ascent ? state : { ...state, ascent };
+  if (displacementM < thresholdM) return state;
 
   const elapsedSec = point.t === null || anchor.t === null ? 0 : (point.t - anchor.t) / 1000;
   const isMoving = elapsedSec > 0 && displacementM / elapsedSec >= MIN_MOVING_SPEED_M_PER_SEC;
@@ -50,7 +49,7 @@ export function accumulateStats(state: StatsState, point: TrackPoint): StatsStat
     anchor: point,
     distanceM: state.distanceM + displacementM,
     movingSec: state.movingSec + (isMoving ? elapsedSec : 0),
-    ascent,
+    ascent: accumulateAscent(state.ascent, point.altM, RECORDED_ASCENT_THRESHOLD_M),
   };
 }
 

@@ -1,20 +1,21 @@
 import type { Poi } from '@/lib/api/generated/types.gen';
 import { getDistanceM, type LatLon } from '@/lib/geo/geo-point';
+import type { NavigationTarget } from '@/lib/navigation/recorder';
 import type { ItineraryDay } from '@/lib/plan/itinerary';
 
 /** A stroll this far past tonight's stop does not begin the next day. */
 const STAGE_OVERRUN_KM = 0.5;
+const OUTLINE_STAGE_OVERRUN_KM = 1;
 const STOP_ZONE_MARGIN_M = 100;
 
 /** Returns the chosen day, or a later one once the hiker has walked on past its end. */
 export function getCurrentDay(
-  days: readonly ItineraryDay[],
-  chosenStageIndex: number,
+  { planRoute, days, stageIndex: chosenStageIndex }: NavigationTarget,
   routeKm: number,
 ): ItineraryDay {
+  const overrunKm = planRoute.lineToleranceM > 0 ? OUTLINE_STAGE_OVERRUN_KM : STAGE_OVERRUN_KM;
   const currentDay = days.find(
-    ({ stage, stageIndex }) =>
-      stageIndex >= chosenStageIndex && routeKm <= stage.endKm + STAGE_OVERRUN_KM,
+    ({ stage, stageIndex }) => stageIndex >= chosenStageIndex && routeKm <= stage.endKm + overrunKm,
   );
   return currentDay ?? days[days.length - 1];
 }

@@ -30,9 +30,9 @@ export function selectDefaultPlan(
 }
 
 /** Returns the stage of `today`, or outside the plan's dates the first stage not yet walked. */
-export function selectDefaultStageIndex(plan: Plan, trackedKm: number, today: string): number {
+export function selectDefaultStageIndex(plan: Plan, progressKm: number, today: string): number {
   const unwalkedIndex = plan.stages.findIndex(
-    ({ startKm, endKm }) => trackedKm < (startKm + endKm) / 2,
+    ({ startKm, endKm }) => progressKm < (startKm + endKm) / 2,
   );
   return getStageIndexOnDate(plan, today) ?? Math.max(0, unwalkedIndex);
 }

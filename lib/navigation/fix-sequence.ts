@@ -6,6 +6,7 @@ import {
   type NavigationTarget,
   type RecorderState,
 } from '@/lib/navigation/recorder';
+import type { RouteProgress } from '@/lib/navigation/route-progress';
 
 /** 20 minutes at Android's 5 s interval. iOS does not reorder. */
 const MAX_REORDER_FIX_COUNT = 240;
@@ -28,6 +29,20 @@ export interface FixSequence {
 
 export function createFixSequence(state: RecorderState): FixSequence {
   return { state, history: [] };
+}
+
+/** Also replaces it in the history, so that a late fix is not matched from an outdated value. */
+export function replaceProgress(
+  { state, history }: FixSequence,
+  progress: RouteProgress,
+): FixSequence {
+  return {
+    state: { ...state, progress },
+    history: history.map((entry) => ({
+      ...entry,
+      previousState: { ...entry.previousState, progress },
+    })),
+  };
 }
 
 /** A live fix precedes fixes that now lie in the future: the clock was set back. */

@@ -94,3 +94,22 @@ describe('computeGuidance', () => {
     });
   });
 });
+
+describe('computeGuidance on an outline', () => {
+  const target = buildTarget({ route: buildLoadedRoute({ lineToleranceM: 1000 }) });
+
+  it('never gives less than the straight distance to the stop', () => {
+    expect(getGuidance(15, { target, offsetM: 550 }).remainingKm).toBeCloseTo(0.55, 3);
+  });
+
+  it.each([
+    [140, true],
+    [160, false],
+  ])('%d m from the stop, isDayFinished is %s', (offsetM, expected) => {
+    expect(getGuidance(15, { target, offsetM }).isDayFinished).toBe(expected);
+  });
+
+  it('keeps the day when the position projects 900 m past its end', () => {
+    expect(getGuidance(15.9, { target }).day.dayNumber).toBe(1);
+  });
+});

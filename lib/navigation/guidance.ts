@@ -11,6 +11,8 @@ import type { PlanRoute } from '@/lib/plan/plan-route';
 import { estimateWalkingSec } from '@/lib/plan/walking-time';
 
 const ARRIVAL_DISTANCE_KM = 0.05;
+/** An outline's named points can lie this far from the real path. */
+const OUTLINE_ARRIVAL_DISTANCE_KM = 0.15;
 
 export interface UpcomingPoi {
   poi: Poi;
@@ -49,35 +51,44 @@ function findNextPoi(planRoute: PlanRoute, routeKm: number, type: PoiType): Upco
   return { poi, distanceKm: poi.routeKm - routeKm + detourKm };
 }
 
-/** What is left of the walk from the line to a stop that lies beside it. */
-function getRemainingDetourKm(planRoute: PlanRoute, stop: Poi, position: LatLon): number {
-  return Math.min(getDetourM(stop, planRoute.lineToleranceM), getDistanceM(position, stop)) / 1000;
+function getRemainingKm(
+  { lineToleranceM }: PlanRoute,
+  { stage, overnightPoi }: ItineraryDay,
+  routeKm: number,
+  position: LatLon | null,
+): number {
+  const lineKm = Math.max(0, stage.endKm - routeKm);
+  if (overnightPoi === null || position === null) return lineKm;
+
+  const directKm = getDistanceM(position, overnightPoi) / 1000;
+  const pathKm = lineKm + Math.min(getDetourM(overnightPoi, lineToleranceM) / 1000, directKm);
+  // A position well to the side of an outline can project onto the stop.
+  return lineToleranceM > 0 ? Math.max(pathKm, directKm) : pathKm;
 }
 
 /** True also after a shortcut to the stop, but not on the morning of a day that starts there. */
 function hasReachedStop(
   { stage, overnightPoi }: ItineraryDay,
   { routeKm, position }: GuidanceInput,
+  arrivalKm: number,
 ): boolean {
   if (overnightPoi === null || position === null) return false;
   const isPastHalfway = routeKm > (stage.startKm + stage.endKm) / 2;
-  return isPastHalfway && getDistanceM(position, overnightPoi) / 1000 <= ARRIVAL_DISTANCE_KM;
+  return isPastHalfway && getDistanceM(position, overnightPoi) / 1000 <= arrivalKm;
 }
 
-export function computeGuidance(
-  { planRoute, days, stageIndex }: NavigationTarget,
-  input: GuidanceInput,
-): Guidance {
+export function computeGuidance(target: NavigationTarget, input: GuidanceInput): Guidance {
   const { position, fitness, nowMs } = input;
-  const day = getCurrentDay(days, stageIndex, input.routeKm);
+  const { planRoute } = target;
+  const arrivalKm =
+    planRoute.lineToleranceM > 0 ? OUTLINE_ARRIVAL_DISTANCE_KM : ARRIVAL_DISTANCE_KM;
+  const day = getCurrentDay(target, input.routeKm);
   const { endKm } = day.stage;
-  const routeKm = hasReachedStop(day, input) ? endKm : input.routeKm;
-  const stop = day.overnightPoi;
-  const detourKm = stop && position ? getRemainingDetourKm(planRoute, stop, position) : 0;
-  const remainingKm = Math.max(0, endKm - routeKm) + detourKm;
+  const routeKm = hasReachedStop(day, input, arrivalKm) ? endKm : input.routeKm;
+  const remainingKm = getRemainingKm(planRoute, day, routeKm, position);
   const elevationChange = getElevationChange(planRoute.line, routeKm, endKm);
   const remainingSec = estimateWalkingSec({ distanceKm: remainingKm, ...elevationChange }, fitness);
-  const isDayFinished = remainingKm <= ARRIVAL_DISTANCE_KM;
+  const isDayFinished = remainingKm <= arrivalKm;
 
   const endPoint = getPointAtKm(planRoute.line, endKm);
   const sunsetMs = getTimes(new Date(nowMs), endPoint.lat, endPoint.lon).sunset?.getTime() ?? null;

@@ -14,8 +14,11 @@ import { getNoticeBeforeStart, getNoticeWhileRecording } from './navigation-noti
 
 const route = buildLoadedRoute({ pois: [buildPoi({ routeKm: 15, distanceFromLineM: 600 })] });
 
-function getNotice(fixes, { stageIndex = 0, hasAlerts = true, silenceSec = 0 } = {}) {
-  const target = buildTarget({ route, stageIndex });
+function getNotice(
+  fixes,
+  { stageIndex = 0, hasAlerts = true, silenceSec = 0, lineToleranceM = 0 } = {},
+) {
+  const target = buildTarget({ route: { ...route, lineToleranceM }, stageIndex });
   const sequence = replayFixes(fixes, target);
   const nowMs = START_MS + silenceSec * 1000;
   const guidance = computeGuidance(target, {
@@ -73,6 +76,15 @@ describe('getNoticeWhileRecording', () => {
     expect(getNotice([buildFix({ routeKm: 15, offsetM: 200 })])).toMatchObject({
       kind: 'approachingStop',
       course: buildCourse(400, 'east'),
+    });
+  });
+
+  it('points to tonight’s hut from 1 km away on an outline', () => {
+    const fixes = [buildFix({ routeKm: 15, offsetM: -300 })];
+
+    expect(getNotice(fixes, { lineToleranceM: 1000 })).toMatchObject({
+      kind: 'approachingStop',
+      course: buildCourse(900, 'east'),
     });
   });
 

@@ -10,6 +10,8 @@ import type { ItineraryDay } from '@/lib/plan/itinerary';
 import type { PlanRoute } from '@/lib/plan/plan-route';
 
 const SIGNAL_TIMEOUT_MS = 60_000;
+/** An outline does not show the way to the stop, so its direction appears from further away. */
+const OUTLINE_APPROACH_KM = 1;
 
 /** The one message that Navigate shows over the map. */
 export type NavigationNotice =
@@ -53,10 +55,20 @@ function getRouteNotice(
   if (stop === null && status === 'offRoute')
     return hasAlerts ? { kind: 'offRoute', course } : null;
   if (isDayFinished) return { kind: 'dayFinished', day };
+
+  const isOutlineApproach =
+    planRoute.lineToleranceM > 0 && guidance.remainingKm <= OUTLINE_APPROACH_KM;
+  const { overnightPoi } = day;
+  if (overnightPoi && (stop === overnightPoi || isOutlineApproach)) {
+    return {
+      kind: 'approachingStop',
+      stop: overnightPoi,
+      course: getCourse(position, overnightPoi),
+    };
+  }
   if (stop === null) return null;
 
   const stopCourse = getCourse(position, stop);
-  if (stop === day.overnightPoi) return { kind: 'approachingStop', stop, course: stopCourse };
   const isOnPath = course.distanceM - planRoute.lineToleranceM <= ON_ROUTE_THRESHOLD_M;
   return isOnPath ? null : { kind: 'leavingStop', stop, stopCourse, course };
 }

@@ -20,19 +20,24 @@ export function formatDayTitle({ dayNumber, toName }: ItineraryDay, t: TFunction
   return t('navigation.dayTitle', { number: dayNumber, name: toName });
 }
 
-/** "Day 3 to Stone Pass Hut", or without a plan "Morning hike". */
-export function formatActivityName(
-  day: ItineraryDay | null,
-  startedAt: Date,
+/** "Morning hike" */
+export function formatFreeActivityName(startedAt: Date, t: TFunction): string {
+  if (startedAt.getHours() < AFTERNOON_START_HOUR) return t('navigation.activityName.morning');
+  if (startedAt.getHours() < EVENING_START_HOUR) return t('navigation.activityName.afternoon');
+  return t('navigation.activityName.evening');
+}
+
+/** "Day 3 to Stone Pass Hut", "Days 1–3 to Stone Pass Hut" */
+export function formatPlanActivityName(
+  firstDayNumber: number,
+  { dayNumber, toName }: ItineraryDay,
   t: TFunction,
 ): string {
-  if (day === null) {
-    if (startedAt.getHours() < AFTERNOON_START_HOUR) return t('navigation.activityName.morning');
-    if (startedAt.getHours() < EVENING_START_HOUR) return t('navigation.activityName.afternoon');
-    return t('navigation.activityName.evening');
-  }
-  const shortName = t('common.dayNumber', { number: day.dayNumber });
-  if (day.toName === null) return shortName;
-  const name = t('navigation.activityName.day', { number: day.dayNumber, name: day.toName });
-  return name.length <= MAX_ACTIVITY_NAME_LENGTH ? name : shortName;
+  const days =
+    firstDayNumber < dayNumber
+      ? t('planner.dayRange', { first: firstDayNumber, last: dayNumber })
+      : t('common.dayNumber', { number: dayNumber });
+  if (toName === null) return days;
+  const name = t('navigation.activityName.days', { days, name: toName });
+  return name.length <= MAX_ACTIVITY_NAME_LENGTH ? name : days;
 }

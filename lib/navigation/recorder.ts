@@ -54,7 +54,7 @@ export function applyFix(
 
     const update = advanceProgress(target.planRoute, progress, acceptedFix);
     progress = update.progress;
-    const day = getCurrentDay(target.days, target.stageIndex, progress.routeKm);
+    const day = getCurrentDay(target, progress.routeKm);
     const isNearStop = findNearbyStop(day, acceptedFix) !== null;
     offRoute = advanceOffRoute(offRoute, update.pathDistanceM, isNearStop);
   }

@@ -14,10 +14,10 @@ const SWITCHBACKS = buildLineThrough(
   range(10).flatMap((leg) => (leg % 2 ? [200, 0] : [0, 200]).map((eastM) => [leg * 0.03, eastM])),
 );
 
-function trackRouteKms(line, positions, { startKm = 0, isLoop = false } = {}) {
+function trackRouteKms(line, positions, { startKm = 0, isLoop = false, lineToleranceM = 0 } = {}) {
   let progress = createProgress(startKm);
   return positions.map((position) => {
-    const route = { line, lineToleranceM: 0, isLoop };
+    const route = { line, lineToleranceM, isLoop };
     progress = advanceProgress(route, progress, getRoutePosition(...position)).progress;
     return progress.routeKm;
   });
@@ -100,6 +100,27 @@ describe('advanceProgress', () => {
 
     expect(trackRouteKms(LOOP, positions, { isLoop: true })).toEqual([0, 0, 0]);
   });
+
+  it('stays at the end of a loop when the hiker passes its finish', () => {
+    const routeKms = trackRouteKms(LOOP, [[0, 10], [0.15]], { startKm: 9.9, isLoop: true });
+
+    expect(routeKms.at(-1)).toBeCloseTo(9.99, 2);
+  });
+
+  it.each([
+    [1.4, 1.4],
+    [1.2, 8.8],
+  ])(
+    'on an outline with 500 m of tolerance, going back from km 2 to %d gives km %d',
+    (toKm, expectedKm) => {
+      const positions = [...buildWalk(0, 2), ...buildWalk(2, toKm)];
+
+      expect(trackRouteKms(OUT_AND_BACK, positions, { lineToleranceM: 500 }).at(-1)).toBeCloseTo(
+        expectedKm,
+        3,
+      );
+    },
+  );
 
   it('ignores a distant part of the route while off the path', () => {
     expect(trackRouteKms(LOOP, [[1, 3000]])).toEqual([0]);

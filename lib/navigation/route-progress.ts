@@ -18,6 +18,8 @@ const MAX_OFF_PATH_STEP_KM = 0.5;
 const MAX_LOOP_APPROACH_KM = 3;
 const MAX_LOOP_APPROACH_FRACTION = 0.1;
 
+type TrackedRoute = Pick<PlanRoute, 'line' | 'lineToleranceM' | 'isLoop'>;
+
 export interface RouteProgress {
   routeKm: number;
   /** The highest `routeKm` on the current leg; null until the first fix on the path. */
@@ -53,13 +55,15 @@ function findOppositeLegKm(line: RouteLine, position: LatLon, routeKm: number): 
 }
 
 function followPath(
-  line: RouteLine,
+  { line, lineToleranceM }: TrackedRoute,
   progress: RouteProgress,
   position: LatLon,
   routeKm: number,
 ): RouteProgress {
   const furthestKm = Math.max(progress.furthestKm ?? routeKm, routeKm);
-  if (furthestKm - routeKm < LEG_SWITCH_RETREAT_KM) return { routeKm, furthestKm };
+  // A bend of the real path projects backward onto an outline, by up to its tolerance.
+  const minRetreatKm = LEG_SWITCH_RETREAT_KM + lineToleranceM / 1000;
+  if (furthestKm - routeKm < minRetreatKm) return { routeKm, furthestKm };
 
   const oppositeKm = findOppositeLegKm(line, position, routeKm);
   if (oppositeKm === null) return { routeKm, furthestKm };
@@ -67,20 +71,21 @@ function followPath(
 }
 
 export function advanceProgress(
-  { line, lineToleranceM, isLoop }: Pick<PlanRoute, 'line' | 'lineToleranceM' | 'isLoop'>,
+  route: TrackedRoute,
   progress: RouteProgress,
   position: LatLon,
 ): ProgressUpdate {
+  const { line, lineToleranceM, isLoop } = route;
   const { routeKm, crossTrackDistanceM } = matchPosition(line, position, progress.routeKm);
   const pathDistanceM = Math.max(0, crossTrackDistanceM - lineToleranceM);
   const stepKm = routeKm - progress.routeKm;
 
-  // The hiker is approaching the start of a loop along its closing leg.
+  // The hiker approaches a loop's start along its last leg, or passes its finish onto the first.
   const approachKm = Math.min(MAX_LOOP_APPROACH_KM, line.distanceKm * MAX_LOOP_APPROACH_FRACTION);
-  if (isLoop && stepKm > line.distanceKm - approachKm) return { progress, pathDistanceM };
+  if (isLoop && Math.abs(stepKm) > line.distanceKm - approachKm) return { progress, pathDistanceM };
 
   if (pathDistanceM <= OFF_ROUTE_THRESHOLD_M) {
-    return { progress: followPath(line, progress, position, routeKm), pathDistanceM };
+    return { progress: followPath(route, progress, position, routeKm), pathDistanceM };
   }
 
   // Away from the path, the nearest segment may belong to any day of the trek.

@@ -3,7 +3,7 @@ import { i18n } from '@/lib/i18n/i18n';
 import { getCourseToLine } from '@/lib/navigation/compass';
 import { createFixSequence, insertFixes } from '@/lib/navigation/fix-sequence';
 import type { LocationFix } from '@/lib/navigation/location-fix';
-import { formatActivityName } from '@/lib/navigation/navigation-text';
+import { formatFreeActivityName, formatPlanActivityName } from '@/lib/navigation/navigation-text';
 import {
   restartRecorder,
   type NavigationTarget,
@@ -16,7 +16,8 @@ import { getPreferences } from '@/stores/get-preferences';
 import type { PlansStore } from '@/stores/plans-store';
 import type { RecordStores } from '@/stores/records/record-stores';
 
-import { createRecording, type PlanDay, type Recording } from './recording';
+import { createRecording, type PlanDay, type Recording, type StoredRecording } from './recording';
+import { advanceDayAfterNight, applyTarget } from './recording-day';
 import { createRecordingNotifications } from './recording-notifications';
 import type { RecordingStorage } from './recording-storage';
 import { saveActivity } from './save-activity';
@@ -35,6 +36,8 @@ export interface RecordingOperations {
   start(planDay: PlanDay | null): Promise<boolean>;
   resume(recording: Recording): Promise<boolean>;
   applyFixes(recording: Recording, fixes: LocationFix[], receivedAtMs: number): Promise<void>;
+  /** Applies and saves any change of the plan or its route. */
+  refreshTarget(recording: Recording): Promise<Recording>;
   save(recording: Recording): Promise<Recording>;
   pause(recording: Recording): Promise<Recording>;
   stop(recording: Recording): Promise<StopResult>;
@@ -50,6 +53,7 @@ interface Dependencies {
   recordingStorage: RecordingStorage;
   loadTarget: TargetLoader;
   setRecording(recording: Recording | null): void;
+  savePlanProgress(planId: string, fraction: number): Promise<void>;
 }
 
 export function createRecordingOperations(dependencies: Dependencies): RecordingOperations {
@@ -85,26 +89,30 @@ export function createRecordingOperations(dependencies: Dependencies): Recording
     return savedRecording;
   }
 
+  async function refreshTarget(recording: Recording): Promise<Recording> {
+    const updatedRecording = applyTarget(recording, await loadTarget(recording.planDay));
+    return updatedRecording === recording ? recording : save(updatedRecording);
+  }
+
   async function start(planDay: PlanDay | null): Promise<boolean> {
     const { ownerId } = records.owner.getState();
     const target = await loadTarget(planDay);
     if (!(await startTracking())) return false;
 
     const day = target && target.days[target.stageIndex];
-    await save(
-      createRecording(
-        {
-          id: services.createId(),
-          ownerId,
-          status: 'recording',
-          name: formatActivityName(day, new Date(), i18n.t),
-          planDay,
-          hasAlerts: entitlement.getState().isPremium,
-          progress: createProgress(day?.stage.startKm ?? 0),
-        },
-        createLiveTrack([]),
-      ),
-    );
+    const storedRecording: StoredRecording = {
+      id: services.createId(),
+      ownerId,
+      status: 'recording',
+      name: day
+        ? formatPlanActivityName(day.dayNumber, day, i18n.t)
+        : formatFreeActivityName(new Date(), i18n.t),
+      planDay,
+      firstDayNumber: day?.dayNumber ?? 1,
+      hasAlerts: entitlement.getState().isPremium,
+      progress: createProgress(day?.stage.startKm ?? 0),
+    };
+    await save({ ...createRecording(storedRecording, createLiveTrack([])), target });
     if (planDay) await plans.getState().setPlanStatus(planDay.planId, 'active');
     return true;
   }
@@ -112,7 +120,12 @@ export function createRecordingOperations(dependencies: Dependencies): Recording
   async function resume(recording: Recording): Promise<boolean> {
     if (!(await startTracking())) return false;
     const sequence = createFixSequence(restartRecorder(recording.sequence.state));
-    await save({ ...recording, status: 'recording', sequence, lastSignalAtMs: Date.now() });
+    await save({
+      ...advanceDayAfterNight(recording, Date.now()),
+      status: 'recording',
+      sequence,
+      lastSignalAtMs: Date.now(),
+    });
     await notifications.dismissAlerts();
     return true;
   }
@@ -135,7 +148,7 @@ export function createRecordingOperations(dependencies: Dependencies): Recording
     fixes: LocationFix[],
     receivedAtMs: number,
   ): Promise<void> {
-    const target = await loadTarget(recording.planDay);
+    const { target } = recording;
     const sequence = insertFixes(recording.sequence, fixes, target, receivedAtMs);
     // A purchase takes effect at once, and an expiry only at Stop.
     const hasAlerts = recording.hasAlerts || entitlement.getState().isPremium;
@@ -180,20 +193,20 @@ export function createRecordingOperations(dependencies: Dependencies): Recording
   async function restore(): Promise<void> {
     const recordings = await recordingStorage.loadRecordings(records.owner.getState().ownerId);
     for (const recording of recordings) {
-      if (recording.status === 'stopped') await stop(recording);
+      if (recording.status === 'stopped') await stop(await refreshTarget(recording));
     }
 
     const openRecording = recordings.find(({ status }) => status !== 'stopped');
     if (openRecording?.status === 'recording') {
       if (!services.appState.isForeground()) await notifications.showInterruption();
-      await save({ ...openRecording, status: 'interrupted' });
+      await refreshTarget(await save({ ...openRecording, status: 'interrupted' }));
     } else if (openRecording) {
-      await save(openRecording);
+      await refreshTarget(await save(openRecording));
     }
     // The task's registration outlives the process. It is stopped last, because it may be all
     // that keeps a background launch alive.
     await stopTracking();
   }
 
-  return { start, resume, applyFixes, save, pause, stop, restore };
+  return { start, resume, applyFixes, refreshTarget, save, pause, stop, restore };
 }

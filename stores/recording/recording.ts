@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { LiveTrack } from '@/lib/activity/live-track';
 import { createFixSequence, type FixSequence } from '@/lib/navigation/fix-sequence';
-import { createRecorderState } from '@/lib/navigation/recorder';
+import { createRecorderState, type NavigationTarget } from '@/lib/navigation/recorder';
 
 export const storedRecordingSchema = z.object({
   /** Also the id of the track and of the activity that the recording becomes. */
@@ -16,6 +16,8 @@ export const storedRecordingSchema = z.object({
   status: z.enum(['recording', 'paused', 'interrupted', 'stopped']),
   name: z.string(),
   planDay: z.object({ planId: z.string(), stageIndex: z.int().nonnegative() }).nullable(),
+  /** The plan's day number at Start; 1 without a plan. */
+  firstDayNumber: z.int().positive(),
   hasAlerts: z.boolean(),
   progress: z.object({ routeKm: z.number(), furthestKm: z.number().nullable() }),
 });
@@ -25,6 +27,8 @@ export type PlanDay = NonNullable<StoredRecording['planDay']>;
 
 /** An activity that is not finished yet. */
 export interface Recording extends Omit<StoredRecording, 'progress'> {
+  /** The version of the plan that `planDay` and the progress refer to. */
+  target: NavigationTarget | null;
   sequence: FixSequence;
   /** The version of the track that is on disk. */
   savedTrack: LiveTrack;
@@ -39,6 +43,7 @@ export function createRecording(
 ): Recording {
   return {
     ...storedFields,
+    target: null,
     sequence: createFixSequence(createRecorderState(savedTrack, progress)),
     savedTrack,
     hasSaveError: false,

@@ -122,10 +122,11 @@ export const navigation = {
   summary: {
     title: 'Hike saved',
     planDone: 'Trek completed',
+    markDone: 'Mark trek as done',
     viewActivity: 'View activity',
   },
   activityName: {
-    day: 'Day {{number}} to {{name}}',
+    days: '{{days}} to {{name}}',
     morning: 'Morning hike',
     afternoon: 'Afternoon hike',
     evening: 'Evening hike',

@@ -126,10 +126,11 @@ export const navigation: typeof english = {
   summary: {
     title: 'Randonnée enregistrée',
     planDone: 'Trek terminé',
+    markDone: 'Marquer le trek comme terminé',
     viewActivity: 'Voir l’activité',
   },
   activityName: {
-    day: 'Jour {{number}} vers {{name}}',
+    days: '{{days}} vers {{name}}',
     morning: 'Randonnée du matin',
     afternoon: 'Randonnée de l’après-midi',
     evening: 'Randonnée du soir',
