@@ -121,3 +121,22 @@ it('warns about lodging that is closed in the month of its night', async () => {
 
   expect(await screen.findByText('Closed in Oct')).toBeOnTheScreen();
 });
+
+describe('sleeping altitude', () => {
+  const routeOptions = { pois: [], getAltitudeM: (km: number) => 2950 + 30 * km };
+
+  it('marks a night that is too high too soon', async () => {
+    await renderPlanner({ routeOptions: { ...routeOptions, stageEndKms: [30, 45] } });
+
+    expect(await screen.findByText('Too high too soon: 3,850 m')).toBeOnTheScreen();
+  });
+
+  it('warns before a shorter plan is saved', async () => {
+    await renderPlanner({ routeOptions });
+
+    await pressByRole('button', /^Number of days:/);
+    await pressByRole('button', /Decrease/);
+
+    expect(screen.getByText(/^Night 1 is at 3,625 m/)).toBeOnTheScreen();
+  });
+});

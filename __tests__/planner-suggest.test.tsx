@@ -1,6 +1,7 @@
-import { screen, within } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, screen, within } from 'expo-router/testing-library';
 
-import { buildBooking, getEndKms } from '@/__tests__/support/plan-factories';
+import { buildBooking, getEndKms, PLAN_ID } from '@/__tests__/support/plan-factories';
 import { enterText, pressByRole, renderPlanner } from '@/__tests__/support/render-planner';
 import { buildPoi } from '@/__tests__/support/route-factories';
 
@@ -67,6 +68,17 @@ describe('Suggest', () => {
 
     const markedNight = screen.getByRole('button', { name: 'Booking kept' });
     expect(within(markedNight).getByText('Hut 10')).toBeOnTheScreen();
+  });
+
+  it('keeps its marks when the planner is opened again', async () => {
+    await renderPlanner(AUGUST_PLAN);
+    await pressByRole('button', 'Suggest');
+    await pressByRole('button', 'Keep');
+
+    await pressByRole('button', 'Back');
+    act(() => router.push(`/plan/${PLAN_ID}`));
+
+    expect(await screen.findByText('No open lodging found')).toBeOnTheScreen();
   });
 
   it('removes a mark when the date of its night changes', async () => {

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { PlanData, PlanStatusData } from '@/lib/api/generated/types.gen';
 import type { LoadedRoute } from '@/lib/catalog/loaded-route';
 import { createPlanData } from '@/lib/plan/create-plan';
+import type { Suggestion } from '@/lib/plan/suggest-stops';
 import type { Plan } from '@/lib/records/record-types';
 import type { DeviceServices } from '@/services/device-services';
 
@@ -19,9 +20,12 @@ interface UndoHistory {
 
 export interface PlansState {
   undoHistories: Record<string, UndoHistory | undefined>;
+  /** The last result of Suggest by plan id, whose marks the nights show. Not persisted. */
+  suggestions: Record<string, Suggestion | undefined>;
   createPlan(route: LoadedRoute): Promise<string>;
   /** Saves the result of a hiker's edit. Resolves to false if the plan is gone or the write fails. */
   savePlan(id: string, plan: PlanData): Promise<boolean>;
+  applySuggestion(id: string, suggestion: Suggestion): Promise<void>;
   undoEdit(id: string): Promise<boolean>;
   setPlanStatus(id: string, status: PlanStatusData['status']): Promise<boolean>;
   /** Also deletes the plan's status and checklist. Its activities stay. */
@@ -56,6 +60,7 @@ export function createPlansStore({ services, records }: PlansDependencies): Plan
 
     return {
       undoHistories: {},
+      suggestions: {},
 
       async createPlan(route) {
         const id = services.createId();
@@ -69,6 +74,11 @@ export function createPlansStore({ services, records }: PlansDependencies): Plan
         if (!previousPlan) return false;
         const snapshots = [...getUndoSnapshots(get(), previousPlan), previousPlan];
         return writePlan(id, { ...plan, isEdited: true }, snapshots.slice(-MAX_UNDO_COUNT));
+      },
+
+      async applySuggestion(id, suggestion) {
+        set({ suggestions: { ...get().suggestions, [id]: suggestion } });
+        if (suggestion.outcomes.includes('moved')) await get().savePlan(id, suggestion.plan);
       },
 
       async undoEdit(id) {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ChecklistSection } from '@/components/checklist/checklist-section';
+import { AltitudeBanner } from '@/components/planner/altitude-banner';
 import { NightList } from '@/components/planner/nights/night-list';
 import { PreparationList } from '@/components/planner/preparation-list';
 import { StageList, type StageListProps } from '@/components/planner/stages/stage-list';
@@ -19,7 +20,7 @@ function appendProgress(label: string, completeCount: number, totalCount: number
 
 export function PlannerTabs({ scrollRef, ...listProps }: StageListProps): ReactElement {
   const { t } = useTranslation();
-  const { plan } = listProps.loadedPlan;
+  const { plan, days } = listProps.loadedPlan;
   const [tab, setTab] = useState<PlannerTab>('stages');
   const checklistItems = useChecklist(plan.id);
   const doneCount = checklistItems.filter((item) => item.done).length;
@@ -45,6 +46,7 @@ export function PlannerTabs({ scrollRef, ...listProps }: StageListProps): ReactE
         value={tab}
         onChange={setTab}
       />
+      {tab !== 'checklist' && <AltitudeBanner days={days} />}
       {tab === 'stages' && (
         <>
           <StageList {...listProps} scrollRef={scrollRef} />

@@ -105,6 +105,17 @@ test('suggest', async ({ page }) => {
   await captureScreen(page, 'planner-suggest-closed');
 });
 
+test('altitude', async ({ page }) => {
+  await openPlanner(page, {}, 'Everest Base Camp');
+  await openSetting(page, 'Number of days');
+  for (let count = 0; count < 3; count++) await pressButton(page, /Decrease/);
+  await captureScreen(page, 'planner-altitude-preview');
+  await pressButton(page, 'Save');
+  await expandSheet(page);
+  await page.getByRole('tab', { name: 'Nights' }).click();
+  await captureScreen(page, 'planner-altitude');
+});
+
 test('states', async ({ page }) => {
   const title = 'All the way round Mont Blanc with the whole family, at last';
   await openPlanner(page, { title }, 'Tour du Mont Blanc');

@@ -7,7 +7,7 @@ import {
   getAppliedPlan,
   getEndKms,
 } from '@/__tests__/support/plan-factories';
-import { buildLoadedRoute, buildPoi } from '@/__tests__/support/route-factories';
+import { buildLoadedRoute, buildPoi, getRoutePosition } from '@/__tests__/support/route-factories';
 import { setStageCount } from '@/lib/plan/day-count';
 import { refuseEdit } from '@/lib/plan/edit-result';
 import { getTotalDayCount } from '@/lib/plan/plan-dates';
@@ -35,6 +35,20 @@ describe('setStageCount', () => {
     const plan = buildPlan({ route, stageOverrides: { 0: { booking: buildBooking() } } });
 
     expect(getEndKms(getAppliedPlan(setStageCount(plan, route, 2, createId)))).toEqual([15, 45]);
+  });
+
+  it('keeps both nights around a round-trip day', () => {
+    const stops = [
+      { routeKm: 12 },
+      { routeKm: 16, ...getRoutePosition(12) },
+      { routeKm: 23 },
+      { routeKm: 33 },
+    ];
+    const highRoute = buildLoadedRoute({ stageEndKms: [12, 16, 45], pois: stops.map(buildPoi) });
+
+    const result = setStageCount(buildPlan({ route: highRoute }), highRoute, 4, createId);
+
+    expect(getEndKms(getAppliedPlan(result))).toEqual([12, 16, 33, 45]);
   });
 
   it('keeps the rest days of removed nights', () => {

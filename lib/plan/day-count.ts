@@ -10,6 +10,7 @@ import {
 } from '@/lib/plan/plan-pois';
 import { createStage, hasOvernightStop } from '@/lib/plan/plan-stage';
 import { absorbRemovedNights, replaceStages } from '@/lib/plan/removed-nights';
+import { findRoundTripNights } from '@/lib/plan/round-trips';
 
 /** `stage` is an existing night to keep; otherwise a new night at `poiId`, if any. */
 type NightCandidate = BoundaryCandidate & { stage?: PlanStage; poiId?: string };
@@ -22,6 +23,7 @@ const PENALTIES = {
   existingStop: -0.01,
   annotatedStop: -0.2,
   bookingOnSameNight: -2,
+  roundTripNight: -2,
 };
 
 /** Where a night without a stop may fall, in targets from its evenly spaced kilometre. */
@@ -37,7 +39,7 @@ function getExistingNightPenalty(stage: PlanStage, isSameNight: boolean): number
 
 /**
  * Divides the plan into `stageCount` walking days of similar length. Nights prefer listed stops,
- * and above all those that the hiker has booked or annotated.
+ * and above all those that the hiker has booked or annotated and those around a round-trip day.
  */
 export function setStageCount(
   plan: PlanData,
@@ -54,6 +56,7 @@ export function setStageCount(
 
   const targetKm = plan.sectionDistanceKm / stageCount;
   const nights = plan.stages.slice(0, -1);
+  const roundTripNights = findRoundTripNights(plan.stages, source.pois);
 
   function createCandidate(km: number, penalty: number): BoundaryCandidate {
     return { km, minStageKm: MIN_STAGE_KM, maxStageKm: Infinity, penalty: penalty * targetKm ** 2 };
@@ -67,7 +70,9 @@ export function setStageCount(
     const evenKm = (stageIndex + 1) * targetKm;
     const existingNights = nights.flatMap((stage, index) => {
       if (Math.abs(stage.endKm - evenKm) > targetKm) return [];
-      const penalty = getExistingNightPenalty(stage, index === stageIndex);
+      const penalty = roundTripNights.has(index)
+        ? PENALTIES.roundTripNight
+        : getExistingNightPenalty(stage, index === stageIndex);
       return [{ ...createCandidate(stage.endKm, penalty), stage }];
     });
     const listedStops = findPoisInRange(source, {

@@ -1,10 +1,11 @@
 import type { Fitness, PlanData, PlanStage, Poi } from '@/lib/api/generated/types.gen';
-import { getElevationChange, type KmRange } from '@/lib/geo/line-queries';
+import { getAltitudeAtKm, getElevationChange, type KmRange } from '@/lib/geo/line-queries';
 import type { RouteLine } from '@/lib/geo/route-line';
 import { getBookingMismatch, type BookingMismatch } from '@/lib/plan/bookings';
 import { getDayOffsets, getStageDates, getStayMonths } from '@/lib/plan/plan-dates';
 import { findNearestPoi, findPoisInRange, getOpening } from '@/lib/plan/plan-pois';
 import type { PlanRoute } from '@/lib/plan/plan-route';
+import { findRapidAscents } from '@/lib/plan/sleeping-altitude';
 import {
   getLimitWarnings,
   getLongestWaterGapKm,
@@ -33,6 +34,8 @@ export interface ItineraryDay extends StageStats {
   longestWaterGapKm: number;
   /** The month (1–12) of the stay in which the overnight stop is closed. */
   closedMonth: number | null;
+  /** The night's altitude, when it is too high too soon. */
+  riskyAltitudeM: number | null;
   bookingMismatch: BookingMismatch | null;
 }
 
@@ -70,6 +73,11 @@ export function buildItinerary(
   const dates = getStageDates({ startDate: plan.startDate, stages });
   const firstPoi = poisById.get(plan.startPoiId) ?? findTerminusPoi(planRoute, 0);
   const finishPoi = planRoute.isLoop ? firstPoi : findTerminusPoi(planRoute, line.distanceKm);
+  const nights = stages.slice(0, -1).map(({ overnightPoiId, endKm, restDayCount }) => ({
+    altM: poisById.get(overnightPoiId)?.altM ?? getAltitudeAtKm(line, endKm),
+    restDayCount,
+  }));
+  const rapidAscents = findRapidAscents(nights);
 
   const days: ItineraryDay[] = [];
   stages.forEach((stage, stageIndex) => {
@@ -92,6 +100,7 @@ export function buildItinerary(
       limitWarnings: getLimitWarnings(stats, plan.maxDailyKm),
       longestWaterGapKm: getLongestWaterGapKm(planRoute, stage),
       closedMonth: isLastDay ? null : findClosedMonth(overnightPoi, date, stage),
+      riskyAltitudeM: rapidAscents[stageIndex] ? nights[stageIndex].altM : null,
       bookingMismatch: getBookingMismatch(stage, date),
     });
   });

@@ -51,6 +51,27 @@ describe('resolvePlan', () => {
     expect(plan.stages.map((stage) => stage.overnightPoiId)).toEqual(expectedPoiIds);
   });
 
+  it('keeps the stops of two nights that a new line brings together', () => {
+    const plan = resolvePlan(buildUpdatedRoute(30, [10, 9.9, 20]), buildPlan({ route }));
+
+    expect(plan.stages.slice(0, 2)).toMatchObject([
+      { endKm: 10, overnightPoiId: hut10.id },
+      { endKm: 11, overnightPoiId: hut20.id },
+    ]);
+  });
+
+  it('keeps a stop that comes within 1 km of the finish', () => {
+    const plan = resolvePlan(buildUpdatedRoute(30.4, [10, 20, 30]), buildPlan({ route }));
+
+    expect(plan.stages[2]).toMatchObject({ endKm: 29.4, overnightPoiId: hut30.id });
+  });
+
+  it('restores the stage ends of a plan saved on a line that is then removed', () => {
+    const savedPlan = resolvePlan(buildUpdatedRoute(30, [10, 10, 20]), buildPlan({ route }));
+
+    expect(resolvePlan(route, savedPlan)).toEqual(buildPlan({ route }));
+  });
+
   it('keeps a booking matched to its moved hut', () => {
     const booking = buildBooking({ poiId: hut10.id });
     const storedPlan = buildPlan({ route, stageOverrides: { 0: { booking } } });

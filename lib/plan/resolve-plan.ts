@@ -3,7 +3,7 @@ import { maxIndex, minIndex } from 'd3-array';
 import type { PlanData, PlanStage } from '@/lib/api/generated/types.gen';
 import type { LoadedRoute } from '@/lib/catalog/loaded-route';
 import { clamp, interpolateNumber } from '@/lib/math';
-import { getMaxStageCount, isSameKm, KM_EPSILON, MIN_STAGE_KM } from '@/lib/plan/plan-limits';
+import { getMaxStageCount, isSameKm, MIN_STAGE_KM } from '@/lib/plan/plan-limits';
 import { isWholeRoute, orientKm, toPlanKm, type PlanSection } from '@/lib/plan/plan-section';
 import { getStageDistanceKm, linkStages } from '@/lib/plan/plan-stage';
 
@@ -60,9 +60,21 @@ function removeExcessStages(stages: PlanStage[], distanceKm: number): PlanStage[
   return remainingStages;
 }
 
+/** Stops that a new line brings together, even in slightly the wrong order, are still in order. */
 function canPrecede(first: Anchor, second: Anchor): boolean {
-  const requiredKm = (second.stageIndex - first.stageIndex) * MIN_STAGE_KM;
-  return second.km - first.km >= requiredKm - KM_EPSILON;
+  return second.km >= first.km - MIN_STAGE_KM;
+}
+
+/** Returns all anchors from `start` to `end`, moved apart where a stage would be too short. */
+function spaceAnchors(start: Anchor, poiAnchors: Anchor[], end: Anchor): Anchor[] {
+  const anchors = [start];
+  for (const anchor of poiAnchors) {
+    const previous = anchors[anchors.length - 1];
+    const minKm = previous.km + (anchor.stageIndex - previous.stageIndex) * MIN_STAGE_KM;
+    const maxKm = end.km - (end.stageIndex - anchor.stageIndex) * MIN_STAGE_KM;
+    anchors.push({ ...anchor, km: clamp(anchor.km, minKm, maxKm) });
+  }
+  return [...anchors, end];
 }
 
 /** Longest increasing subsequence, so that one misplaced POI does not invalidate the others. */
@@ -120,7 +132,7 @@ export function resolvePlan<T extends PlanData>(route: LoadedRoute, plan: T): T 
     return canPrecede(start, anchor) && canPrecede(anchor, end) ? [anchor] : [];
   });
 
-  const anchors = [start, ...selectOrderedAnchors(poiAnchors), end];
+  const anchors = spaceAnchors(start, selectOrderedAnchors(poiAnchors), end);
   const resolvedStages = anchors
     .slice(1)
     .flatMap((anchor, index) => scaleStagesBetween(stages, anchors[index], anchor));

@@ -6,7 +6,12 @@ import {
   getEndKms,
   type PlanOptions,
 } from '@/__tests__/support/plan-factories';
-import { buildId, buildLoadedRoute, buildPoi } from '@/__tests__/support/route-factories';
+import {
+  buildId,
+  buildLoadedRoute,
+  buildPoi,
+  getRoutePosition,
+} from '@/__tests__/support/route-factories';
 import type { Poi } from '@/lib/api/generated/types.gen';
 import { refuseEdit } from '@/lib/plan/edit-result';
 import { suggestStops } from '@/lib/plan/suggest-stops';
@@ -83,6 +88,14 @@ describe('suggestStops', () => {
     const stageOverrides = { 0: { overnightPoiId: buildId(7) } };
 
     expect(getSuggestion([20, 40], pois, { stageOverrides }).outcomes).toEqual(['unchanged']);
+  });
+
+  it('keeps both nights around a round-trip day', () => {
+    const pois = [{ routeKm: 20 }, { routeKm: 26, ...getRoutePosition(20) }, { routeKm: 40 }];
+
+    const suggestion = getSuggestion([20, 26, 60], pois);
+
+    expect(suggestion).toEqual({ endKms: [20, 26, 60], outcomes: ['unchanged', 'stayKept'] });
   });
 
   it('never moves a booked night', () => {

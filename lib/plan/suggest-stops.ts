@@ -7,9 +7,10 @@ import { getStageDates, getStayMonths } from '@/lib/plan/plan-dates';
 import { isSameKm, MIN_STAGE_KM } from '@/lib/plan/plan-limits';
 import { findPoisInRange, getOpening, isLodgingPoi, type PoiSource } from '@/lib/plan/plan-pois';
 import { getStageDistanceKm, linkStages, relocateStageEnd } from '@/lib/plan/plan-stage';
+import { findRoundTripNights } from '@/lib/plan/round-trips';
 
 /** Why a night kept a stop that does not qualify. */
-export type SuggestionMark = 'noLodging' | 'bookingKept';
+export type SuggestionMark = 'noLodging' | 'bookingKept' | 'stayKept';
 export type NightOutcome = 'moved' | 'unchanged' | SuggestionMark;
 
 export interface Suggestion {
@@ -26,20 +27,23 @@ type StopCandidate = BoundaryCandidate & { poi: Poi | null };
 const MIN_TARGET_FRACTION = 0.7;
 const MAX_TARGET_FRACTION = 1.3;
 
-function getOutcome(stage: PlanStage, poi: Poi | null): NightOutcome {
-  if (poi === null) return stage.booking ? 'bookingKept' : 'noLodging';
-  return poi.id === stage.overnightPoiId ? 'unchanged' : 'moved';
+function getOutcome(stage: PlanStage, poi: Poi | null, isRoundTripNight: boolean): NightOutcome {
+  if (poi) return poi.id === stage.overnightPoiId ? 'unchanged' : 'moved';
+  if (stage.booking) return 'bookingKept';
+  return isRoundTripNight ? 'stayKept' : 'noLodging';
 }
 
 /**
  * Moves the nights to open lodging that balances the days: fewest nights without lodging first,
- * then the least squared deviation from the target. A night with a booking never moves.
+ * then the least squared deviation from the target. A night with a booking never moves, nor do
+ * the nights around a round-trip day.
  */
 export function suggestStops(plan: PlanData, source: PoiSource): Suggestion | RefusedEdit {
   if (plan.startDate === null) return refuseEdit('startDateRequired');
 
   const { stages, sectionDistanceKm } = plan;
   const dates = getStageDates(plan);
+  const roundTripNights = findRoundTripNights(stages, source.pois);
   const targetKm = sectionDistanceKm / stages.length;
   const minStageKm = Math.max(targetKm * MIN_TARGET_FRACTION, MIN_STAGE_KM);
   const maxStageKm = targetKm * MAX_TARGET_FRACTION;
@@ -61,6 +65,7 @@ export function suggestStops(plan: PlanData, source: PoiSource): Suggestion | Re
     const remainingStageCount = stages.length - 1 - stageIndex;
     if (remainingStageCount === 0) return candidates;
 
+    const canMove = stage.booking === null && !roundTripNights.has(stageIndex);
     const months = getStayMonths(dates[stageIndex], stage.restDayCount);
     const minEndKm = sectionDistanceKm - remainingStageCount * maxKeptStageKm;
     const endRange = {
@@ -71,21 +76,23 @@ export function suggestStops(plan: PlanData, source: PoiSource): Suggestion | Re
       if (!isLodgingPoi(poi) || getOpening(poi, months) !== 'open') continue;
       const candidate = { km: poi.routeKm, minStageKm, maxStageKm, penalty: 0, poi };
       // The present stop goes first, so that it wins over other lodging at the same kilometre.
-      if (poi.id === stage.overnightPoiId) candidates.unshift(candidate);
-      else if (stage.booking === null) candidates.push(candidate);
+      if (poi.id === stage.overnightPoiId) candidates.unshift({ ...candidate, km: stage.endKm });
+      else if (canMove) candidates.push(candidate);
     }
     return candidates;
   }
 
   const stops = findCheapestBoundaries({ stageCount: stages.length, targetKm, listCandidates });
-  const suggestedStages = stops.map(({ poi }, index) =>
-    poi ? relocateStageEnd(stages[index], poi.routeKm, poi.id) : stages[index],
+  const suggestedStages = stops.map(({ km, poi }, index) =>
+    poi ? relocateStageEnd(stages[index], km, poi.id) : stages[index],
   );
   return {
     status: 'applied',
     plan: { ...plan, stages: linkStages(suggestedStages) },
     targetKm,
-    outcomes: stops.slice(0, -1).map(({ poi }, index) => getOutcome(stages[index], poi)),
+    outcomes: stops
+      .slice(0, -1)
+      .map(({ poi }, index) => getOutcome(stages[index], poi, roundTripNights.has(index))),
   };
 }
 
@@ -95,13 +102,14 @@ export function getSuggestionMark(
   { stage, stageIndex, date }: ItineraryDay,
 ): SuggestionMark | null {
   const outcome = suggestion?.outcomes[stageIndex];
-  if (!suggestion || (outcome !== 'noLodging' && outcome !== 'bookingKept')) return null;
+  if (!suggestion || !outcome || outcome === 'moved' || outcome === 'unchanged') return null;
 
   const markedStage = suggestion.plan.stages[stageIndex];
   const isUnchanged =
     isSameKm(stage.endKm, markedStage.endKm) &&
     stage.overnightPoiId === markedStage.overnightPoiId &&
     stage.customStopName === markedStage.customStopName &&
+    (outcome !== 'bookingKept' || stage.booking !== null) &&
     date === getStageDates(suggestion.plan)[stageIndex];
   return isUnchanged ? outcome : null;
 }

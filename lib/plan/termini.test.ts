@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { buildPlan } from '@/__tests__/support/plan-factories';
 import { buildLoadedRoute, buildPoi } from '@/__tests__/support/route-factories';
 import { createRouteLine } from '@/lib/geo/route-line';
-import { isClockwise, listTermini } from '@/lib/plan/termini';
+import { isClockwise, isOutAndBack, listTermini } from '@/lib/plan/termini';
 
 describe('listTermini', () => {
   it('lists stops, transport and unnamed stage ends once each', () => {
@@ -34,5 +34,19 @@ describe('isClockwise', () => {
 
   it('is false for a loop that turns left', () => {
     expect(isClockwise(createRouteLine([...northThenEast].reverse()))).toBe(false);
+  });
+});
+
+describe('isOutAndBack', () => {
+  function buildLine(lats: number[], lons: number[]) {
+    return createRouteLine(lats.map((lat, index) => ({ lat, lon: lons[index], altM: null })));
+  }
+
+  it('is true for a line that returns along itself', () => {
+    expect(isOutAndBack(buildLine([46, 46.1, 46], [8, 8, 8]))).toBe(true);
+  });
+
+  it('is false for a figure of eight, whose area is also zero', () => {
+    expect(isOutAndBack(buildLine([46, 46.1, 46, 46.1, 46], [8, 8.1, 8.1, 8, 8]))).toBe(false);
   });
 });

@@ -1,5 +1,7 @@
 import type { PlanData, Poi } from '@/lib/api/generated/types.gen';
 import type { LoadedRoute } from '@/lib/catalog/loaded-route';
+import { getPointAtKm } from '@/lib/geo/line-queries';
+import { projectPoint } from '@/lib/geo/project-point';
 import type { RouteLine } from '@/lib/geo/route-line';
 import { isSameKm } from '@/lib/plan/plan-limits';
 import { findPoisInRange, isOvernightPoi } from '@/lib/plan/plan-pois';
@@ -9,6 +11,11 @@ import { getSectionChoice, type Terminus } from '@/lib/plan/section-edits';
 export interface TerminusOption extends Terminus {
   poi: Poi | null;
 }
+
+const OUTBOUND_SAMPLE_FRACTIONS = [0.05, 0.1, 0.15, 0.2, 0.25, 0.3];
+/** Leaves room for side trips and variants that are walked only on the way out. */
+const MIN_RETRACED_SAMPLE_COUNT = 4;
+const SAME_PATH_M = 200;
 
 /**
  * Lists where a plan may start or finish, in the route's own direction: overnight and transport
@@ -50,4 +57,14 @@ export function isClockwise({ points }: RouteLine): boolean {
     doubleArea += (nextPoint.lon - point.lon) * (nextPoint.lat + point.lat);
   });
   return doubleArea > 0;
+}
+
+/** True when the second half of a closed line retraces the way out. */
+export function isOutAndBack(line: RouteLine): boolean {
+  const returnRange = { startKm: line.distanceKm / 2, endKm: line.distanceKm };
+  const retracedSamples = OUTBOUND_SAMPLE_FRACTIONS.filter((fraction) => {
+    const point = getPointAtKm(line, fraction * line.distanceKm);
+    return projectPoint(line, point, returnRange).distanceM <= SAME_PATH_M;
+  });
+  return retracedSamples.length >= MIN_RETRACED_SAMPLE_COUNT;
 }

@@ -4,6 +4,7 @@ import { Controller, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { AltitudeBanner } from '@/components/planner/altitude-banner';
 import { BookingFields } from '@/components/planner/nights/booking-fields';
 import {
   createNightSchema,
@@ -89,6 +90,7 @@ export function NightSheet({ loadedPlan, day, isOpen, onClose }: NightSheetProps
       }
       onClose={requestClose}
     >
+      <AltitudeBanner days={[day]} />
       {!day.isLastDay && (
         <StopPicker control={control} stops={findNightStops(planRoute, plan, day.stageIndex)} />
       )}

@@ -7,6 +7,7 @@ import { Pill } from '@/components/ui/pill';
 import { spacing } from '@/constants/theme';
 import type { ItineraryDay } from '@/lib/plan/itinerary';
 import type { SuggestionMark } from '@/lib/plan/suggest-stops';
+import { useFormatter } from '@/stores/use-formatter';
 
 interface NightWarningPillsProps {
   day: ItineraryDay;
@@ -16,11 +17,21 @@ interface NightWarningPillsProps {
 export function NightWarningPills({ day, mark }: NightWarningPillsProps): ReactElement | null {
   const { t } = useTranslation();
   const labels = usePlanLabels();
-  const { bookingMismatch, closedMonth } = day;
-  if (bookingMismatch === null && closedMonth === null && mark === null) return null;
+  const format = useFormatter();
+  const { riskyAltitudeM, bookingMismatch, closedMonth } = day;
+  if ([riskyAltitudeM, bookingMismatch, closedMonth, mark].every((value) => value === null)) {
+    return null;
+  }
 
   return (
     <View style={styles.pills}>
+      {riskyAltitudeM !== null && (
+        <Pill
+          label={t('planner.altitude.pill', { altitude: format.formatElevation(riskyAltitudeM) })}
+          tone="danger"
+          icon="image-filter-hdr"
+        />
+      )}
       {bookingMismatch && (
         <Pill label={t('planner.night.mismatch')} tone="danger" icon="calendar-alert" />
       )}
@@ -28,8 +39,8 @@ export function NightWarningPills({ day, mark }: NightWarningPillsProps): ReactE
         <Pill label={labels.formatClosure(closedMonth)} tone="warning" icon="door-closed" />
       )}
       {mark && <Pill label={t('planner.suggest.noLodging')} tone="warning" icon="alert-outline" />}
-      {mark === 'bookingKept' && (
-        <Pill label={t('planner.suggest.bookingKept')} tone="info" icon="pin-outline" />
+      {mark && mark !== 'noLodging' && (
+        <Pill label={t(`planner.suggest.${mark}`)} tone="info" icon="pin-outline" />
       )}
     </View>
   );

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { AltitudeBanner } from '@/components/planner/altitude-banner';
 import { DayLengthBars } from '@/components/planner/day-length-bars';
 import { usePlanEditor } from '@/components/planner/use-plan-editor';
 import { usePlanLabels } from '@/components/planner/use-plan-labels';
@@ -15,8 +16,11 @@ import { StatRow } from '@/components/ui/stat-row';
 import { spacing } from '@/constants/theme';
 import type { PlanData } from '@/lib/api/generated/types.gen';
 import type { EditResult } from '@/lib/plan/edit-result';
+import { buildItinerary } from '@/lib/plan/itinerary';
+import { buildPlanRoute } from '@/lib/plan/plan-route';
 import { countNights, getStageDistanceKm, hasOvernightStop } from '@/lib/plan/plan-stage';
 import { useFormatter } from '@/stores/use-formatter';
+import { usePreferences } from '@/stores/use-preferences';
 
 interface EditPreviewSheetProps extends PlannerSheetProps {
   title: string;
@@ -40,6 +44,7 @@ export function EditPreviewSheet({
   const { t } = useTranslation();
   const labels = usePlanLabels();
   const { applyEdit } = usePlanEditor(loadedPlan.plan);
+  const { fitness } = usePreferences();
   const isRefused = result.status === 'refused';
 
   async function saveEdit(): Promise<void> {
@@ -58,7 +63,16 @@ export function EditPreviewSheet({
       {isRefused ? (
         <Banner tone="warning" icon="alert-outline" message={labels.formatRefusal(result.reason)} />
       ) : (
-        <DaysPreview plan={result.plan} />
+        <>
+          <AltitudeBanner
+            days={buildItinerary(
+              buildPlanRoute(loadedPlan.route, result.plan),
+              result.plan,
+              fitness,
+            )}
+          />
+          <DaysPreview plan={result.plan} />
+        </>
       )}
       <AppText variant="secondary" color="textMuted" style={styles.hint}>
         {hint}

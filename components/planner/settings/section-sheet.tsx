@@ -20,7 +20,7 @@ import {
   type SectionChoice,
   type Terminus,
 } from '@/lib/plan/section-edits';
-import { isClockwise, listTermini } from '@/lib/plan/termini';
+import { isClockwise, isOutAndBack, listTermini } from '@/lib/plan/termini';
 import { useServices } from '@/stores/stores-context';
 
 export function SectionSheet(sheetProps: PlannerSheetProps): ReactElement {
@@ -32,7 +32,9 @@ export function SectionSheet(sheetProps: PlannerSheetProps): ReactElement {
   const [pickedEnd, setPickedEnd] = useState<'start' | 'finish' | null>(null);
 
   const choice = editedChoice ?? getSectionChoice(plan);
-  const isRoundTrip = isWholeLoop(route, choice);
+  const isFullLoop = isWholeLoop(route, choice);
+  // Reversing a whole out-and-back walks the same path, at the pace meant for the descent.
+  const hasOneDirection = isFullLoop && choice.direction === 'forward' && isOutAndBack(route.line);
   const clockwiseDirection = isClockwise(route.line) ? 'forward' : 'reverse';
   const termini = listTermini(route, plan);
 
@@ -51,7 +53,7 @@ export function SectionSheet(sheetProps: PlannerSheetProps): ReactElement {
 
   function selectTerminus(terminus: Terminus): void {
     const start = pickedEnd === 'start' ? terminus : choice.start;
-    const finish = pickedEnd === 'finish' || isRoundTrip ? terminus : choice.finish;
+    const finish = pickedEnd === 'finish' || isFullLoop ? terminus : choice.finish;
     setEditedChoice({ ...choice, start, finish });
     setPickedEnd(null);
   }
@@ -66,12 +68,14 @@ export function SectionSheet(sheetProps: PlannerSheetProps): ReactElement {
           editedChoice ? setSection(plan, route, editedChoice, createId) : applyChanges(plan, {})
         }
       >
-        <SegmentedControl
-          label={t('planner.section.direction')}
-          options={zDirection.options.map((value) => ({ value, label: formatDirection(value) }))}
-          value={choice.direction}
-          onChange={changeDirection}
-        />
+        {!hasOneDirection && (
+          <SegmentedControl
+            label={t('planner.section.direction')}
+            options={zDirection.options.map((value) => ({ value, label: formatDirection(value) }))}
+            value={choice.direction}
+            onChange={changeDirection}
+          />
+        )}
         <ListGroup>
           <ListRow
             icon="play"
@@ -85,7 +89,7 @@ export function SectionSheet(sheetProps: PlannerSheetProps): ReactElement {
             icon="flag-checkered"
             tone="text"
             title={t('planner.finish')}
-            subtitle={isRoundTrip ? t('planner.section.wholeLoop') : formatTerminus(choice.finish)}
+            subtitle={isFullLoop ? t('planner.section.wholeLoop') : formatTerminus(choice.finish)}
             hasChevron
             onPress={() => setPickedEnd('finish')}
           />
@@ -104,7 +108,7 @@ export function SectionSheet(sheetProps: PlannerSheetProps): ReactElement {
               icon="autorenew"
               tone="primary"
               title={t('planner.section.wholeLoop')}
-              isChecked={isRoundTrip}
+              isChecked={isFullLoop}
               onPress={() => selectTerminus(choice.start)}
             />
           </ListGroup>
@@ -112,7 +116,7 @@ export function SectionSheet(sheetProps: PlannerSheetProps): ReactElement {
         <TerminusList
           termini={choice.direction === 'forward' ? termini : [...termini].reverse()}
           selectedTerminus={
-            pickedEnd === 'finish' && isRoundTrip ? null : choice[pickedEnd ?? 'start']
+            pickedEnd === 'finish' && isFullLoop ? null : choice[pickedEnd ?? 'start']
           }
           onSelect={selectTerminus}
         />

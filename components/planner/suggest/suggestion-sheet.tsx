@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AltitudeBanner } from '@/components/planner/altitude-banner';
 import { DayLengthBars } from '@/components/planner/day-length-bars';
 import { SuggestionRow } from '@/components/planner/suggest/suggestion-row';
 import { usePlanEditor } from '@/components/planner/use-plan-editor';
@@ -71,6 +72,7 @@ export function SuggestionSheet({
       }
       onClose={onClose}
     >
+      <AltitudeBanner days={days} />
       {hasChanges ? (
         <View style={styles.charts}>
           {charts.map(({ title, distancesKm }) => (

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useStore } from 'zustand';
 
 import type { OpenSheet } from '@/components/planner/use-planner-sheet';
 import { usePremiumGate } from '@/components/premium/use-premium-gate';
@@ -8,7 +8,7 @@ import { useStores } from '@/stores/stores-context';
 import { usePreferences } from '@/stores/use-preferences';
 
 interface SuggestControls {
-  /** The last result on this screen. */
+  /** The last result for this plan. */
   suggestion: Suggestion | null;
   /** Asks for premium and a start date as needed, applies the result and opens its sheet. */
   runSuggest(): Promise<void>;
@@ -18,7 +18,7 @@ export function useSuggest({ plan, route }: LoadedPlan, openSheet: OpenSheet): S
   const { plans, records, services } = useStores();
   const { fitness } = usePreferences();
   const requirePremium = usePremiumGate();
-  const [suggestion, setSuggestion] = useState<Suggestion | null>(null);
+  const suggestion = useStore(plans, ({ suggestions }) => suggestions[plan.id] ?? null);
 
   async function runSuggest(): Promise<void> {
     if (!(await requirePremium('suggest'))) return;
@@ -32,9 +32,8 @@ export function useSuggest({ plan, route }: LoadedPlan, openSheet: OpenSheet): S
       openSheet({ kind: 'suggestDate' });
       return;
     }
-    if (result.outcomes.includes('moved')) await plans.getState().savePlan(plan.id, result.plan);
+    await plans.getState().applySuggestion(plan.id, result);
     services.haptics.play('success');
-    setSuggestion(result);
     openSheet({ kind: 'suggestion', suggestion: result, previousDays: current.days });
   }
 

@@ -153,11 +153,18 @@ export const planner = {
     range: '{{shortest}} to {{longest}}',
     previousStop: 'Instead of {{name}}',
     noLodging: 'No open lodging found',
+    stayKept: 'Two-night stay kept',
     bookingKept: 'Booking kept',
     unchanged: 'No listed lodging gives a better balance, so your nights are unchanged.',
     availability: 'Opening months are typical. Check with each place before you go.',
     undo: 'Undo changes',
     keep: 'Keep',
+  },
+  altitude: {
+    title: 'Risk of altitude sickness',
+    pill: 'Too high too soon: {{altitude}}',
+    advice:
+      'Night {{number}} is at {{altitude}}, with little time to acclimatise. Add a rest day or a lower night before it.',
   },
   displaced: {
     title_one: 'Move a booked night?',

@@ -156,12 +156,19 @@ export const planner: typeof english = {
     range: '{{shortest}} à {{longest}}',
     previousStop: 'Remplace {{name}}',
     noLodging: 'Aucun hébergement ouvert trouvé',
+    stayKept: 'Séjour de deux nuits conservé',
     bookingKept: 'Réservation conservée',
     unchanged:
       'Aucun hébergement répertorié n’offre un meilleur équilibre : vos nuits sont inchangées.',
     availability: 'Les mois d’ouverture sont indicatifs. Vérifiez auprès de chaque hébergement.',
     undo: 'Tout annuler',
     keep: 'Conserver',
+  },
+  altitude: {
+    title: 'Risque de mal des montagnes',
+    pill: 'Trop haut, trop tôt : {{altitude}}',
+    advice:
+      'La nuit {{number}} est à {{altitude}}, avec peu de temps pour vous acclimater. Ajoutez avant elle un jour de repos ou une nuit plus basse.',
   },
   displaced: {
     title_one: 'Déplacer une nuit réservée ?',
