@@ -38,7 +38,7 @@ export function PlannerOverview({ loadedPlan, onDelete }: PlannerOverviewProps):
   const { plan, planRoute, days } = loadedPlan;
   const { line } = planRoute;
   const { canUndo, undoEdit } = usePlanEditor(plan);
-  const { sheet, openSheet, closeSheet } = usePlannerSheet();
+  const { sheets, openSheet, closeSheet } = usePlannerSheet();
   const { suggestion, runSuggest } = useSuggest(loadedPlan, openSheet);
   const [scrubKm, setScrubKm] = useState<number | null>(null);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
@@ -100,18 +100,18 @@ export function PlannerOverview({ loadedPlan, onDelete }: PlannerOverviewProps):
           onOpenSheet={openSheet}
         />
       </MapSheetScreen>
-      {sheet && (
+      {sheets.map((sheet) => (
         <PlannerSheet
-          key={sheet.openCount}
+          key={sheet.id}
           request={sheet.request}
           loadedPlan={loadedPlan}
           isOpen={sheet.isOpen}
-          onClose={closeSheet}
+          onClose={() => closeSheet(sheet.id)}
           onOpenSheet={openSheet}
           onSuggest={runSuggest}
           onDelete={onDelete}
         />
-      )}
+      ))}
     </>
   );
 }

@@ -19,31 +19,37 @@ export interface PlannerSheetProps {
   onClose: () => void;
 }
 
-export interface SheetState {
-  /** Kept after closing, for the closing animation. */
+interface SheetState {
+  /** New for each opening, so that as a React key it resets the sheet's form. */
+  id: number;
   request: SheetRequest;
   isOpen: boolean;
-  /** A React key that resets the sheet's form on each opening. */
-  openCount: number;
 }
 
 interface PlannerSheetControls {
-  sheet: SheetState | null;
+  /** The latest sheet, after the one before it, which stays mounted for its closing animation. */
+  sheets: SheetState[];
   openSheet: OpenSheet;
-  closeSheet: () => void;
+  closeSheet: (id: number) => void;
 }
 
-/** The planner shows one sheet at a time. */
+/** Opening a sheet closes the one that is open. */
 export function usePlannerSheet(): PlannerSheetControls {
-  const [sheet, setSheet] = useState<SheetState | null>(null);
+  const [sheets, setSheets] = useState<SheetState[]>([]);
 
   function openSheet(request: SheetRequest): void {
-    setSheet((previous) => ({ request, isOpen: true, openCount: (previous?.openCount ?? 0) + 1 }));
+    setSheets((previousSheets) => {
+      const closingSheets = previousSheets.slice(-1).map((sheet) => ({ ...sheet, isOpen: false }));
+      const id = (previousSheets.at(-1)?.id ?? 0) + 1;
+      return [...closingSheets, { id, request, isOpen: true }];
+    });
   }
 
-  function closeSheet(): void {
-    setSheet((previous) => previous && { ...previous, isOpen: false });
+  function closeSheet(id: number): void {
+    setSheets((previousSheets) =>
+      previousSheets.map((sheet) => (sheet.id === id ? { ...sheet, isOpen: false } : sheet)),
+    );
   }
 
-  return { sheet, openSheet, closeSheet };
+  return { sheets, openSheet, closeSheet };
 }
