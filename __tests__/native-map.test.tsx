@@ -8,12 +8,16 @@ import { isNativeMapSupported, NativePlatformMap } from '@/services/native/platf
 import type { PlatformMapProps, StyledMarker } from '@/services/platform-map';
 
 const mockSetCameraPosition = jest.fn();
+const mockSelectAnnotation = jest.fn();
 
 jest.mock('expo-maps', () => {
   const { useImperativeHandle } = jest.requireActual('react');
   const { View: HostView } = jest.requireActual('react-native');
   function View({ ref, ...props }: { ref: unknown }) {
-    useImperativeHandle(ref, () => ({ setCameraPosition: mockSetCameraPosition }));
+    useImperativeHandle(ref, () => ({
+      setCameraPosition: mockSetCameraPosition,
+      selectAnnotation: mockSelectAnnotation,
+    }));
     return <HostView testID="expo-map" {...props} />;
   }
   const MapColorScheme = { LIGHT: 'LIGHT', DARK: 'DARK' };
@@ -77,7 +81,7 @@ async function exportMarkerImage() {
 
 beforeEach(() => {
   jest.useFakeTimers();
-  mockSetCameraPosition.mockClear();
+  jest.clearAllMocks();
 });
 
 describe('isNativeMapSupported', () => {
@@ -140,13 +144,19 @@ describe('the camera', () => {
     });
   });
 
-  it('reports a moving touch as a gesture', () => {
+  it.each([
+    { touch: 'a pan', offsets: [5, 20, 40], expectedCount: 1 },
+    { touch: 'an unsteady tap', offsets: [1, 3], expectedCount: 0 },
+  ])('reports $expectedCount gestures for $touch', ({ offsets, expectedCount }) => {
     const props = buildProps();
     render(<NativePlatformMap {...props} />);
 
-    fireEvent(getMap(), 'touchMove');
+    fireEvent(getMap(), 'touchStart', { nativeEvent: { pageX: 0, pageY: 0 } });
+    for (const pageX of offsets) {
+      fireEvent(getMap(), 'touchMove', { nativeEvent: { pageX, pageY: 0 } });
+    }
 
-    expect(props.onUserMove).toHaveBeenCalledTimes(1);
+    expect(props.onUserMove).toHaveBeenCalledTimes(expectedCount);
   });
 });
 
@@ -176,7 +186,7 @@ describe('overlays', () => {
     expect(getMap().props[isIos ? 'annotations' : 'markers']).toMatchObject([{ icon }, { icon }]);
   });
 
-  it('passes on a press on a marker', async () => {
+  it('passes on a press on a marker, and leaves it ready for the next', async () => {
     const onPress = jest.fn();
     render(<NativePlatformMap {...buildProps({ markers: [buildMarker({ onPress })] })} />);
     await exportMarkerImage();
@@ -184,5 +194,6 @@ describe('overlays', () => {
     fireEvent(getMap(), isIos ? 'annotationClick' : 'markerClick', { id: 'night-0' });
 
     expect(onPress).toHaveBeenCalledTimes(1);
+    expect(mockSelectAnnotation).toHaveBeenCalledTimes(isIos ? 1 : 0);
   });
 });

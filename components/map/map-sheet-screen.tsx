@@ -173,7 +173,7 @@ export function MapSheetScreen({
           accessibilityLabel={null}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
-          onAnimate={(_fromIndex, toIndex) => handleIndexChange(toIndex)}
+          onAnimate={(_fromIndex, toIndex, _fromTop, toTop) => handleIndexChange(toIndex, toTop)}
           onChange={handleIndexChange}
         >
           <SheetVisibilityListener onChange={handleVisibilityChange} />

@@ -8,7 +8,7 @@ const NO_ANIMATION = { duration: 1 };
 interface SheetPositionState {
   position: SheetPosition;
   snapTo: (position: SheetPosition) => void;
-  handleIndexChange: (index: number) => void;
+  handleIndexChange: (index: number, sheetTop: number) => void;
   handleVisibilityChange: (isVisible: boolean) => void;
 }
 
@@ -21,8 +21,9 @@ export function useSheetPosition(sheetRef: RefObject<BottomSheet | null>): Sheet
     position,
     snapTo: (nextPosition) => sheetRef.current?.snapToIndex(SHEET_POSITIONS.indexOf(nextPosition)),
 
-    handleIndexChange: (index) => {
-      if (index >= 0 && !isHiddenRef.current) setPosition(SHEET_POSITIONS[index]);
+    handleIndexChange: (index, sheetTop) => {
+      // On a hidden screen every sheetTop is 0, and this event can precede the visibility change.
+      if (index >= 0 && sheetTop > 0 && !isHiddenRef.current) setPosition(SHEET_POSITIONS[index]);
     },
 
     handleVisibilityChange: (isVisible) => {

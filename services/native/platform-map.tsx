@@ -1,8 +1,9 @@
 import Constants from 'expo-constants';
-import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import type { Point } from '@/lib/map/viewport';
 import type { PlatformMapProps } from '@/services/platform-map';
 
 import { AppleMap } from './map/apple-map';
@@ -11,6 +12,8 @@ import { useMarkerImages } from './map/use-marker-images';
 
 /** expo-maps draws nothing on earlier versions. */
 const MIN_IOS_VERSION = 17;
+/** In points. A touch that moves less than this is a tap. */
+const MIN_PAN_DISTANCE = 8;
 
 /** On Android, mounting a map without an API key crashes the app. */
 export function isNativeMapSupported(): boolean {
@@ -21,10 +24,22 @@ export function isNativeMapSupported(): boolean {
 
 export function NativePlatformMap({ markers, ...mapProps }: PlatformMapProps): ReactElement {
   const { imageMarkers, canvases } = useMarkerImages(markers);
+  const touchOrigin = useRef<Point>(null);
+
+  function handleTouchStart({ nativeEvent }: GestureResponderEvent): void {
+    touchOrigin.current = { x: nativeEvent.pageX, y: nativeEvent.pageY };
+  }
+
+  function handleTouchMove({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+    const origin = touchOrigin.current;
+    if (!origin || Math.hypot(pageX - origin.x, pageY - origin.y) < MIN_PAN_DISTANCE) return;
+    touchOrigin.current = null;
+    mapProps.onUserMove();
+  }
 
   // A camera event does not say whether a gesture caused it, so the touches are watched here.
   return (
-    <View style={styles.map} onTouchMove={() => mapProps.onUserMove()}>
+    <View style={styles.map} onTouchStart={handleTouchStart} onTouchMove={handleTouchMove}>
       {canvases}
       {Platform.OS === 'ios' ? (
         // This provider measures the safe area of the map's own view.

@@ -40,6 +40,12 @@ export function AppleMap({
     (position) => mapRef.current?.setCameraPosition(position),
   );
 
+  function handleAnnotationClick({ id }: AppleMaps.Annotation): void {
+    pressMarker(markers, id);
+    // The event comes from a change of selection, so a selected marker would ignore its next tap.
+    mapRef.current?.selectAnnotation(undefined, { moveCamera: false });
+  }
+
   return (
     <AppleMaps.View
       ref={mapRef}
@@ -56,7 +62,7 @@ export function AppleMap({
         icon: marker.image,
         backgroundColor: marker.color,
       }))}
-      onAnnotationClick={({ id }) => pressMarker(markers, id)}
+      onAnnotationClick={handleAnnotationClick}
       onCameraMove={(event) =>
         onViewportChange(convertFromAppleCamera(parseCameraEvent(event), target, padding))
       }
