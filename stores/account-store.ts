@@ -94,6 +94,11 @@ export function createAccountStore({
     async function startSession(credentials: TokenResponse): Promise<void> {
       const session = { userId: credentials.userId, email: credentials.email };
       await endSession('signedOut');
+      const { lastAccount } = get();
+      // Emails are unique and never change, so the earlier account no longer exists.
+      if (lastAccount?.email === session.email && lastAccount.userId !== session.userId) {
+        await removeAccount(lastAccount, 'keep');
+      }
       await credentialCache.write(credentials);
       await storage.write(STORAGE_KEY, { ...session, status: 'signedIn' });
       await records.openAccount(session.userId);

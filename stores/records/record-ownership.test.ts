@@ -219,6 +219,31 @@ describe('account deletion', () => {
     expect(uploadedTypes).toEqual(['activity', 'trackChunk']);
   });
 
+  it("uploads another device's records when the same email registers again", async () => {
+    const { backend, phone, tablet } = await createDevicePair();
+    await saveActivity(tablet, 10);
+    await syncDevices(tablet);
+    await phone.stores.account.getState().deleteAccount(ANA.password, 'keep');
+    await syncDevices(tablet);
+
+    await tablet.stores.account.getState().createAccount(ANA);
+    await syncDevices(tablet);
+
+    const uploadedTypes = backend.listRecords(ANA.email).map(({ type }) => type);
+    expect(uploadedTypes).toEqual(['activity', 'trackChunk']);
+  });
+
+  it('keeps hidden records hidden when the same email registers again', async () => {
+    const { phone, tablet } = await createDevicePair();
+    await savePlan(tablet);
+    await phone.stores.account.getState().deleteAccount(ANA.password, 'keep');
+    await tablet.stores.account.getState().createAccount(BEN);
+
+    await tablet.stores.account.getState().createAccount(ANA);
+
+    expect(getPlanTitles(tablet)).toEqual([]);
+  });
+
   it('loses no kept record when the app is killed after any write', async () => {
     const device = await createSignedInDevice();
     await saveTwoPlans(device);

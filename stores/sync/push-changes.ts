@@ -1,4 +1,5 @@
-import type { PushResult, SyncRecord } from '@/lib/api/generated/types.gen';
+import { hasErrorCode } from '@/lib/api/api-errors';
+import type { PushResponse, PushResult, SyncRecord } from '@/lib/api/generated/types.gen';
 import type { LocalRecord } from '@/lib/records/record-entry';
 import type { RecordTransaction } from '@/lib/records/record-tables';
 import {
@@ -14,6 +15,11 @@ import type { SyncContext } from './sync-context';
 
 /** Two full chunks are about 256 KB of JSON. */
 const CHUNKS_PER_REQUEST = 2;
+const TOO_LARGE_RESULT: PushResult = {
+  status: 'rejected',
+  reason: 'invalid',
+  detail: 'the record exceeds the request size limit',
+};
 
 interface UploadBatch {
   records: SyncRecord[];
@@ -55,17 +61,32 @@ async function buildNextBatch(context: SyncContext): Promise<UploadBatch | null>
   return track ? buildTrackBatch(context, track) : null;
 }
 
-/** Empties the queue. `hasRemoteChanges` is true if the server has changes to pull as a result. */
+/** Halves a batch that the server finds too large, so that an oversized record fails alone. */
+async function uploadRecords(context: SyncContext, records: SyncRecord[]): Promise<PushResponse> {
+  try {
+    return await context.api.pushRecords({ records, since: context.getCursor() }, context.signal);
+  } catch (error) {
+    if (!hasErrorCode(error, 'payloadTooLarge')) throw error;
+    if (records.length <= 1) return { results: records.map(() => TOO_LARGE_RESULT), cursor: null };
+    const middleIndex = Math.ceil(records.length / 2);
+    const firstResponse = await uploadRecords(context, records.slice(0, middleIndex));
+    const secondResponse = await uploadRecords(context, records.slice(middleIndex));
+    return { results: [...firstResponse.results, ...secondResponse.results], cursor: null };
+  }
+}
+
+/**
+ * Uploads until the queue is empty or the server has changes to pull. Continuing past those would
+ * overwrite another device's plan edits without reporting the conflict.
+ */
 export async function pushChanges(context: SyncContext): Promise<{ hasRemoteChanges: boolean }> {
-  let hasRemoteChanges = false;
   for (;;) {
     const batch = await buildNextBatch(context);
-    if (!batch) return { hasRemoteChanges };
+    if (!batch) return { hasRemoteChanges: false };
 
-    const request = { records: batch.records, since: context.getCursor() };
-    const { results, cursor } = await context.api.pushRecords(request, context.signal);
+    const { results, cursor } = await uploadRecords(context, batch.records);
     await context.commit((transaction) => batch.applyResults(transaction, results));
-    if (cursor === null) hasRemoteChanges = true;
-    else await context.saveCheckpoint({ cursor });
+    if (cursor === null) return { hasRemoteChanges: true };
+    await context.saveCheckpoint({ cursor });
   }
 }

@@ -10,6 +10,7 @@ import {
   getPlanTitles,
   getSyncSummary,
   restartSyncedDevice,
+  saveActivity,
   saveItem,
   savePlan,
   syncDevices,
@@ -176,6 +177,24 @@ describe('losing plan edits', () => {
     await syncDevices(tablet, phone);
 
     expect(getConflicts(phone)).toEqual([]);
+  });
+
+  it('are offered when they reach the server during a track upload', async () => {
+    const { backend, phone, tablet } = await createPairWithPlan();
+    await renamePlan(tablet, 'Earlier');
+    await saveActivity(phone, 10);
+    backend.setInterceptor(async (request, respond) => {
+      if (request.method === 'POST') {
+        backend.setInterceptor(null);
+        await syncDevices(tablet);
+        await renamePlan(phone, 'Later');
+      }
+      return respond();
+    });
+
+    await syncDevices(phone);
+
+    expect(getConflicts(phone)).toMatchObject([{ plan: { title: 'Earlier' } }]);
   });
 
   it('are offered on the winning device when they had already synced', async () => {

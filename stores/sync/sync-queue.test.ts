@@ -122,6 +122,22 @@ describe('the upload queue', () => {
 });
 
 describe('a rejected record', () => {
+  it('fails alone when it makes its request too large', async () => {
+    const { backend, phone, tablet } = await createDevicePair();
+    await savePlan(phone, { title: 'Oversized' });
+    await savePlan(phone, { title: 'Alps' }, buildId(413));
+    backend.setInterceptor((request, respond) =>
+      JSON.stringify(request).includes('Oversized')
+        ? new HttpError(413, 'payloadTooLarge')
+        : respond(),
+    );
+
+    await syncDevices(phone, tablet);
+
+    expect(getSyncSummary(phone).failedRecords).toMatchObject([{ name: 'Oversized' }]);
+    expect(getPlanTitles(tablet)).toEqual(['Alps']);
+  });
+
   it('is marked failed and kept, and does not block the others', async () => {
     const { phone, tablet } = await createDevicePair();
     await savePlan(phone, { title: 'Invalid', stages: STAGES_WITH_GAP });
