@@ -5,6 +5,7 @@ import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 import { AppProviders } from '@/components/shell/app-providers';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { ModalSheet } from '@/components/ui/modal-sheet';
 import { ModalSheetProvider } from '@/components/ui/modal-sheet-provider';
 import { Stepper } from '@/components/ui/stepper';
 import { TextField } from '@/components/ui/text-field';
@@ -66,6 +67,37 @@ describe('screen reader announcements', () => {
     await renderControl(control);
 
     expect(announce.mock.calls).toEqual(expectedCalls);
+  });
+});
+
+describe('a ModalSheet replaced by another while open', () => {
+  function SheetSequence({ onClose }: { onClose: () => void }) {
+    const [title, setTitle] = useState('First');
+    return (
+      <ModalSheet key={title} isOpen title={title} onClose={onClose}>
+        <Button label="Next" onPress={() => setTitle('Second')} />
+      </ModalSheet>
+    );
+  }
+
+  it('does not call the shared onClose from its closing animation', async () => {
+    const onClose = jest.fn();
+    await renderControl(<SheetSequence onClose={onClose} />);
+    const { onAnimate } = screen.UNSAFE_getByProps({ keyboardBlurBehavior: 'restore' }).props;
+    await pressButton('Next');
+
+    onAnimate(0, -1);
+
+    expect(onClose).not.toHaveBeenCalled();
+  });
+
+  it('unmounts although it never had a layout', async () => {
+    await renderControl(<SheetSequence onClose={jest.fn()} />);
+
+    await pressButton('Next');
+    await act(() => jest.advanceTimersByTimeAsync(500));
+
+    expect(screen.queryByText('First', { includeHiddenElements: true })).toBeNull();
   });
 });
 

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useContext, useRef } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, StyleSheet, TextInput, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
-import { SheetContainerHeightContext } from '@/components/ui/modal-sheet-provider';
 import { useKeyboardHeight } from '@/components/ui/use-keyboard-height';
 import { radii, spacing, useTheme } from '@/constants/theme';
 
@@ -18,6 +17,7 @@ export interface ModalSheetContentProps {
   /** Pinned under the scrolling content. */
   footer?: ReactNode;
   children: ReactNode;
+  containerHeight: number;
 }
 
 export function ModalSheetContent({
@@ -27,13 +27,13 @@ export function ModalSheetContent({
   subtitle,
   footer,
   children,
+  containerHeight,
 }: ModalSheetContentProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
-  const maxHeight =
-    useContext(SheetContainerHeightContext) - insets.top - keyboardHeight - spacing.md;
+  const maxHeight = containerHeight - insets.top - keyboardHeight - spacing.md;
   const paddingBottom = Math.max(insets.bottom, spacing.lg);
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);

@@ -1,50 +1,41 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import {
-  createContext,
-  type Dispatch,
-  type ReactElement,
-  type ReactNode,
-  type SetStateAction,
-  useContext,
-  useEffect,
-  useState,
-} from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
-/** The height available to a sheet. */
-export const SheetContainerHeightContext = createContext(0);
-const SetOpenCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
+import { createSheetStack, SheetStackContext } from '@/components/ui/modal-sheet-stack';
+import { PresentedSheet } from '@/components/ui/presented-sheet';
 
-/** Hosts every `ModalSheet`, and hides `children` from screen readers while one is open. */
+/**
+ * Renders every `ModalSheet`, and hides `children` from screen readers while one is open.
+ * BottomSheetModal is not used because it stays on screen when dismissed before its first layout.
+ */
 export function ModalSheetProvider({ children }: { children: ReactNode }): ReactElement {
-  const [openCount, setOpenCount] = useState(0);
+  const [stack] = useState(createSheetStack);
+  const { entries, requestClose, removeEntry } = useStore(stack);
   const [height, setHeight] = useState(useSafeAreaFrame().height);
-  return (
-    <SetOpenCountContext value={setOpenCount}>
-      <SheetContainerHeightContext value={height}>
-        <BottomSheetModalProvider>
-          <View
-            aria-hidden={openCount > 0}
-            collapsable={false}
-            onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-            style={styles.screens}
-          >
-            {children}
-          </View>
-        </BottomSheetModalProvider>
-      </SheetContainerHeightContext>
-    </SetOpenCountContext>
-  );
-}
 
-export function useRegisterOpenSheet(isOpen: boolean): void {
-  const setOpenCount = useContext(SetOpenCountContext);
-  useEffect(() => {
-    if (!isOpen || !setOpenCount) return;
-    setOpenCount((count) => count + 1);
-    return () => setOpenCount((count) => count - 1);
-  }, [isOpen, setOpenCount]);
+  return (
+    <SheetStackContext value={stack}>
+      <View
+        aria-hidden={entries.some(({ props }) => props.isOpen)}
+        collapsable={false}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        style={styles.screens}
+      >
+        {children}
+      </View>
+      {entries.map(({ key, props }) => (
+        <PresentedSheet
+          key={key}
+          {...props}
+          containerHeight={height}
+          onClose={() => requestClose(key)}
+          onHidden={() => removeEntry(key)}
+        />
+      ))}
+    </SheetStackContext>
+  );
 }
 
 const styles = StyleSheet.create({
