@@ -134,3 +134,13 @@ test('Navigate on an outline', async ({ page }) => {
   await getAppButton(page, 'Add an exact track').scrollIntoViewIfNeeded();
   await captureScreen(page, 'navigate-outline-details');
 });
+
+test('Navigate at the end of a trek', async ({ page }) => {
+  await createPlan(page, 'Marmot Circuit', { startDate: '2027-08-06' });
+  await navigateTo(page, '/navigate');
+  await startFirstRecording(page);
+  await pressControl(page, 'Skip to the end of the day');
+  await expectAppText(page, 'You have finished the trek');
+  await stopRecording(page);
+  await captureWithText(page, 'Mark trek as done', 'summary-trek-end', true);
+});

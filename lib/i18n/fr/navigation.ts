@@ -126,7 +126,7 @@ export const navigation: typeof english = {
   summary: {
     title: 'Randonnée enregistrée',
     planDone: 'Trek terminé',
-    markDone: 'Marquer le trek comme terminé',
+    markDone: 'Marquer comme terminé',
     viewActivity: 'Voir l’activité',
   },
   activityName: {
