@@ -46,6 +46,7 @@ export function buildBooking(overrides: Partial<Booking> = {}): Booking {
     status: 'booked',
     reference: 'AB-123',
     date: '2027-08-09',
+    nightCount: 1,
     poiId: buildId(1_015_000),
     stopName: 'Hut 15',
     ...overrides,

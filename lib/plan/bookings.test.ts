@@ -23,6 +23,10 @@ describe('getBookingMismatch', () => {
     expect(getBookingMismatch(stage, '2027-08-10')).toBe('date');
   });
 
+  it('reports a rest day that the booking does not cover', () => {
+    expect(getBookingMismatch({ ...stage, restDayCount: 1 }, '2027-08-09')).toBe('nightCount');
+  });
+
   it('reports another stop', () => {
     expect(getBookingMismatch({ ...stage, overnightPoiId: null }, '2027-08-09')).toBe('stop');
   });

@@ -1,19 +1,20 @@
 import type { Booking, PlanData, PlanStage } from '@/lib/api/generated/types.gen';
 import { getStageDates } from '@/lib/plan/plan-dates';
 
-export type BookingMismatch = 'stop' | 'date';
+export type BookingMismatch = 'stop' | 'date' | 'nightCount';
 
 function isBookedStop(booking: Booking, stage: PlanStage): boolean {
   if (booking.poiId !== null) return booking.poiId === stage.overnightPoiId;
   return stage.overnightPoiId === null && booking.stopName === (stage.customStopName ?? '');
 }
 
-/** Compares a night's booking with its present stop and `date`. The stop takes precedence. */
+/** Compares a night's booking with its present stop, `date` and rest days, in that order. */
 export function getBookingMismatch(stage: PlanStage, date: string | null): BookingMismatch | null {
   const { booking } = stage;
   if (booking === null) return null;
   if (!isBookedStop(booking, stage)) return 'stop';
-  return booking.date !== null && booking.date !== date ? 'date' : null;
+  if (booking.date !== null && booking.date !== date) return 'date';
+  return booking.nightCount === stage.restDayCount + 1 ? null : 'nightCount';
 }
 
 function listMatchingBookings(plan: PlanData): Booking[] {

@@ -11,7 +11,9 @@ function formatText(routeOptions: RouteOptions = {}) {
     route: buildLoadedRoute({ stageEndKms: [15, 25], ...routeOptions }),
     title: 'August trip',
     startDate: '2027-08-09',
-    stageOverrides: { 0: { booking: buildBooking(), note: 'Door code 1234', restDayCount: 1 } },
+    stageOverrides: {
+      0: { booking: buildBooking({ nightCount: 2 }), note: 'Door code 1234', restDayCount: 1 },
+    },
   });
   const text = formatItineraryText(loadedPlan, i18n.t, createFormatter(i18n.t, 'metric'));
   return text.replaceAll('\u00a0', ' ');

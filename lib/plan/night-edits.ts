@@ -37,7 +37,7 @@ function setNightStop(plan: PlanData, stageIndex: number, stop: NightStop): Edit
   return setOvernightStop(plan, stageIndex, stop.poi);
 }
 
-/** A new booking records the stop and date that it is for; an existing one keeps its own. */
+/** A new booking records the stop and nights that it is for; an existing one keeps its own. */
 export function updateNight(plan: PlanData, stageIndex: number, changes: NightChanges): EditResult {
   const { stop, note, restDayCount } = changes;
   const result = setNightStop(plan, stageIndex, stop);
@@ -46,6 +46,7 @@ export function updateNight(plan: PlanData, stageIndex: number, changes: NightCh
   const stage = result.plan.stages[stageIndex];
   const presentNight = {
     date: getStageDates(plan)[stageIndex],
+    nightCount: restDayCount + 1,
     poiId: stage.overnightPoiId,
     stopName: getStopName(stop),
   };

@@ -34,7 +34,7 @@ export interface PlanLabels {
   formatSeason(poi: Poi): string;
   /** "4.2 km shorter"; null when the difference is negligible. */
   formatDistanceChange(changeKm: number): string | null;
-  /** "Larch Hut on Tue 10 Aug" */
+  /** "Larch Hut on Tue 10 Aug, 2 nights" */
   formatBooking(booking: Booking): string;
   /** "9–15 Aug"; null without a start date. */
   formatPlanDates(plan: PlanData): string | null;
@@ -131,10 +131,11 @@ export function createPlanLabels(t: TFunction, format: Formatter): PlanLabels {
       return t(changeKm > 0 ? 'planner.night.longer' : 'planner.night.shorter', { distance });
     },
 
-    formatBooking({ stopName, date }) {
+    formatBooking({ stopName, date, nightCount }) {
       const stop = stopName || t('planner.night.unnamedStop');
-      if (date === null) return stop;
-      return t('planner.night.bookingOnDate', { stop, date: format.formatDay(date) });
+      const nights = t('planner.night.count', { count: nightCount });
+      if (date === null) return `${stop}, ${nights}`;
+      return t('planner.night.bookingOnDate', { stop, date: format.formatDay(date), nights });
     },
 
     formatPlanSummary: (plan) =>

@@ -13,6 +13,7 @@ import type { ItineraryDay } from '@/lib/plan/itinerary';
 import { MAX_NAME_LENGTH } from '@/lib/plan/plan-limits';
 
 const STATUSES = ['toBook', 'requested', 'booked'] as const;
+const STAY_FIELDS = ['stopId', 'customStopName', 'restDayCount'] as const;
 
 interface BookingFieldsProps {
   control: Control<NightValues>;
@@ -24,12 +25,11 @@ export function BookingFields({ control, day }: BookingFieldsProps): ReactElemen
   const labels = usePlanLabels();
   const { field: statusField } = useController({ control, name: 'bookingStatus' });
   const { field: rebookedField } = useController({ control, name: 'isRebooked' });
-  const [stopId, customStopName] = useWatch({ control, name: ['stopId', 'customStopName'] });
+  const stayValues = useWatch({ control, name: STAY_FIELDS });
 
   const { booking } = day.stage;
   const savedValues = getNightValues(day.stage);
-  const isStopChanged =
-    stopId !== savedValues.stopId || customStopName !== savedValues.customStopName;
+  const isStayChanged = STAY_FIELDS.some((name, index) => stayValues[index] !== savedValues[name]);
   const hasBooking = statusField.value !== 'toBook';
 
   return (
@@ -40,7 +40,7 @@ export function BookingFields({ control, day }: BookingFieldsProps): ReactElemen
         value={statusField.value}
         onChange={statusField.onChange}
       />
-      {hasBooking && booking && (day.bookingMismatch || isStopChanged) && (
+      {hasBooking && booking && (day.bookingMismatch || isStayChanged) && (
         <>
           <Banner
             tone="danger"

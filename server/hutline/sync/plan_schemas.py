@@ -35,11 +35,12 @@ class StoredPlanStatus(StrEnum):
 
 
 class Booking(ApiModel):
-    """A reservation, with the date and the stop that it was made for."""
+    """A reservation, with the nights and the stop that it was made for."""
 
     status: BookingStatus
     reference: ShortText
     date: datetime.date | None
+    night_count: int = Field(ge=1, le=31)
     poi_id: UUID | None
     stop_name: ShortText
 

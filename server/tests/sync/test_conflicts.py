@@ -73,7 +73,14 @@ def test_latest_duplicate_in_a_batch_wins(device, offsets_ms, expected_statuses)
 
 
 def test_start_on_a_stale_device_keeps_the_booking_from_another(device, second_device):
-    booking = {"status": "booked", "reference": "", "date": None, "poiId": None, "stopName": ""}
+    booking = {
+        "status": "booked",
+        "reference": "",
+        "date": None,
+        "nightCount": 1,
+        "poiId": None,
+        "stopName": "",
+    }
     booked_plan = build_plan(stages=[build_stage(0, 28, booking=booking)])
     active_status = edit_record(build_plan_status(booked_plan), offset_ms=60_000)
     device.push_records(booked_plan)

@@ -27,6 +27,7 @@ def test_stage_keeps_its_booking_note_and_rest_days(device):
         "status": "booked",
         "reference": "A-17",
         "date": "2026-10-30",
+        "nightCount": 3,
         "poiId": create_id(),
         "stopName": "Rifugio Elena",
     }
