@@ -66,11 +66,16 @@ export function createRecordingStore(dependencies: Dependencies): RecordingStore
       recordingStorage,
       loadTarget: createTargetLoader(records, routes),
       setRecording: (recording) => set({ recording }),
-      async savePlanProgress(planId, fraction) {
-        set({ progressByPlanId: { ...get().progressByPlanId, [planId]: fraction } });
-        await storage.write(PROGRESS_STORAGE_KEY, get().progressByPlanId);
-      },
+      savePlanProgress: (planId, fraction) =>
+        saveProgress({ ...get().progressByPlanId, [planId]: fraction }),
     });
+
+    async function saveProgress(
+      progressByPlanId: RecordingState['progressByPlanId'],
+    ): Promise<void> {
+      set({ progressByPlanId });
+      await storage.write(PROGRESS_STORAGE_KEY, progressByPlanId);
+    }
 
     /** Runs `operation` after all earlier ones, on the recording as they left it. */
     function runExclusive<T>(operation: (recording: Recording | null) => Promise<T>): Promise<T> {
@@ -99,10 +104,13 @@ export function createRecordingStore(dependencies: Dependencies): RecordingStore
     }
 
     function eraseOwner(ownerId: string): Promise<void> {
+      const erasedPlans = records.plan.getState().items;
       return runExclusive(async (recording) => {
         if (recording) await operations.pause(recording);
         set({ recording: null });
         await recordingStorage.eraseRecordings(ownerId);
+        const progressEntries = Object.entries(get().progressByPlanId);
+        await saveProgress(Object.fromEntries(progressEntries.filter(([id]) => !erasedPlans[id])));
       });
     }
 

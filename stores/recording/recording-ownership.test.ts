@@ -2,7 +2,9 @@ import { describe, expect, it } from 'vitest';
 
 import { createDevice, restartDevice } from '@/__tests__/support/device';
 import { buildFixes } from '@/__tests__/support/navigation-factories';
+import { buildPlanData, PLAN_ID } from '@/__tests__/support/plan-factories';
 import { getActivities, getRecordingState } from '@/__tests__/support/recording-device';
+import { buildRouteDetail } from '@/__tests__/support/route-factories';
 import { TEST_LOGIN } from '@/dev/test-login';
 
 const OTHER_LOGIN = { ...TEST_LOGIN, email: 'other@example.com' };
@@ -99,5 +101,19 @@ describe('recording ownership', () => {
 
     expect(getRecordingState(await restartDevice(device)).recording).toBeNull();
     expect(await device.stores.tracks.readPoints(id)).toEqual([]);
+  });
+
+  it('erases the progress of the plans of an erased account', async () => {
+    const device = await createDevice({ routeDetails: [buildRouteDetail()] });
+    await device.stores.account.getState().createAccount(TEST_LOGIN);
+    await device.stores.records.plan.getState().save(PLAN_ID, buildPlanData());
+    await getRecordingState(device).start({ planId: PLAN_ID, stageIndex: 0 });
+    await device.services.location.emitFixes(buildFixes(5));
+    await getRecordingState(device).stop();
+    expect(getRecordingState(device).progressByPlanId).toHaveProperty(PLAN_ID);
+
+    await changeAccount(device, ({ deleteAccount }) => deleteAccount(TEST_LOGIN.password, 'erase'));
+
+    expect(getRecordingState(await restartDevice(device)).progressByPlanId).toEqual({});
   });
 });
