@@ -1,3 +1,5 @@
+import { get } from 'idb-keyval';
+
 import { createFakeFileStore, type FakeDisk } from '@/dev/fake-disk';
 import type { FilePicker } from '@/services/file-picker';
 import type { FileStore } from '@/services/file-store';
@@ -8,8 +10,14 @@ import { browserDialogs } from './browser-dialogs';
 /** Serves stored images to image views as object URLs. */
 export function createBrowserFileStore(disk: FakeDisk): FileStore {
   const objectUrls = new WeakMap<Uint8Array, string>();
+  const fileStore = createFakeFileStore(disk);
   return {
-    ...createFakeFileStore(disk),
+    ...fileStore,
+    async appendText(path, text) {
+      await fileStore.appendText(path, text);
+      // IndexedDB orders transactions, so this read resolves once the append is durable.
+      await get(path);
+    },
     getUri(path) {
       const content = disk.files.get(path);
       if (!(content instanceof Uint8Array)) return 'data:,';
