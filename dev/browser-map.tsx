@@ -1,6 +1,7 @@
 import type { ComponentType, ReactElement } from 'react';
 
 import { TileMap } from '@/components/map/tile-map/tile-map';
+import { SAMPLE_TILE_ATTRIBUTION, SAMPLE_TILE_MAX_ZOOM } from '@/dev/tiles/sample-tiles';
 import type { TileSource } from '@/lib/map/visible-tiles';
 import type { PlatformMapProps } from '@/services/platform-map';
 
@@ -8,8 +9,8 @@ import type { PlatformMapProps } from '@/services/platform-map';
 export function createBrowserMap(tileServerUrl: string): ComponentType<PlatformMapProps> {
   const tileSource: TileSource = {
     minZoom: 0,
-    maxZoom: 16,
-    attribution: 'Sample terrain, not a real map',
+    maxZoom: SAMPLE_TILE_MAX_ZOOM,
+    attribution: SAMPLE_TILE_ATTRIBUTION,
     getTileUri: (z, x, y) => `${tileServerUrl}/${z}/${x}/${y}.png`,
   };
 

@@ -1,22 +1,15 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
+import type { TileSource } from '@/lib/map/visible-tiles';
 import { findRouteAreas } from '@/lib/offline/offline-area';
 
 import { getTilePath, hasTile } from './offline-areas/tile-files';
 import { useStores } from './stores-context';
 import { useIsOffline } from './use-is-offline';
 
-export interface OfflineTiles {
-  /** Returns null for a tile that is not on the device. */
-  getTileUri(z: number, x: number, y: number): string | null;
-  minZoom: number;
-  maxZoom: number;
-  attribution: string;
-}
-
 /** Returns the route's ready area or, when offline, what an unfinished download has stored. */
-export function useOfflineTiles(routeId: string | undefined): OfflineTiles | null {
+export function useOfflineTiles(routeId: string | undefined): TileSource | null {
   const { offlineAreas, services } = useStores();
   const isOffline = useIsOffline();
   const area = useStore(offlineAreas, ({ areas }) => {

@@ -7,6 +7,7 @@ import type { LoadedRoute } from '@/lib/catalog/loaded-route';
 import { summarizeCustomRoute } from '@/lib/custom-route/custom-route';
 import { findExactTrack, summarizeExactTrack } from '@/lib/custom-route/exact-track';
 import type { CustomRoute } from '@/lib/records/record-types';
+import { useRecord } from '@/stores/use-records';
 
 import { useStores } from './stores-context';
 
@@ -31,11 +32,9 @@ export function useExactTrack(routeId: string | undefined): CustomRoute | undefi
 
 /** Returns a catalogue route, deleted or not, or a custom route. Reads no geometry. */
 export function useRoute(routeId: string | undefined): Route | undefined {
-  const { catalog, records } = useStores();
+  const { catalog } = useStores();
   const catalogRoute = useStore(catalog, ({ routes }) => routes.find(({ id }) => id === routeId));
-  const customRoute = useStore(records.customRoute, ({ items }) =>
-    routeId === undefined ? undefined : items[routeId],
-  );
+  const customRoute = useRecord('customRoute', routeId);
   const exactTrack = useExactTrack(routeId);
   if (customRoute) return summarizeCustomRoute(customRoute);
   return catalogRoute && exactTrack ? summarizeExactTrack(catalogRoute, exactTrack) : catalogRoute;

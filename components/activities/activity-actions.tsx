@@ -7,12 +7,10 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { TextPromptSheet } from '@/components/ui/text-prompt-sheet';
 import { useGoBack } from '@/components/ui/use-go-back';
-import { zActivityData } from '@/lib/api/generated/zod.gen';
+import { MAX_NAME_LENGTH } from '@/lib/plan/plan-limits';
 import type { Activity } from '@/lib/records/record-types';
 import { useStores } from '@/stores/stores-context';
 import { useRecord } from '@/stores/use-records';
-
-const MAX_NAME_LENGTH = zActivityData.shape.name.maxLength ?? Infinity;
 
 export function ActivityActions({ activity }: { activity: Activity }): ReactElement {
   const { t } = useTranslation();

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StatRow } from '@/components/ui/stat-row';
-import type { ActivityTotals } from '@/lib/activity/activity-list';
+import type { ActivityStats } from '@/lib/activity/activity-stats';
 import { useFormatter } from '@/stores/use-formatter';
 
 interface ActivityStatRowProps {
-  stats: ActivityTotals;
+  stats: ActivityStats;
   size?: 'regular' | 'large';
 }
 

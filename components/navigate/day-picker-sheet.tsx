@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
 import { DayRow } from '@/components/navigate/day-row';
-import { Banner } from '@/components/ui/banner';
+import { RouteErrorBanner } from '@/components/navigate/route-error-banner';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { ListGroup } from '@/components/ui/list-group';
@@ -30,20 +30,9 @@ interface DayPickerSheetProps extends SelectionProps {
 }
 
 function DayList({ plan, selectedDay, onSelect }: SelectionProps & { plan: Plan }): ReactElement {
-  const { t } = useTranslation();
   const planState = useLoadedPlan(plan.id);
 
-  if (planState.status === 'error') {
-    const action = { label: t('common.retry'), onPress: planState.retry };
-    return (
-      <Banner
-        tone="warning"
-        icon="alert-outline"
-        message={t('navigation.routeError')}
-        action={action}
-      />
-    );
-  }
+  if (planState.status === 'error') return <RouteErrorBanner onRetry={planState.retry} />;
   if (planState.status !== 'ready') {
     return <Skeleton height={plan.stages.length * DAY_ROW_HEIGHT} radius={radii.card} />;
   }

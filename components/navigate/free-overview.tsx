@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActivityStatRow } from '@/components/activities/activity-stat-row';
 import { OverviewTitle } from '@/components/navigate/overview-title';
-import { Banner } from '@/components/ui/banner';
+import { RouteErrorBanner } from '@/components/navigate/route-error-banner';
 import { getActivityStats, INITIAL_STATS_STATE } from '@/lib/activity/activity-stats';
 import type { Recording } from '@/stores/recording/recording';
 
@@ -29,14 +29,7 @@ export function FreeOverview({
         subtitle={onRetryRoute ? undefined : t('navigation.free.subtitle')}
         onChangeDay={onChangeDay}
       />
-      {onRetryRoute && (
-        <Banner
-          tone="warning"
-          icon="alert-outline"
-          message={t('navigation.routeError')}
-          action={{ label: t('common.retry'), onPress: onRetryRoute }}
-        />
-      )}
+      {onRetryRoute && <RouteErrorBanner onRetry={onRetryRoute} />}
       <ActivityStatRow stats={stats} size="large" />
     </>
   );

@@ -11,7 +11,7 @@ import { Card } from '@/components/ui/card';
 import { CoverArt } from '@/components/ui/cover-art';
 import { Pill } from '@/components/ui/pill';
 import { spacing } from '@/constants/theme';
-import { BYTES_PER_MB } from '@/lib/offline/offline-area';
+import { BYTES_PER_MB } from '@/lib/format/units';
 import { joinDetails } from '@/lib/plan/plan-labels';
 import { useFormatter } from '@/stores/use-formatter';
 import { useOfflineMap } from '@/stores/use-offline-map';

@@ -6,7 +6,7 @@ import { OfflineMapSheet } from '@/components/offline/offline-map-sheet';
 import { useMapDownload } from '@/components/offline/use-map-download';
 import { ListRow } from '@/components/ui/list-row';
 import type { Route } from '@/lib/api/generated/types.gen';
-import { BYTES_PER_MB } from '@/lib/offline/offline-area';
+import { BYTES_PER_MB } from '@/lib/format/units';
 import { useFormatter } from '@/stores/use-formatter';
 import { useOfflineMap } from '@/stores/use-offline-map';
 

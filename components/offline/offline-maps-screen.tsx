@@ -13,7 +13,7 @@ import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { OfflineBanner } from '@/components/ui/offline-banner';
 import { Screen } from '@/components/ui/screen';
-import { BYTES_PER_MB } from '@/lib/offline/offline-area';
+import { BYTES_PER_MB } from '@/lib/format/units';
 import { useStores } from '@/stores/stores-context';
 import { useIsPremium } from '@/stores/use-is-premium';
 

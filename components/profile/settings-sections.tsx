@@ -5,7 +5,10 @@ import { useStore } from 'zustand';
 
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
-import { zFitness, zUnits } from '@/lib/api/generated/zod.gen';
+import { zUnits } from '@/lib/api/generated/zod.gen';
+import { formatDayRange } from '@/lib/catalog/route-labels';
+import { FITNESS_LEVELS } from '@/lib/catalog/route-traits';
+import { joinDetails } from '@/lib/plan/plan-labels';
 import { useStores } from '@/stores/stores-context';
 import { useFormatter } from '@/stores/use-formatter';
 import { usePreferences } from '@/stores/use-preferences';
@@ -23,13 +26,10 @@ export function SettingsSections(): ReactElement {
   const updatePreferences = useUpdatePreferences();
   const preferences = usePreferences();
   const appearance = useStore(settings, (state) => state.appearance);
-  const { minDays, maxDays, months } = preferences;
-  const summaryParts = [
-    minDays === maxDays
-      ? t('common.dayCount', { count: minDays })
-      : t('profile.dayRange', { minDays, maxDays }),
-    format.formatMonthRanges(months),
-  ];
+  const summary = joinDetails([
+    formatDayRange(t, preferences),
+    format.formatMonthRanges(preferences.months),
+  ]);
 
   return (
     <>
@@ -38,7 +38,7 @@ export function SettingsSections(): ReactElement {
           icon="tune-variant"
           tone="success"
           title={t('profile.preferences')}
-          subtitle={summaryParts.filter(Boolean).join(' · ')}
+          subtitle={summary}
           hasChevron
           onPress={() => router.push('/preferences')}
         />
@@ -47,7 +47,7 @@ export function SettingsSections(): ReactElement {
           tone="success"
           title={t('profile.fitness')}
           hint={t('profile.fitnessHint')}
-          options={zFitness.options.map((value) => ({
+          options={FITNESS_LEVELS.map((value) => ({
             value,
             label: t(`common.fitness.${value}`),
             subtitle: t(`profile.fitnessDetail.${value}`),

@@ -1,5 +1,6 @@
 import type { AxiosResponse, InternalAxiosRequestConfig } from 'axios';
 
+import { SAMPLE_TILE_ATTRIBUTION } from '@/dev/tiles/sample-tiles';
 import type { RouteDetail, SyncRecord, TileMetadata } from '@/lib/api/generated/types.gen';
 import type { BackendConnection } from '@/services/backend';
 
@@ -85,7 +86,7 @@ export function createInMemoryBackend({
     subscriptions: new Set(),
     tileMetadata: {
       isAvailable: true,
-      attribution: 'Sample terrain, not a real map',
+      attribution: SAMPLE_TILE_ATTRIBUTION,
       minZoom: 0,
       maxZoom: 15,
       averageTileBytes: 20_000,

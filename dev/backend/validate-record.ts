@@ -1,8 +1,8 @@
 import type { PlanData, RejectedResult, SyncRecord } from '@/lib/api/generated/types.gen';
 import { zSyncRecord } from '@/lib/api/generated/zod.gen';
+import { MIN_STAGE_KM } from '@/lib/plan/plan-limits';
 
 const TOLERANCE_KM = 0.001;
-const MIN_STAGE_KM = 1;
 
 function hasValidStages({ stages, sectionDistanceKm }: PlanData): boolean {
   let previousEndKm = 0;

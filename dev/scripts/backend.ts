@@ -5,6 +5,7 @@ import { resolve } from 'node:path';
 import type { Ports } from '@/dev/ports';
 import { writeSampleTreks } from '@/dev/samples/write-samples';
 import { TEST_LOGIN } from '@/dev/test-login';
+import { SAMPLE_TILE_ATTRIBUTION } from '@/dev/tiles/sample-tiles';
 import { createTileServer } from '@/dev/tiles/tile-server';
 
 import { createDatabaseIfAbsent, describeDatabaseError } from './database';
@@ -27,7 +28,7 @@ function getServerEnvironment({ databaseUrl, ports }: BackendOptions): NodeJS.Pr
     SECRET_KEY: DEVELOPMENT_SECRET,
     TILE_SOURCE: `http://${LOOPBACK_HOST}:${ports.tiles}/{z}/{x}/{y}.png`,
     TILE_AVERAGE_BYTES: '18000',
-    TILE_ATTRIBUTION: 'Sample terrain, not a real map',
+    TILE_ATTRIBUTION: SAMPLE_TILE_ATTRIBUTION,
     ...process.env,
     DATABASE_URL: databaseUrl,
     MAIL_SERVER: LOOPBACK_HOST,

@@ -1,6 +1,7 @@
 import { createNoise2D } from 'simplex-noise';
 
 import type { LatLon } from '@/lib/geo/geo-point';
+import { convertToWorld } from '@/lib/map/viewport';
 
 /** The width of the Web Mercator plane. */
 export const WORLD_SIZE_KM = 40_075;
@@ -37,7 +38,7 @@ export function getTerrainAltitudeM(xKm: number, yKm: number, minWavelengthKm = 
   return altitudeM;
 }
 
-export function getTerrainAltitudeAt({ lat, lon }: LatLon): number {
-  const mercatorY = Math.asinh(Math.tan((lat * Math.PI) / 180)) / (2 * Math.PI);
-  return getTerrainAltitudeM((lon / 360 + 0.5) * WORLD_SIZE_KM, (0.5 - mercatorY) * WORLD_SIZE_KM);
+export function getTerrainAltitudeAt(location: LatLon): number {
+  const { x, y } = convertToWorld(location);
+  return getTerrainAltitudeM(x * WORLD_SIZE_KM, y * WORLD_SIZE_KM);
 }

@@ -1,15 +1,16 @@
 import { createServer, type Server } from 'node:http';
 
+import { SAMPLE_TILE_MAX_ZOOM } from '@/dev/tiles/sample-tiles';
+
 import { renderTile } from './render-tile';
 
 const TILE_PATH_PATTERN = /^\/(\d+)\/(\d+)\/(\d+)\.png$/;
-const MAX_ZOOM = 16;
 
 function parseTilePath(path: string): [number, number, number] | null {
   const match = TILE_PATH_PATTERN.exec(path);
   if (!match) return null;
   const [zoom, x, y] = match.slice(1).map(Number);
-  return zoom <= MAX_ZOOM && Math.max(x, y) < 2 ** zoom ? [zoom, x, y] : null;
+  return zoom <= SAMPLE_TILE_MAX_ZOOM && Math.max(x, y) < 2 ** zoom ? [zoom, x, y] : null;
 }
 
 /** Serves generated terrain at /{z}/{x}/{y}.png. */

@@ -1,11 +1,10 @@
 import { descending, groups, sum } from 'd3-array';
 
+import type { ActivityStats } from '@/lib/activity/activity-stats';
 import { toCalendarDate } from '@/lib/calendar-date';
 import type { Activity } from '@/lib/records/record-types';
 
-export type ActivityTotals = Pick<Activity, 'distanceKm' | 'movingSec' | 'ascentM'>;
-
-export function sumActivities(activities: readonly Activity[]): ActivityTotals {
+export function sumActivities(activities: readonly Activity[]): ActivityStats {
   return {
     distanceKm: sum(activities, ({ distanceKm }) => distanceKm),
     movingSec: sum(activities, ({ movingSec }) => movingSec),

@@ -1,8 +1,8 @@
-import type { TrackPoint } from '@/lib/api/generated/types.gen';
-
-/** Splits a track at each pause, so that a map draws the parts as unconnected lines. */
-export function splitTrackSegments(points: readonly TrackPoint[]): TrackPoint[][] {
-  const segments: TrackPoint[][] = [];
+/** Splits a track at each pause. */
+export function splitTrackSegments<Point extends { segmentIndex: number }>(
+  points: readonly Point[],
+): Point[][] {
+  const segments: Point[][] = [];
   let startIndex = 0;
   for (let index = 1; index <= points.length; index++) {
     if (index === points.length || points[index].segmentIndex !== points[startIndex].segmentIndex) {

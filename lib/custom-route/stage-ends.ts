@@ -8,6 +8,7 @@ import {
   MIN_STAGE_KM,
 } from '@/lib/plan/plan-limits';
 import { isOvernightPoi } from '@/lib/plan/plan-pois';
+import { isValidBoundary } from '@/lib/plan/stage-edits';
 
 /** An overnight POI ends a stage only if that stage is at least this share of the daily limit. */
 const MIN_DAILY_SHARE = 0.4;
@@ -19,9 +20,7 @@ export function getStageEndsFromTracks(trackEndKms: number[]): number[] {
   const endKms: number[] = [];
   for (const endKm of trackEndKms) {
     const startKm = endKms.at(-1) ?? 0;
-    if (isValidStageRange(startKm, endKm) && isValidStageRange(endKm, distanceKm)) {
-      endKms.push(endKm);
-    }
+    if (isValidBoundary(startKm, endKm, distanceKm)) endKms.push(endKm);
   }
   return [...endKms.slice(0, MAX_STAGE_COUNT - 1), distanceKm];
 }

@@ -1,8 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import type { UnitSystem } from './units';
+import { BYTES_PER_MB, type UnitSystem } from './units';
 
-const BYTES_PER_MB = 1_000_000;
 const BYTES_PER_GB = 1_000_000_000;
 
 /** A number and its unit, for layouts that style them differently. */

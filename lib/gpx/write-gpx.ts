@@ -1,5 +1,4 @@
-import { groups } from 'd3-array';
-
+import { splitTrackSegments } from '@/lib/activity/track-segments';
 import type { GpxDocument, GpxLine, GpxPoint, GpxWaypoint } from '@/lib/gpx/gpx-types';
 
 const COORDINATE_DECIMALS = 7;
@@ -31,8 +30,8 @@ function writeWaypoint(waypoint: GpxWaypoint): string {
 }
 
 function writeTrack(line: GpxLine): string {
-  const segments = groups(line.points, (point) => point.segmentIndex).map(
-    ([, points]) => `<trkseg>\n${points.map(writeTrackPoint).join('\n')}\n</trkseg>`,
+  const segments = splitTrackSegments(line.points).map(
+    (points) => `<trkseg>\n${points.map(writeTrackPoint).join('\n')}\n</trkseg>`,
   );
   return [`<trk>${writeTextElement('name', line.name)}`, ...segments, '</trk>'].join('\n');
 }

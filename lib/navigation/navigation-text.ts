@@ -3,8 +3,8 @@ import type { TFunction } from 'i18next';
 import type { Formatter } from '@/lib/format/formatter';
 import type { Course } from '@/lib/navigation/compass';
 import type { ItineraryDay } from '@/lib/plan/itinerary';
+import { MAX_NAME_LENGTH } from '@/lib/plan/plan-limits';
 
-const MAX_ACTIVITY_NAME_LENGTH = 120;
 const AFTERNOON_START_HOUR = 12;
 const EVENING_START_HOUR = 18;
 
@@ -39,5 +39,5 @@ export function formatPlanActivityName(
       : t('common.dayNumber', { number: dayNumber });
   if (toName === null) return days;
   const name = t('navigation.activityName.days', { days, name: toName });
-  return name.length <= MAX_ACTIVITY_NAME_LENGTH ? name : days;
+  return name.length <= MAX_NAME_LENGTH ? name : days;
 }

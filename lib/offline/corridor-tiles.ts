@@ -1,12 +1,7 @@
 import { pointToTileFraction } from '@mapbox/tilebelt';
 
-import {
-  EARTH_RADIUS_M,
-  getDistanceM,
-  interpolatePoint,
-  RADIANS_PER_DEGREE,
-  type GeoPoint,
-} from '@/lib/geo/geo-point';
+import { getDistanceM, interpolatePoint, type GeoPoint } from '@/lib/geo/geo-point';
+import { getWorldLengthM } from '@/lib/map/viewport';
 import { clamp } from '@/lib/math';
 
 export interface TileCoordinate {
@@ -20,7 +15,6 @@ export interface ZoomRange {
   maxZoom: number;
 }
 
-const EQUATOR_LENGTH_M = 2 * Math.PI * EARTH_RADIUS_M;
 const MAX_MERCATOR_LATITUDE = 85.05;
 /** Every point of the line is within this distance of a sample. */
 const SAMPLE_SPACING_M = 150;
@@ -77,7 +71,7 @@ function addTilesInCircle(
   const gridSize = 2 ** zoom;
   const lat = clamp(center.lat, -MAX_MERCATOR_LATITUDE, MAX_MERCATOR_LATITUDE);
   const [centerX, centerY] = pointToTileFraction(center.lon, lat, zoom);
-  const radius = (radiusM * gridSize) / (EQUATOR_LENGTH_M * Math.cos(lat * RADIANS_PER_DEGREE));
+  const radius = (radiusM * gridSize) / getWorldLengthM(lat);
   const maxY = Math.min(gridSize - 1, centerY + radius);
 
   for (let y = Math.max(0, Math.floor(centerY - radius)); y <= maxY; y++) {

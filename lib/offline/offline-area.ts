@@ -3,11 +3,11 @@ import { z } from 'zod';
 
 import type { TileMetadata } from '@/lib/api/generated/types.gen';
 import type { LoadedRoute } from '@/lib/catalog/loaded-route';
+import { BYTES_PER_MB } from '@/lib/format/units';
 import { clamp } from '@/lib/math';
 import type { TileCoordinate, ZoomRange } from '@/lib/offline/corridor-tiles';
 import { listCorridorTiles } from '@/lib/offline/corridor-tiles';
 
-export const BYTES_PER_MB = 1_000_000;
 export const RESERVED_BYTES = 500 * BYTES_PER_MB;
 export const CORRIDOR_HALF_WIDTH_M = 2000;
 const MIN_ZOOM = 8;

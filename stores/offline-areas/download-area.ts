@@ -1,5 +1,6 @@
 import type { LoadedRoute } from '@/lib/catalog/loaded-route';
-import { BYTES_PER_MB, getStoredPercent, type OfflineArea } from '@/lib/offline/offline-area';
+import { BYTES_PER_MB } from '@/lib/format/units';
+import { getStoredPercent, type OfflineArea } from '@/lib/offline/offline-area';
 
 import { DownloadError } from './download-error';
 import { downloadTiles } from './download-tiles';

@@ -63,7 +63,6 @@ export const offline = {
     unavailable: 'Offline maps are unavailable at the moment.',
     noCoverage: 'The map service doesn’t cover this area.',
   },
-  downloadedOn: '{{size}} · downloaded {{date}}',
   gapsNote:
     'The map service lacks {{percent}}% of this area. There the map is blurred or blank, but your route and position still show.',
   outdatedNote: 'The trek’s line has changed since this download. Refresh to cover all of it.',

@@ -1,7 +1,6 @@
 export const profile = {
   hiking: 'Your hiking',
   preferences: 'Trek preferences',
-  dayRange: '{{minDays}}–{{maxDays}} days',
   fitness: 'Fitness',
   fitnessHint: 'Sets your walking times.',
   fitnessDetail: {

@@ -65,7 +65,6 @@ export const offline: typeof english = {
     unavailable: 'Les cartes hors ligne sont indisponibles pour le moment.',
     noCoverage: 'Le service de cartes ne couvre pas cette zone.',
   },
-  downloadedOn: '{{size}} · téléchargée le {{date}}',
   gapsNote:
     'Il manque {{percent}} % de cette zone au service de cartes. La carte y est floue ou vide, mais votre itinéraire et votre position restent visibles.',
   outdatedNote:

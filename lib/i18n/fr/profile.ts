@@ -3,7 +3,6 @@ import type { profile as english } from '@/lib/i18n/en/profile';
 export const profile: typeof english = {
   hiking: 'Vos randonnées',
   preferences: 'Préférences de trek',
-  dayRange: '{{minDays}}–{{maxDays}} jours',
   fitness: 'Forme',
   fitnessHint: 'Détermine vos temps de marche.',
   fitnessDetail: {
