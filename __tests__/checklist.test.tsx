@@ -28,7 +28,7 @@ async function addItem(text: string) {
   await pressElement('button', 'Add item');
 }
 
-describe('acceptance 7: checklist changes survive a restart', () => {
+describe('acceptance 7: checklist changes persist across a restart', () => {
   it('keeps an added item', async () => {
     const device = await renderChecklist([]);
     await addItem('Crampons');

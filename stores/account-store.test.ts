@@ -56,7 +56,7 @@ describe('a guest', () => {
 });
 
 describe('the session', () => {
-  it('survives a restart', async () => {
+  it('persists across a restart', async () => {
     const { stores } = await restartSyncedDevice(await createSignedInDevice());
 
     expect(stores.account.getState().session?.email).toBe('ana@example.com');

@@ -25,7 +25,7 @@ it.each([
   ['  ', 'empty'],
   ['x'.repeat(80), null],
   ['x'.repeat(81), 'tooLong'],
-])('answers the text "%s" with refusal %s', async (text, expectedRefusal) => {
+])('for the text "%s" returns refusal %s', async (text, expectedRefusal) => {
   const { addItem } = await createFixture();
   expect(addItem(FIRST_PLAN_ID, text)).toBe(expectedRefusal);
 });

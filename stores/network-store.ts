@@ -19,7 +19,7 @@ export function createNetworkStore({ services }: { services: DeviceServices }): 
 
     startMonitoring() {
       services.network.subscribe((isDeviceOnline) => set({ isDeviceOnline }));
-      // Not awaited: on iOS the first answer can take 5 s, which would hold the splash screen.
+      // Not awaited: on iOS the first result can take 5 s, which would delay start-up.
       void services.network.isOnline().then((isDeviceOnline) => set({ isDeviceOnline }));
     },
 

@@ -160,7 +160,7 @@ describe('downloadMap', () => {
     expect(getState().areas[0].failure).toBe('noCoverage');
   });
 
-  it('pauses without waiting for an unanswered metadata request', async () => {
+  it('pauses without waiting for a pending metadata request', async () => {
     device.services.backend.setInterceptor(() => new Promise(() => undefined));
     void downloadMap(device, ROUTE_ID);
     await vi.waitFor(() => expect(getStatus()).toBe('downloading'));

@@ -120,7 +120,7 @@ describe('Stop', () => {
     expect(getActivities(device)).toMatchObject([{ planId: null, distanceKm: 1 }]);
   });
 
-  it('saves the whole track when the plan was deleted on the way', async () => {
+  it('saves the whole track when the plan was deleted during the recording', async () => {
     const device = await createRecordingDevice();
     await emitWalk(device, 0, 1);
     await device.stores.plans.getState().deletePlan(PLAN_ID);

@@ -96,17 +96,17 @@ export function createRecordingStore(dependencies: Dependencies): RecordingStore
           if (recording) set({ recording: { ...recording, ownerId: toOwnerId } });
           await recordingStorage.transferRecordings(fromOwnerId, toOwnerId);
         } else if (recording) {
-          await operations.pause(recording);
+          await operations.pauseRecording(recording);
           set({ recording: null });
         }
-        if (get().recording === null) await operations.restore();
+        if (get().recording === null) await operations.restoreRecording();
       });
     }
 
     function eraseOwner(ownerId: string): Promise<void> {
       const erasedPlans = records.plan.getState().items;
       return runExclusive(async (recording) => {
-        if (recording) await operations.pause(recording);
+        if (recording) await operations.pauseRecording(recording);
         set({ recording: null });
         await recordingStorage.eraseRecordings(ownerId);
         const progressEntries = Object.entries(get().progressByPlanId);
@@ -122,7 +122,7 @@ export function createRecordingStore(dependencies: Dependencies): RecordingStore
 
     function saveRecording(): Promise<void> {
       return runExclusive(async (recording) => {
-        if (recording) await operations.save(recording);
+        if (recording) await operations.saveRecording(recording);
       });
     }
 
@@ -153,7 +153,7 @@ export function createRecordingStore(dependencies: Dependencies): RecordingStore
         records.plan.subscribe(refreshTarget);
         records.customRoute.subscribe(refreshTarget);
         set({ progressByPlanId: (await storage.read(PROGRESS_STORAGE_KEY, progressSchema)) ?? {} });
-        await runExclusive(operations.restore);
+        await runExclusive(operations.restoreRecording);
       },
 
       async refreshAccess() {
@@ -169,21 +169,25 @@ export function createRecordingStore(dependencies: Dependencies): RecordingStore
       },
 
       start: (planDay) =>
-        runWithAccess(async (recording) => recording !== null || operations.start(planDay)),
+        runWithAccess(
+          async (recording) => recording !== null || operations.startRecording(planDay),
+        ),
 
       pause: () =>
         runExclusive(async (recording) => {
-          if (recording?.status === 'recording') await operations.pause(recording);
+          if (recording?.status === 'recording') await operations.pauseRecording(recording);
         }),
 
       resume: () =>
         runWithAccess(async (recording) => {
           if (recording === null || recording.status === 'stopped') return false;
-          return recording.status === 'recording' || operations.resume(recording);
+          return recording.status === 'recording' || operations.resumeRecording(recording);
         }),
 
       stop: () =>
-        runExclusive(async (recording) => (recording ? operations.stop(recording) : 'empty')),
+        runExclusive(async (recording) =>
+          recording ? operations.stopRecording(recording) : 'empty',
+        ),
     };
   });
 }

@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import { useStores } from './stores-context';
 
-/** True if the device has no connection or the backend does not answer. */
+/** True if the device has no connection or the backend is unreachable. */
 export function useIsOffline(): boolean {
   return useStore(
     useStores().network,

@@ -9,7 +9,7 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { radii, spacing } from '@/constants/theme';
 import { useStores } from '@/stores/stores-context';
-import { useSyncSummary } from '@/stores/sync/use-sync-summary';
+import { useSyncSummary } from '@/stores/use-sync-summary';
 
 import { FailedRecordList } from './failed-record-list';
 import { SyncConflictBanner } from './sync-conflict-banner';

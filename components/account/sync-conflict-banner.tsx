@@ -11,7 +11,7 @@ import { cleanText } from '@/lib/custom-route/clean-text';
 import { MAX_NAME_LENGTH } from '@/lib/plan/plan-limits';
 import type { UnresolvedConflict } from '@/lib/sync/sync-summary';
 import { useStores } from '@/stores/stores-context';
-import { useConflicts } from '@/stores/sync/use-sync-summary';
+import { useConflicts } from '@/stores/use-sync-summary';
 
 function ConflictCard({ conflict }: { conflict: UnresolvedConflict }): ReactElement {
   const { t } = useTranslation();

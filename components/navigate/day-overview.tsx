@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ElevationProfile } from '@/components/charts/elevation-profile';
-import { useDateLabel } from '@/components/navigate/day-row';
 import { OverviewTitle } from '@/components/navigate/overview-title';
+import { useDateLabel } from '@/components/navigate/use-date-label';
 import type { GuidedPlan } from '@/components/navigate/use-guided-plan';
 import { OfflineMapPill } from '@/components/offline/offline-map-pill';
 import { AppText } from '@/components/ui/app-text';
@@ -50,7 +50,7 @@ function IconLabel({
   );
 }
 
-/** The top of the sheet: what a hiker reads at a glance. */
+/** The part of the sheet that is visible at its middle height. */
 export function DayOverview({
   loadedPlan: { plan, planRoute, days },
   guidance,

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDateLabel } from '@/components/navigate/use-date-label';
 import { usePlanLabels } from '@/components/planner/use-plan-labels';
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
 import { formatDayTitle } from '@/lib/navigation/navigation-text';
@@ -8,19 +9,10 @@ import type { ItineraryDay } from '@/lib/plan/itinerary';
 import { joinDetails } from '@/lib/plan/plan-labels';
 import type { PlanRoute } from '@/lib/plan/plan-route';
 import { useFormatter } from '@/stores/use-formatter';
-import { useToday } from '@/stores/use-today';
 
 interface DayRowProps extends Pick<ListRowProps, 'isChecked' | 'onPress'> {
   day: ItineraryDay;
   planRoute: PlanRoute;
-}
-
-/** "Today" or "Wed 11 Aug"; null when the plan has no start date. */
-export function useDateLabel({ date }: ItineraryDay): string | null {
-  const { t } = useTranslation();
-  const format = useFormatter();
-  const today = useToday();
-  return date === today ? t('navigation.today') : date && format.formatDay(date);
 }
 
 export function DayRow({ day, planRoute, ...rowProps }: DayRowProps): ReactElement {

@@ -14,7 +14,7 @@ interface NoticeDescription {
   message: string;
 }
 
-/** The map is always north up, so these arrows point the same way as the line on it. */
+/** The map is always north up, so these arrows match the direction of the line on it. */
 const COMPASS_ICONS: Record<CompassPoint, IconName> = {
   north: 'arrow-up',
   northEast: 'arrow-top-right',

@@ -85,7 +85,7 @@ export function NavigationMap({
 
   const isOffRoute = notice?.kind === 'offRoute';
   useEffect(() => {
-    // An expanded sheet would hide the way back.
+    // An expanded sheet would hide the guide line to the path.
     if (isOffRoute) screenRef.current?.snapTo('middle');
   }, [isOffRoute]);
 

@@ -21,7 +21,11 @@ const STATUS_STYLES = {
   paused: { icon: 'pause-circle-outline', tone: 'warning' },
 } as const;
 
-function getStatus({ status, hasAlerts, sequence }: Recording): keyof typeof STATUS_STYLES {
+function getIndicatorStatus({
+  status,
+  hasAlerts,
+  sequence,
+}: Recording): keyof typeof STATUS_STYLES {
   if (status !== 'recording') return 'paused';
   return hasAlerts && sequence.state.offRoute.status === 'offRoute' ? 'offRoute' : 'recording';
 }
@@ -39,7 +43,7 @@ export function RecordingIndicator(): ReactElement | null {
   const router = useRouter();
   const store = useStores().recording;
   // Both selectors return strings, so a fix that changes neither causes no render.
-  const status = useStore(store, ({ recording }) => recording && getStatus(recording));
+  const status = useStore(store, ({ recording }) => recording && getIndicatorStatus(recording));
   const stats = useStore(store, ({ recording }) => recording && formatStats(recording, format));
   if (status === null) return null;
 

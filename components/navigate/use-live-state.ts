@@ -51,7 +51,7 @@ function useWatchedPosition(isEnabled: boolean): LocationFix | null {
   return position;
 }
 
-/** Updates only while the screen is visible, so that a phone in a pocket renders nothing. */
+/** Updates only while the screen is visible, so that a locked phone renders nothing. */
 export function useLiveState(): LiveState {
   const { recording: store } = useStores();
   const { appState } = useServices();

@@ -32,7 +32,7 @@ export function usePlanDay({ planId, stageIndex }: Partial<PlanDay>): PlanDay | 
     return { planId, stageIndex };
   }
   const fraction = progressByPlanId[plan.id];
-  // The sum stands in when the plan was walked with another device.
+  // The tracked distance is the fallback for a plan that was walked with another device.
   const progressKm =
     fraction === undefined ? getTrackedKm(plan.id, activities) : fraction * plan.sectionDistanceKm;
   return { planId: plan.id, stageIndex: selectDefaultStageIndex(plan, progressKm, today) };

@@ -25,13 +25,13 @@ function getRowKey({ type, id }: { type: string; id: string }): string {
   return `${type}/${id}`;
 }
 
-function asParent({ type, id }: SyncRecord): RestoredParent | null {
+function toRestoredParent({ type, id }: SyncRecord): RestoredParent | null {
   return type === 'plan' || type === 'activity' || type === 'customRoute' ? { type, id } : null;
 }
 
 /** Parents come first, and the latest of several versions of one record. */
 function compareForWriting(a: SyncRecord, b: SyncRecord): number {
-  const parentOrder = Number(asParent(b) !== null) - Number(asParent(a) !== null);
+  const parentOrder = Number(toRestoredParent(b) !== null) - Number(toRestoredParent(a) !== null);
   return parentOrder || Number(isLaterVersion(b, a)) - Number(isLaterVersion(a, b));
 }
 
@@ -54,7 +54,7 @@ export function createUserRecords(userId: string): UserRecords {
 
   function storeRecord(record: SyncRecord): void {
     const key = getRowKey(record);
-    const parent = asParent(record);
+    const parent = toRestoredParent(record);
     revision += 1;
     if (parent && !record.deleted && rows.get(key)?.record.deleted) {
       restorations.set(key, { parent, revision });

@@ -34,7 +34,7 @@ function createLocalStorageMap(prefix: string): Map<string, string> {
   );
 }
 
-/** A fake disk that survives a reload: values in localStorage, files in IndexedDB. */
+/** A fake disk that persists across reloads: values in localStorage, files in IndexedDB. */
 export async function loadBrowserDisk(): Promise<FakeDisk> {
   return {
     values: createLocalStorageMap('values:'),

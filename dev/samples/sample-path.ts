@@ -21,7 +21,7 @@ function toLatLon(origin: LatLon, [eastKm, northKm]: PositionKm): LatLon {
   };
 }
 
-/** A moving average whose window shrinks at both ends, so that they stay in place. */
+/** A moving average whose window shrinks at both ends, so that they stay fixed. */
 function smoothPositions(positions: PositionKm[], maxRadius: number): PositionKm[] {
   return positions.map((position, index) => {
     const radius = Math.min(maxRadius, index, positions.length - 1 - index);

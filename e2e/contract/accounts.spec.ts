@@ -29,7 +29,7 @@ for (const [name, backend] of BACKENDS) {
       });
     });
 
-    test('sign-in answers a wrong password and an unknown address alike', async () => {
+    test('sign-in returns the same error for a wrong password and an unknown address', async () => {
       const { api, login } = await registerUser(backend);
       const expectedError = { status: 401, code: 'invalidCredentials' };
 

@@ -53,7 +53,7 @@ test('offline maps', async ({ page }) => {
   await page.getByText('Estimated size').waitFor();
   await captureScreen(page, 'offline-download-estimate', { isMain: true });
 
-  // Requests for the highest zoom stay pending, which holds the download part of the way.
+  // Requests for the highest zoom stay pending, which keeps the download incomplete.
   await page.route(`${API_URL}/tiles/15/**`, () => undefined);
   await page.getByRole('button', { name: 'Download', exact: true }).click();
   await page

@@ -3,7 +3,7 @@ import axios, { type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse }
 import { ApiError, UnreachableError } from './api-errors';
 import { zErrorResponse } from './generated/zod.gen';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export interface HttpClientOptions {
   baseUrl: string;

@@ -86,7 +86,7 @@ describe('applyExactTrack', () => {
 describe('alignTrack', () => {
   const loop = buildClosedOutline([0, 0], [20, 0], [20, 10], [0, 10], [0, 0]);
 
-  it('reverses a track that runs the other way', () => {
+  it('reverses a track that runs in the opposite direction', () => {
     expect(getEndKms(applyTrack(OUTLINE, ...[...WINDING_TRACK].reverse()))).toEqual([17, 32, 47]);
   });
 

@@ -15,7 +15,7 @@ import { GpxError } from '@/lib/gpx/gpx-error';
 import type { GpxDocument, GpxLine, GpxPoint } from '@/lib/gpx/gpx-types';
 import { MIN_STAGE_KM } from '@/lib/plan/plan-limits';
 
-/** One way to read a GPX file as a single line. */
+/** One interpretation of a GPX file as a single line. */
 export interface RouteCandidate {
   /** The name of its first track. */
   name: string | null;

@@ -19,7 +19,7 @@ export interface CustomRouteDraft {
   stageEndKms: number[];
 }
 
-export function isLoopLine({ points, distanceKm }: RouteLine): boolean {
+function isLoopLine({ points, distanceKm }: RouteLine): boolean {
   const gapKm = getDistanceM(points[0], points[points.length - 1]) / 1000;
   return gapKm <= Math.min(MAX_LOOP_GAP_KM, distanceKm * MAX_LOOP_GAP_SHARE);
 }

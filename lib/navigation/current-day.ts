@@ -3,7 +3,7 @@ import { getDistanceM, type LatLon } from '@/lib/geo/geo-point';
 import type { NavigationTarget } from '@/lib/navigation/recorder';
 import type { ItineraryDay } from '@/lib/plan/itinerary';
 
-/** A stroll this far past tonight's stop does not begin the next day. */
+/** A position this far past tonight's stop does not begin the next day. */
 const STAGE_OVERRUN_KM = 0.5;
 const OUTLINE_STAGE_OVERRUN_KM = 1;
 const STOP_ZONE_MARGIN_M = 100;

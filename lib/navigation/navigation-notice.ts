@@ -10,7 +10,7 @@ import type { ItineraryDay } from '@/lib/plan/itinerary';
 import type { PlanRoute } from '@/lib/plan/plan-route';
 
 const SIGNAL_TIMEOUT_MS = 60_000;
-/** An outline does not show the way to the stop, so its direction appears from further away. */
+/** An outline omits the path to the stop, so its course appears from further away. */
 const OUTLINE_APPROACH_KM = 1;
 
 /** The one message that Navigate shows over the map. */

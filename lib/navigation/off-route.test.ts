@@ -104,7 +104,7 @@ describe('off-route alert near a hut 600 m from the line', () => {
     expect(getOffRoute(fixes, buildTarget({ route })).alertCount).toBe(1);
   });
 
-  it('alerts on the way to a hut that is not an overnight stop', () => {
+  it('alerts on the walk to a hut that is not an overnight stop', () => {
     const fixes = buildFixes(101, (index) => ({ routeKm: 8, offsetM: index * 6 }));
 
     expect(getOffRoute(fixes, buildTarget({ route })).alertCount).toBe(1);

@@ -46,7 +46,7 @@ describe('listCorridorTiles', () => {
     expect(new Set(tileKeys).size).toBe(tileKeys.length);
   });
 
-  it('crosses the antimeridian the short way', () => {
+  it('crosses the antimeridian along the shorter arc', () => {
     const tileKeys = listTileKeys(
       [179.99, -179.99].map((lon) => ({ lat: -16.8, lon, altM: null })),
     );

@@ -26,7 +26,7 @@ export function listCorridorTiles(
   { minZoom, maxZoom }: ZoomRange,
 ): TileCoordinate[] {
   let tileIndexes = new Set<number>();
-  for (const sample of sampleLine(points)) {
+  for (const sample of resampleLine(points)) {
     addTilesInCircle(tileIndexes, sample, halfWidthM + SAMPLE_SPACING_M, maxZoom);
   }
 
@@ -45,12 +45,12 @@ export function listCorridorTiles(
 }
 
 /** Skips points that are close together and subdivides long segments. */
-function sampleLine(points: GeoPoint[]): GeoPoint[] {
+function resampleLine(points: GeoPoint[]): GeoPoint[] {
   const samples = [points[0]];
   for (let index = 1; index < points.length; index++) {
     if (getDistanceM(samples[samples.length - 1], points[index]) < SAMPLE_SPACING_M) continue;
     const from = points[index - 1];
-    // Across the antimeridian, interpolate the short way round.
+    // Across the antimeridian, interpolate along the shorter arc.
     const turnCount = Math.round((from.lon - points[index].lon) / 360);
     const to = { ...points[index], lon: points[index].lon + turnCount * 360 };
     const stepCount = Math.ceil(getDistanceM(from, to) / SAMPLE_SPACING_M);

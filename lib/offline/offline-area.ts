@@ -10,8 +10,8 @@ import { listCorridorTiles } from '@/lib/offline/corridor-tiles';
 
 export const RESERVED_BYTES = 500 * BYTES_PER_MB;
 export const CORRIDOR_HALF_WIDTH_M = 2000;
-const MIN_ZOOM = 8;
-const MAX_ZOOM = 15;
+const MIN_DOWNLOAD_ZOOM = 8;
+const MAX_DOWNLOAD_ZOOM = 15;
 const ROUTE_CHANGE_THRESHOLD_KM = 0.2;
 
 const downloadFailureSchema = z.enum([
@@ -63,8 +63,8 @@ export function createOfflineArea(
     routeId: route.id,
     routeDistanceKm: route.distanceKm,
     bbox: route.line.bbox,
-    minZoom: MIN_ZOOM,
-    maxZoom: MAX_ZOOM,
+    minZoom: MIN_DOWNLOAD_ZOOM,
+    maxZoom: MAX_DOWNLOAD_ZOOM,
     attribution: '',
     sizeMb: 0,
     tileCount: 0,
@@ -103,10 +103,10 @@ export function hasRouteChanged(area: OfflineArea, routeDistanceKm: number): boo
   return Math.abs(area.routeDistanceKm - routeDistanceKm) > ROUTE_CHANGE_THRESHOLD_KM;
 }
 
-export function getZoomRange({ minZoom, maxZoom }: TileMetadata): ZoomRange {
+export function getDownloadZoomRange({ minZoom, maxZoom }: TileMetadata): ZoomRange {
   return {
-    minZoom: clamp(MIN_ZOOM, minZoom, maxZoom),
-    maxZoom: clamp(MAX_ZOOM, minZoom, maxZoom),
+    minZoom: clamp(MIN_DOWNLOAD_ZOOM, minZoom, maxZoom),
+    maxZoom: clamp(MAX_DOWNLOAD_ZOOM, minZoom, maxZoom),
   };
 }
 

@@ -6,12 +6,12 @@ export interface SyncScheduler {
   /** Resolves when a run that started after this call has ended, successfully or not. */
   runNow(): Promise<void>;
   /** Does nothing if a run or a retry is already scheduled. */
-  schedule(delayMs: number): void;
+  scheduleRun(delayMs: number): void;
   stop(): void;
 }
 
 /** `jitter` in [0, 1) spreads the retries of many devices after an outage. */
-export function getRetryDelayMs(failureCount: number, jitter: number): number {
+function getRetryDelayMs(failureCount: number, jitter: number): number {
   const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
   return delayMs * (1 - jitter / 2);
 }
@@ -29,7 +29,7 @@ export function createSyncScheduler(runSync: () => Promise<boolean>): SyncSchedu
     timer = undefined;
   }
 
-  function schedule(delayMs: number): void {
+  function scheduleRun(delayMs: number): void {
     if (!isStopped) timer ??= setTimeout(runNow, delayMs);
   }
 
@@ -41,7 +41,7 @@ export function createSyncScheduler(runSync: () => Promise<boolean>): SyncSchedu
     activeRuns = null;
     if (failureCount > 0) {
       clearTimer();
-      schedule(getRetryDelayMs(failureCount, Math.random()));
+      scheduleRun(getRetryDelayMs(failureCount, Math.random()));
     }
   }
 
@@ -54,7 +54,7 @@ export function createSyncScheduler(runSync: () => Promise<boolean>): SyncSchedu
 
   return {
     runNow,
-    schedule,
+    scheduleRun,
     stop() {
       isStopped = true;
       clearTimer();

@@ -7,7 +7,7 @@ import type { FixBatchHandler, LocationAccess, LocationService } from '@/service
 export const LOCATION_TASK_NAME = 'hutline-location-tracking';
 
 const UPDATE_INTERVAL_MS = 5000;
-/** Stands in for an accuracy that the provider omits or marks invalid, so the fix counts as weak. */
+/** Replaces an accuracy that the provider omits or marks invalid, so the fix counts as weak. */
 const UNKNOWN_ACCURACY_M = 1000;
 
 let trackingHandler: FixBatchHandler | null = null;

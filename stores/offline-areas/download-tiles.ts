@@ -21,7 +21,7 @@ interface DownloadOptions {
 
 /**
  * Resolves once every tile is stored or known to be absent from the tile source. Otherwise rejects
- * with the last error. Either way no write is still running.
+ * with the last error. In both cases no write is still running.
  */
 export async function downloadTiles(
   { api, fileStore }: DownloadDependencies,

@@ -1,7 +1,11 @@
 import type { ApiClient } from '@/lib/api/api-client';
 import type { LoadedRoute } from '@/lib/catalog/loaded-route';
 import type { TileCoordinate, ZoomRange } from '@/lib/offline/corridor-tiles';
-import { getShortfallBytes, getZoomRange, listRouteTiles } from '@/lib/offline/offline-area';
+import {
+  getShortfallBytes,
+  getDownloadZoomRange,
+  listRouteTiles,
+} from '@/lib/offline/offline-area';
 import type { FileStore } from '@/services/file-store';
 
 import { DownloadError } from './download-error';
@@ -34,7 +38,7 @@ export async function planDownload(
   const metadata = await api.getTileMetadata(signal);
   if (!metadata.isAvailable) throw new DownloadError('unavailable', 'server has no tile source');
 
-  const zoomRange = getZoomRange(metadata);
+  const zoomRange = getDownloadZoomRange(metadata);
   const tiles = listRouteTiles(route, zoomRange);
   const tileIndex = areaId === undefined ? undefined : await readTileIndex(fileStore, areaId);
   const remainingTiles = tiles.filter((tile) => !hasTile(tileIndex, tile));

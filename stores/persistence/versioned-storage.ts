@@ -64,7 +64,7 @@ export function createVersionedStorage(keyValueStore: KeyValueStore): VersionedS
     return values;
   }
 
-  /** If the move fails, the original stays in place and the next write of `key` retries it. */
+  /** If the move fails, the original remains and the next write of `key` retries it. */
   async function quarantineValue(key: string): Promise<void> {
     const text = unreadableTexts.get(key);
     if (text === undefined) return;

@@ -33,16 +33,16 @@ export type StopResult = 'saved' | 'empty' | 'failed';
 /** The state transitions of a recording. The caller must run them one at a time. */
 export interface RecordingOperations {
   /** Resolves to false if location updates could not be started. */
-  start(planDay: PlanDay | null): Promise<boolean>;
-  resume(recording: Recording): Promise<boolean>;
+  startRecording(planDay: PlanDay | null): Promise<boolean>;
+  resumeRecording(recording: Recording): Promise<boolean>;
   applyFixes(recording: Recording, fixes: LocationFix[], receivedAtMs: number): Promise<void>;
   /** Applies and saves any change of the plan or its route. */
   refreshTarget(recording: Recording): Promise<Recording>;
-  save(recording: Recording): Promise<Recording>;
-  pause(recording: Recording): Promise<Recording>;
-  stop(recording: Recording): Promise<StopResult>;
+  saveRecording(recording: Recording): Promise<Recording>;
+  pauseRecording(recording: Recording): Promise<Recording>;
+  stopRecording(recording: Recording): Promise<StopResult>;
   /** Opens the current owner's stored recording, and finishes those that were already stopped. */
-  restore(): Promise<void>;
+  restoreRecording(): Promise<void>;
 }
 
 interface Dependencies {
@@ -80,7 +80,7 @@ export function createRecordingOperations(dependencies: Dependencies): Recording
     await services.location.stopTracking().catch(() => undefined);
   }
 
-  async function save(recording: Recording): Promise<Recording> {
+  async function saveRecording(recording: Recording): Promise<Recording> {
     setRecording(recording);
     const savedRecording = await recordingStorage.saveRecording(recording);
     setRecording(savedRecording);
@@ -91,10 +91,10 @@ export function createRecordingOperations(dependencies: Dependencies): Recording
 
   async function refreshTarget(recording: Recording): Promise<Recording> {
     const updatedRecording = applyTarget(recording, await loadTarget(recording.planDay));
-    return updatedRecording === recording ? recording : save(updatedRecording);
+    return updatedRecording === recording ? recording : saveRecording(updatedRecording);
   }
 
-  async function start(planDay: PlanDay | null): Promise<boolean> {
+  async function startRecording(planDay: PlanDay | null): Promise<boolean> {
     const { ownerId } = records.owner.getState();
     const target = await loadTarget(planDay);
     if (!(await startTracking())) return false;
@@ -112,15 +112,15 @@ export function createRecordingOperations(dependencies: Dependencies): Recording
       hasAlerts: entitlement.getState().isPremium,
       progress: createProgress(day?.stage.startKm ?? 0),
     };
-    await save({ ...createRecording(storedRecording, createLiveTrack([])), target });
+    await saveRecording({ ...createRecording(storedRecording, createLiveTrack([])), target });
     if (planDay) await plans.getState().setPlanStatus(planDay.planId, 'active');
     return true;
   }
 
-  async function resume(recording: Recording): Promise<boolean> {
+  async function resumeRecording(recording: Recording): Promise<boolean> {
     if (!(await startTracking())) return false;
     const sequence = createFixSequence(restartRecorder(recording.sequence.state));
-    await save({
+    await saveRecording({
       ...advanceDayAfterNight(recording, Date.now()),
       status: 'recording',
       sequence,
@@ -159,20 +159,20 @@ export function createRecordingOperations(dependencies: Dependencies): Recording
     const latestFixMs = sequence.history.at(-1)?.fix.t ?? lastSaveFixMs;
     if (Math.abs(latestFixMs - lastSaveFixMs) >= SAVE_INTERVAL_MS) {
       lastSaveFixMs = latestFixMs;
-      await save(updatedRecording);
+      await saveRecording(updatedRecording);
     }
   }
 
-  async function pause(recording: Recording): Promise<Recording> {
+  async function pauseRecording(recording: Recording): Promise<Recording> {
     const status = recording.status === 'stopped' ? 'stopped' : 'paused';
-    const pausedRecording = await save({ ...recording, status });
+    const pausedRecording = await saveRecording({ ...recording, status });
     await stopTracking();
     await notifications.dismissAlerts();
     return pausedRecording;
   }
 
-  async function stop(recording: Recording): Promise<StopResult> {
-    const pausedRecording = await pause(recording);
+  async function stopRecording(recording: Recording): Promise<StopResult> {
+    const pausedRecording = await pauseRecording(recording);
     if (recording.sequence.state.track.pointCount < MIN_ACTIVITY_POINT_COUNT) {
       await recordingStorage.eraseRecording(recording.id);
       setRecording(null);
@@ -180,7 +180,7 @@ export function createRecordingOperations(dependencies: Dependencies): Recording
     }
     if (pausedRecording.hasSaveError) return 'failed';
 
-    const stoppedRecording = await save({ ...pausedRecording, status: 'stopped' });
+    const stoppedRecording = await saveRecording({ ...pausedRecording, status: 'stopped' });
     if (stoppedRecording.hasSaveError || !(await saveActivity(stoppedRecording, dependencies))) {
       setRecording({ ...stoppedRecording, hasSaveError: true });
       return 'failed';
@@ -190,23 +190,32 @@ export function createRecordingOperations(dependencies: Dependencies): Recording
     return 'saved';
   }
 
-  async function restore(): Promise<void> {
+  async function restoreRecording(): Promise<void> {
     const recordings = await recordingStorage.loadRecordings(records.owner.getState().ownerId);
     for (const recording of recordings) {
-      if (recording.status === 'stopped') await stop(await refreshTarget(recording));
+      if (recording.status === 'stopped') await stopRecording(await refreshTarget(recording));
     }
 
     const openRecording = recordings.find(({ status }) => status !== 'stopped');
     if (openRecording?.status === 'recording') {
       if (!services.appState.isForeground()) await notifications.showInterruption();
-      await refreshTarget(await save({ ...openRecording, status: 'interrupted' }));
+      await refreshTarget(await saveRecording({ ...openRecording, status: 'interrupted' }));
     } else if (openRecording) {
-      await refreshTarget(await save(openRecording));
+      await refreshTarget(await saveRecording(openRecording));
     }
     // The task's registration outlives the process. It is stopped last, because it may be all
     // that keeps a background launch alive.
     await stopTracking();
   }
 
-  return { start, resume, applyFixes, refreshTarget, save, pause, stop, restore };
+  return {
+    startRecording,
+    resumeRecording,
+    applyFixes,
+    refreshTarget,
+    saveRecording,
+    pauseRecording,
+    stopRecording,
+    restoreRecording,
+  };
 }

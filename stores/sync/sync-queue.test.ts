@@ -33,7 +33,7 @@ function recordBatches(backend: InMemoryBackend) {
 }
 
 describe('the upload queue', () => {
-  it('survives a restart', async () => {
+  it('persists across a restart', async () => {
     const { phone, tablet } = await createDevicePair();
     await savePlan(phone, { title: 'Alps' });
 

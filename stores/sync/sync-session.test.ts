@@ -105,7 +105,7 @@ describe('an unreachable server', () => {
     expect(getConnectionState(device)).toEqual(unreachableState);
   });
 
-  it.each([200, 404])('includes a login page with status %i in place of a tile', async (status) => {
+  it.each([200, 404])('includes a login page with status %i instead of a tile', async (status) => {
     const { stores, services } = await createSignedInDevice();
     services.backend.setInterceptor(() => ({ status, body: '<html>', contentType: 'text/html' }));
 
@@ -130,7 +130,7 @@ describe('an unreachable server', () => {
     expect(attemptTimesSec).toEqual([0, 4, 12, 28, 60, 124, 252, 508, 808, 1108]);
   });
 
-  it('receives the queue once it answers again', async () => {
+  it('receives the queue once it responds again', async () => {
     const device = await createSignedInDevice();
     device.services.backend.setInterceptor(failRequest);
     await savePlan(device);

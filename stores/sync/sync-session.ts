@@ -37,7 +37,7 @@ export interface SyncSession {
   stop(): void;
 }
 
-/** Pulling first lets a conflict surface before the upload, and an account's preferences win. */
+/** Pulls first, to detect a conflict before the upload and to keep an account's preferences. */
 async function syncRecords(context: SyncContext): Promise<void> {
   for (;;) {
     await pullChanges(context);
@@ -105,13 +105,13 @@ export function startSyncSession(
 
   const unsubscribers = [
     records.database.subscribe(({ editCount }, previous) => {
-      if (editCount !== previous.editCount) scheduler.schedule(EDIT_DELAY_MS);
+      if (editCount !== previous.editCount) scheduler.scheduleRun(EDIT_DELAY_MS);
     }),
     network.subscribe((state, previous) => {
       if (state.isDeviceOnline && !previous.isDeviceOnline) void syncNow();
       if (!state.isDeviceOnline) notices.disconnect();
       // A failed tile or route request shows the offline banner until some request succeeds.
-      if (!state.isServerReachable) scheduler.schedule(REACHABILITY_CHECK_DELAY_MS);
+      if (!state.isServerReachable) scheduler.scheduleRun(REACHABILITY_CHECK_DELAY_MS);
     }),
     services.appState.subscribe((isForeground) => {
       if (isForeground) void syncNow();
