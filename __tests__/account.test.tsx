@@ -1,24 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createDevice } from '@/__tests__/support/device';
+import { createDevice, failRequest } from '@/__tests__/support/device';
 import { renderApp } from '@/__tests__/support/render-app';
 import { buildId, buildRouteDetail } from '@/__tests__/support/route-factories';
-import {
-  createSignedInDevice,
-  failRequest,
-  getPlanTitles,
-  savePlan,
-} from '@/__tests__/support/sync-devices';
-import { ANA } from '@/__tests__/support/sync-factories';
+import { pressButton, pressByRole } from '@/__tests__/support/screen-actions';
+import { createSignedInDevice, getPlanTitles, savePlan } from '@/__tests__/support/sync-devices';
+import { FIRST_LOGIN } from '@/__tests__/support/sync-factories';
 import { HttpError } from '@/dev/backend/http-error';
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => {
-    fireEvent.press(button);
-    await jest.advanceTimersByTimeAsync(50);
-  });
-}
 
 async function submitForm(buttonName: string, valuesByLabel: Record<string, string>) {
   for (const [label, value] of Object.entries(valuesByLabel)) {
@@ -27,10 +15,10 @@ async function submitForm(buttonName: string, valuesByLabel: Record<string, stri
   await pressButton(buttonName);
 }
 
-/** Opens a form as a guest, on a backend where `ANA` has an account. */
+/** Opens a form as a guest, on a backend where `FIRST_LOGIN` has an account. */
 async function openForm(buttonName: 'Sign in' | 'Create account') {
   const device = await renderApp('/profile');
-  device.services.backend.createUser(ANA);
+  device.services.backend.createUser(FIRST_LOGIN);
   await pressButton(buttonName);
   return device;
 }
@@ -43,7 +31,10 @@ describe('acceptance 11: a guest’s plans reach a second device', () => {
     await savePlan(phone, { title: 'Spring forest' }, buildId(3));
     await renderApp('/profile', phone);
     await pressButton('Create account');
-    await submitForm('Create account', { Email: ANA.email, Password: ANA.password });
+    await submitForm('Create account', {
+      Email: FIRST_LOGIN.email,
+      Password: FIRST_LOGIN.password,
+    });
     await screen.findByText('Up to date');
     screen.unmount();
 
@@ -52,8 +43,8 @@ describe('acceptance 11: a guest’s plans reach a second device', () => {
       await createDevice({ routeDetails, backend: phone.services.backend }),
     );
     await pressButton('Sign in');
-    await submitForm('Sign in', { Email: ANA.email, Password: ANA.password });
-    fireEvent.press(await screen.findByRole('tab', { name: 'Plans' }));
+    await submitForm('Sign in', { Email: FIRST_LOGIN.email, Password: FIRST_LOGIN.password });
+    await pressByRole('tab', 'Plans');
 
     expect(await screen.findByText('August huts')).toBeOnTheScreen();
     expect(screen.getByText('Spring forest')).toBeOnTheScreen();
@@ -64,18 +55,18 @@ describe('sign in', () => {
   it('accepts an address with capitals and surrounding spaces', async () => {
     await openForm('Sign in');
 
-    await submitForm('Sign in', { Email: ' Ana@Example.com ', Password: ANA.password });
+    await submitForm('Sign in', { Email: ' First@Example.com ', Password: FIRST_LOGIN.password });
 
-    expect(await screen.findByText('ana@example.com')).toBeOnTheScreen();
+    expect(await screen.findByText('first@example.com')).toBeOnTheScreen();
   });
 
   it('explains a wrong password and keeps the address', async () => {
     await openForm('Sign in');
 
-    await submitForm('Sign in', { Email: ANA.email, Password: 'wrong' });
+    await submitForm('Sign in', { Email: FIRST_LOGIN.email, Password: 'wrong' });
 
     expect(screen.getByText('That email and password don’t match.')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Email')).toHaveDisplayValue('ana@example.com');
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('first@example.com');
   });
 
   it('warns that a different account hides the last account’s plans', async () => {
@@ -83,9 +74,9 @@ describe('sign in', () => {
     await device.stores.account.getState().signOut();
     await renderApp('/account/sign-in', device);
 
-    fireEvent.changeText(screen.getByLabelText('Email'), 'ben@example.com');
+    fireEvent.changeText(screen.getByLabelText('Email'), 'second@example.com');
 
-    expect(await screen.findByText(/belong to ana@example.com/)).toBeOnTheScreen();
+    expect(await screen.findByText(/belong to first@example.com/)).toBeOnTheScreen();
   });
 
   it.each([
@@ -95,7 +86,7 @@ describe('sign in', () => {
     const { services } = await openForm('Sign in');
     services.backend.setInterceptor(interceptor);
 
-    await submitForm('Sign in', { Email: ANA.email, Password: ANA.password });
+    await submitForm('Sign in', { Email: FIRST_LOGIN.email, Password: FIRST_LOGIN.password });
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
@@ -105,7 +96,7 @@ describe('create account', () => {
   it('shows an error beside each invalid field and sends nothing', async () => {
     const { services } = await openForm('Create account');
 
-    await submitForm('Create account', { Email: 'ana@', Password: 'short' });
+    await submitForm('Create account', { Email: 'first@', Password: 'short' });
 
     expect(screen.getByText(/Enter an email address/)).toBeOnTheScreen();
     expect(screen.getByText('Use at least 8 characters.')).toBeOnTheScreen();
@@ -114,21 +105,24 @@ describe('create account', () => {
 
   it('carries an address in use over to the sign-in form', async () => {
     await openForm('Create account');
-    await submitForm('Create account', { Email: ANA.email, Password: ANA.password });
+    await submitForm('Create account', {
+      Email: FIRST_LOGIN.email,
+      Password: FIRST_LOGIN.password,
+    });
     expect(screen.getByText(/already has an account/)).toBeOnTheScreen();
 
     await pressButton('Sign in');
 
-    expect(screen.getByLabelText('Email')).toHaveDisplayValue('ana@example.com');
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('first@example.com');
   });
 });
 
 describe('reset password', () => {
   async function requestCode() {
     const { services } = await openForm('Sign in');
-    await submitForm('Forgot password?', { Email: ANA.email });
+    await submitForm('Forgot password?', { Email: FIRST_LOGIN.email });
     await pressButton('Send code');
-    return services.backend.getResetCode(ANA.email);
+    return services.backend.getResetCode(FIRST_LOGIN.email);
   }
 
   it('signs in with a pasted code and returns to Profile', async () => {
@@ -170,7 +164,7 @@ describe('delete account', () => {
     await submitForm('Delete my account', { Password: 'wrong' });
 
     expect(screen.getByText('That isn’t your password.')).toBeOnTheScreen();
-    expect(stores.account.getState().session?.email).toBe('ana@example.com');
+    expect(stores.account.getState().session?.email).toBe('first@example.com');
   });
 
   it.each([
@@ -178,9 +172,9 @@ describe('delete account', () => {
     [/Erase them/, []],
   ])('returns to the guest profile after %s', async (choice, expectedTitles) => {
     const device = await openDeletion();
-    fireEvent.press(screen.getByRole('radio', { name: choice }));
+    await pressByRole('radio', choice);
 
-    await submitForm('Delete my account', { Password: ANA.password });
+    await submitForm('Delete my account', { Password: FIRST_LOGIN.password });
 
     expect(await screen.findByText('Take your treks with you')).toBeOnTheScreen();
     expect(getPlanTitles(device)).toEqual(expectedTitles);

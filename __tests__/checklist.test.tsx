@@ -1,31 +1,29 @@
 import { fireEventAsync, screen } from 'expo-router/testing-library';
 
+import { pressButton, pressByRole } from '@/__tests__/support/screen-actions';
+
 import { createDevice, type Device } from './support/device';
 import { buildPlanData, PLAN_ID } from './support/plan-factories';
 import { renderApp, restartApp } from './support/render-app';
 import { buildRouteDetail } from './support/route-factories';
-
-async function pressElement(role: string, name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
-}
 
 async function renderChecklist(texts: string[]) {
   const device = await createDevice({ routeDetails: [buildRouteDetail()] });
   await device.stores.records.plan.getState().save(PLAN_ID, buildPlanData());
   for (const text of texts) device.stores.checklist.getState().addItem(PLAN_ID, text);
   await renderApp(`/plan/${PLAN_ID}`, device);
-  await pressElement('tab', /Checklist/);
+  await pressByRole('tab', /Checklist/);
   return device;
 }
 
 async function reopenChecklist(device: Device) {
   await restartApp(`/plan/${PLAN_ID}`, device);
-  await pressElement('tab', /Checklist/);
+  await pressByRole('tab', /Checklist/);
 }
 
 async function addItem(text: string) {
   await fireEventAsync.changeText(screen.getByLabelText('New item'), text);
-  await pressElement('button', 'Add item');
+  await pressButton('Add item');
 }
 
 describe('acceptance 7: checklist changes persist across a restart', () => {
@@ -38,15 +36,15 @@ describe('acceptance 7: checklist changes persist across a restart', () => {
 
   it('keeps an item checked', async () => {
     const device = await renderChecklist(['Crampons']);
-    await pressElement('checkbox', 'Crampons');
+    await pressByRole('checkbox', 'Crampons');
     await reopenChecklist(device);
     expect(screen.getByRole('checkbox', { name: 'Crampons' })).toBeChecked();
   });
 
   it('keeps an item deleted', async () => {
     const device = await renderChecklist(['Crampons', 'Poles']);
-    await pressElement('button', 'Options for Crampons');
-    await pressElement('button', 'Delete');
+    await pressButton('Options for Crampons');
+    await pressButton('Delete');
     await reopenChecklist(device);
     expect(screen.getByRole('checkbox')).toHaveAccessibleName('Poles');
   });
@@ -55,10 +53,10 @@ describe('acceptance 7: checklist changes persist across a restart', () => {
 describe('checklist', () => {
   it('edits an item', async () => {
     await renderChecklist(['Crampons']);
-    await pressElement('button', 'Options for Crampons');
-    await pressElement('button', 'Edit');
+    await pressButton('Options for Crampons');
+    await pressButton('Edit');
     await fireEventAsync.changeText(await screen.findByLabelText('Item'), 'Microspikes');
-    await pressElement('button', 'Save');
+    await pressButton('Save');
     expect(
       await screen.findByText('Microspikes', { includeHiddenElements: true }),
     ).toBeOnTheScreen();
@@ -73,8 +71,8 @@ describe('checklist', () => {
 
   it('adds the items that two packing lists share only once', async () => {
     await renderChecklist([]);
-    await pressElement('button', /Hut to hut/);
-    await pressElement('button', /Camping/);
+    await pressButton(/Hut to hut/);
+    await pressButton(/Camping/);
     expect(screen.getAllByRole('checkbox')).toHaveLength(26);
   });
 });

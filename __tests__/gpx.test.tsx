@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton, pressByRole } from '@/__tests__/support/screen-actions';
 import { parseGpx } from '@/lib/gpx/parse-gpx';
 
 import { createDevice, type Device } from './support/device';
@@ -9,15 +10,10 @@ import { buildId, buildRouteDetail, ROUTE_ID } from './support/route-factories';
 
 const OUTLINE = buildRouteDetail({ lineToleranceM: 1000 });
 
-async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await act(() => jest.advanceTimersByTimeAsync(50));
-}
-
 async function previewFile(content: string | Uint8Array) {
   const device = await renderApp('/import-gpx');
   device.services.filePicker.setFile('trek.gpx', content);
-  await pressControl('Choose a file');
+  await pressButton('Choose a file');
   return device;
 }
 
@@ -34,8 +30,8 @@ describe('importing a GPX file', () => {
     const lines = [buildGpxLine('A', [0, 0], [12, 0]), buildGpxLine('B', [12, 0], [30, 0])];
     const { services, stores } = await previewFile(buildGpxText({ lines }));
 
-    await pressControl('Save trek');
-    await pressControl('Plan this trek');
+    await pressButton('Save trek');
+    await pressButton('Plan this trek');
 
     const [plan] = Object.values(stores.records.plan.getState().items);
     expect(plan.stages.map((stage) => Math.round(stage.endKm))).toEqual([12, 30]);
@@ -46,9 +42,9 @@ describe('importing a GPX file', () => {
     const lines = [buildGpxLine('Main', [0, 0], [30, 0]), buildGpxLine('Coast', [90, 0], [98, 0])];
     const device = await previewFile(buildGpxText({ lines }));
 
-    await pressControl(/1 of 2 lines/);
-    await pressControl(/Coast/, 'radio');
-    await pressControl('Save trek');
+    await pressButton(/1 of 2 lines/);
+    await pressByRole('radio', /Coast/);
+    await pressButton('Save trek');
 
     expect(listCustomRoutes(device)[0].distanceKm).toBeCloseTo(8);
   });
@@ -58,9 +54,9 @@ describe('importing a GPX file', () => {
       buildGpxText({ waypoints: [buildGpxWaypoint('Alp Sura', [17, 0])] }),
     );
 
-    await pressControl(/Viewpoint · km 17/);
-    await pressControl('Hut', 'radio');
-    await pressControl('Save trek');
+    await pressButton(/Viewpoint · km 17/);
+    await pressByRole('radio', 'Hut');
+    await pressButton('Save trek');
 
     expect(listCustomRoutes(device)[0].pois).toMatchObject([{ name: 'Alp Sura', type: 'hut' }]);
   });
@@ -87,16 +83,16 @@ describe('importing a GPX file', () => {
 describe('an imported route', () => {
   async function importRoute() {
     const device = await previewFile(buildGpxText());
-    await pressControl('Save trek');
+    await pressButton('Save trek');
     return device;
   }
 
   it('can be renamed', async () => {
     await importRoute();
 
-    await pressControl('Rename trek');
+    await pressButton('Rename trek');
     fireEvent.changeText(await screen.findByLabelText('Trek name'), 'Pine Valley');
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(await screen.findByRole('heading', { name: 'Pine Valley' })).toBeOnTheScreen();
   });
@@ -105,7 +101,7 @@ describe('an imported route', () => {
     const device = await importRoute();
     await act(() => createPlan(device, listCustomRoutes(device)[0].id));
 
-    await pressControl('Delete trek');
+    await pressButton('Delete trek');
 
     expect(device.services.dialogs.requests[0].message).toMatch(/^Its plan, with its bookings/);
     expect([listCustomRoutes(device), device.stores.records.plan.getState().items]).toEqual([
@@ -123,13 +119,13 @@ describe('adding an exact track', () => {
     );
     const lines = [buildGpxLine('Track', [startKm, 0], [endKm, 0])];
     device.services.filePicker.setFile('track.gpx', buildGpxText({ lines }));
-    await pressControl('Add an exact track');
+    await pressButton('Add an exact track');
   }
 
   it('replaces the outline', async () => {
     await previewTrack(45, 0);
 
-    await pressControl('Use this track');
+    await pressButton('Use this track');
 
     expect(await screen.findByText('Using your exact track')).toBeOnTheScreen();
   });
@@ -147,7 +143,7 @@ describe('exporting', () => {
   async function exportPlan(routeDetail = buildRouteDetail()) {
     const device = await createDevice({ routeDetails: [routeDetail] });
     await renderApp(`/plan/${await createPlan(device)}`, device);
-    await pressControl(/Export GPX/);
+    await pressButton(/Export GPX/);
     return device.services.sharing.sharedFiles[0];
   }
 
@@ -182,7 +178,7 @@ describe('exporting', () => {
     await device.stores.records.activity.getState().save(buildId(9), activity);
     await renderApp(`/activity/${buildId(9)}`, device);
 
-    await pressControl('Export GPX');
+    await pressButton('Export GPX');
 
     expect(parseGpx(device.services.sharing.sharedFiles[0].text).lines).toEqual([
       { name: 'Walk', points },

@@ -1,12 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
-import {
-  advanceTime,
-  emitFixes,
-  openNavigate,
-  pressControl,
-  startNavigation,
-} from './support/navigate-screen';
+import { advanceTime, pressButton, pressByRole } from '@/__tests__/support/screen-actions';
+
+import { emitFixes, openNavigate, startNavigation } from './support/navigate-screen';
 import { buildFix, buildFixes } from './support/navigation-factories';
 import { createPlanDevice, getActivities, getRecordingState } from './support/recording-device';
 import { restartApp } from './support/render-app';
@@ -45,10 +41,10 @@ describe('Navigate while recording', () => {
   it('leads to the settings when notifications are denied', async () => {
     const { services } = await openNavigate(await createPlanDevice());
     services.notifier.setAccess('denied');
-    await pressControl('Start');
+    await pressButton('Start');
     await emitFixes({ services }, [buildFix()]);
 
-    await pressControl('Alerts cannot sound');
+    await pressButton('Alerts cannot sound');
 
     expect(services.links.openedTargets).toEqual(['settings']);
   });
@@ -66,16 +62,16 @@ describe('Navigate while recording', () => {
     const device = await restartApp('/navigate', await startNavigation());
     expect(await screen.findByText('Paused after a restart')).toBeOnTheScreen();
 
-    await pressControl('Resume');
+    await pressButton('Resume');
 
     expect(device.services.location.state.getState().isTracking).toBe(true);
   });
 
   it('shows the recording on another tab and leads back', async () => {
     await emitFixes(await startNavigation(), buildFixes(201));
-    await pressControl('Activities', { role: 'tab' });
+    await pressByRole('tab', 'Activities');
 
-    await pressControl(/^Recording, 1.2 km/);
+    await pressButton(/^Recording, 1.2 km/);
 
     expect(screen).toHavePathname('/navigate');
   });
@@ -84,7 +80,7 @@ describe('Navigate while recording', () => {
     const device = await startNavigation();
     device.services.dialogs.response = false;
 
-    await pressControl('Stop');
+    await pressButton('Stop');
 
     expect(getRecordingState(device).recording.status).toBe('recording');
   });
@@ -93,8 +89,8 @@ describe('Navigate while recording', () => {
     const device = await startNavigation();
     await emitFixes(device, buildFixes(201));
 
-    await pressControl('Stop');
-    await pressControl('View activity');
+    await pressButton('Stop');
+    await pressButton('View activity');
 
     expect(screen).toHavePathname(`/activity/${getActivities(device)[0].id}`);
   });
@@ -103,14 +99,14 @@ describe('Navigate while recording', () => {
 describe('Navigate after Stop at the end of a day', () => {
   async function recordEndOfDay(dayName, endKm) {
     const device = await openNavigate(await createPlanDevice());
-    await pressControl('Change plan or day');
-    await pressControl(dayName, { role: 'radio' });
-    await pressControl('Start');
+    await pressButton('Change plan or day');
+    await pressByRole('radio', dayName);
+    await pressButton('Start');
     await emitFixes(
       device,
       buildFixes(11, (index) => ({ routeKm: endKm - 0.1 + index * 0.01 })),
     );
-    await pressControl('Stop');
+    await pressButton('Stop');
     return device;
   }
 
@@ -130,7 +126,7 @@ describe('Navigate after Stop at the end of a day', () => {
   it('marks the trek as done at its end when under 90% was tracked', async () => {
     await recordEndOfDay(/Day 3/, 45);
 
-    await pressControl('Mark trek as done');
+    await pressButton('Mark trek as done');
 
     expect(screen.getByText('Trek completed')).toBeOnTheScreen();
   });

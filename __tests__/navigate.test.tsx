@@ -1,15 +1,10 @@
 import { screen, within } from 'expo-router/testing-library';
 
+import { advanceTime, pressButton, pressByRole } from '@/__tests__/support/screen-actions';
 import { addDays, toCalendarDate } from '@/lib/calendar-date';
 
 import { createDevice } from './support/device';
-import {
-  advanceTime,
-  emitFixes,
-  openNavigate,
-  pressControl,
-  startNavigation,
-} from './support/navigate-screen';
+import { emitFixes, openNavigate, startNavigation } from './support/navigate-screen';
 import { buildFixes, buildOffsetFixes } from './support/navigation-factories';
 import { PLAN_ID } from './support/plan-factories';
 import {
@@ -47,7 +42,7 @@ describe('acceptance 10: Start without location permission', () => {
   async function startWithAccess(access) {
     const device = await openNavigate(await createPlanDevice());
     device.services.location.setAccess(access);
-    await pressControl('Start');
+    await pressButton('Start');
     return device;
   }
 
@@ -58,7 +53,7 @@ describe('acceptance 10: Start without location permission', () => {
   ])('explains %s access and opens the settings', async (access, title, expectedTarget) => {
     const { services } = await startWithAccess(access);
 
-    await pressControl('Open settings', { container: within(await screen.findByLabelText(title)) });
+    await pressByRole('button', 'Open settings', within(await screen.findByLabelText(title)));
 
     expect(services.links.openedTargets).toEqual([expectedTarget]);
   });
@@ -76,7 +71,7 @@ describe('Navigate before Start', () => {
   it('records without a plan when there is none', async () => {
     const device = await openNavigate(await createDevice());
 
-    await pressControl('Start without a plan');
+    await pressButton('Start without a plan');
     await emitFixes(device, buildFixes(201));
 
     expect(screen.getByLabelText('Distance: 1.2 km')).toBeOnTheScreen();
@@ -99,18 +94,18 @@ describe('Navigate before Start', () => {
   it('lets the hiker choose another day', async () => {
     await openNavigate(await createPlanDevice());
 
-    await pressControl('Change plan or day');
-    await pressControl(/Day 2/, { role: 'radio' });
+    await pressButton('Change plan or day');
+    await pressByRole('radio', /Day 2/);
 
     expect(screen.getByRole('heading', { name: 'Day 2 · to Hut 30' })).toBeOnTheScreen();
   });
 
   it('starts only after the safety notice is accepted', async () => {
     const device = await renderApp('/navigate', await createPlanDevice());
-    await pressControl('Start');
+    await pressButton('Start');
     expect(getRecordingState(device).recording).toBeNull();
 
-    await pressControl('I understand');
+    await pressButton('I understand');
 
     expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
   });
@@ -118,7 +113,7 @@ describe('Navigate before Start', () => {
   it('leads from the locked alert to the paywall', async () => {
     await openNavigate(await createPlanDevice({ isPremium: false }));
 
-    await pressControl('Unlock off-route alert');
+    await pressButton('Unlock off-route alert');
 
     expect(screen).toHavePathname('/paywall');
   });

@@ -1,13 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { advanceTime, pressButton } from '@/__tests__/support/screen-actions';
 import { TEST_LOGIN } from '@/dev/test-login';
 
-import { createDevice } from './support/device';
+import { createDevice, failRequest } from './support/device';
 import { buildFix } from './support/navigation-factories';
 import {
   createDownloadDevice,
   downloadMap,
-  failRequest,
   interceptTiles,
   listTilePaths,
 } from './support/offline-device';
@@ -16,11 +16,6 @@ import { buildRouteDetail, ROUTE_ID } from './support/route-factories';
 
 const ROUTE_URL = `/route/${ROUTE_ID}`;
 const routeDetails = [buildRouteDetail({ stageEndKms: [4] })];
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await act(() => jest.advanceTimersByTimeAsync(50));
-}
 
 async function createDeviceWithMap() {
   const device = await createDownloadDevice(routeDetails);
@@ -55,7 +50,7 @@ describe('acceptance 9: Navigate in airplane mode with a downloaded area', () =>
     await pressButton('Start');
 
     for (const routeKm of [0, 0.03, 0.06, 0.09]) {
-      await act(() => jest.advanceTimersByTimeAsync(20_000));
+      await advanceTime(20_000);
       await act(() => services.location.emitFixes([buildFix({ routeKm, t: Date.now() })]));
     }
     await pressButton('Stop');

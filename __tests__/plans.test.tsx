@@ -1,5 +1,6 @@
-import { fireEventAsync, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
+import { pressButton } from '@/__tests__/support/screen-actions';
 import { addDays, toCalendarDate } from '@/lib/calendar-date';
 
 import { createDevice } from './support/device';
@@ -19,7 +20,7 @@ async function createDeviceWithPlan(startDayOffset: number) {
 describe('plans list', () => {
   it('links to Discover when it is empty', async () => {
     await renderApp('/plans');
-    await fireEventAsync.press(screen.getByRole('button', { name: 'Discover treks' }));
+    await pressButton('Discover treks');
     expect(screen).toHavePathname('/');
   });
 
@@ -37,7 +38,7 @@ describe('plans list', () => {
 
   it('deletes a plan after confirmation', async () => {
     await renderApp('/plans', await createDeviceWithPlan(35));
-    await fireEventAsync.press(screen.getByRole('button', { name: 'Delete' }));
+    await pressButton('Delete');
     expect(await screen.findByText('No plans yet')).toBeOnTheScreen();
   });
 
@@ -46,14 +47,14 @@ describe('plans list', () => {
     await device.stores.recording.getState().start({ planId: PLAN_ID, stageIndex: 0 });
     await device.stores.plans.getState().setPlanStatus(PLAN_ID, 'done');
     await renderApp('/plans', device);
-    await fireEventAsync.press(screen.getByRole('button', { name: 'Delete' }));
+    await pressButton('Delete');
     expect(await screen.findByText(/Stop the recording before/)).toBeOnTheScreen();
   });
 
   it('keeps a plan when the confirmation is cancelled', async () => {
     const { services } = await renderApp('/plans', await createDeviceWithPlan(35));
     services.dialogs.response = false;
-    await fireEventAsync.press(screen.getByRole('button', { name: 'Delete' }));
+    await pressButton('Delete');
     expect(services.dialogs.requests).toHaveLength(1);
     expect(screen.getByText('Summer trek')).toBeOnTheScreen();
   });

@@ -1,21 +1,23 @@
-import { fireEventAsync, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
-import { saveActivity } from './support/activity-factories';
+import { pressButton, pressByRole } from '@/__tests__/support/screen-actions';
+
+import { saveOneHourActivity } from './support/activity-factories';
 import { createDevice } from './support/device';
 import { renderApp, restartApp } from './support/render-app';
 
 async function selectOption(setting: RegExp, option: RegExp) {
-  await fireEventAsync.press(screen.getByRole('button', { name: setting }));
-  await fireEventAsync.press(await screen.findByRole('radio', { name: option }));
+  await pressButton(setting);
+  await pressByRole('radio', option);
 }
 
 describe('profile', () => {
   it('applies imperial units to other screens', async () => {
     const device = await createDevice();
-    await saveActivity(device, { ascentM: 1000 });
+    await saveOneHourActivity(device, { ascentM: 1000 });
     await renderApp('/profile', device);
     await selectOption(/Units/, /Imperial/);
-    await fireEventAsync.press(screen.getByRole('tab', { name: 'Activities' }));
+    await pressByRole('tab', 'Activities');
     expect(await screen.findByText(/↑ 3,281 ft/)).toBeOnTheScreen();
   });
 

@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { renderApp } from '@/__tests__/support/render-app';
+import { pressButton } from '@/__tests__/support/screen-actions';
 import {
   createDevicePair,
   createSignedInDevice,
@@ -24,7 +25,7 @@ describe('the sync status', () => {
     const { services } = await renderApp('/profile', await createSignedInDevice());
     services.backend.revokeTokens();
 
-    fireEvent.press(screen.getByRole('button', { name: 'Sync now' }));
+    await pressButton('Sync now');
 
     expect(await screen.findByText('Sign in again to sync')).toBeOnTheScreen();
   });
@@ -41,7 +42,7 @@ describe('the sync status', () => {
     await renderApp('/profile', device);
     expect(screen.getByText('Plan · Has a detail we can’t store')).toBeOnTheScreen();
 
-    fireEvent.press(screen.getByRole('button', { name: 'Try again: August huts' }));
+    await pressButton('Try again: August huts');
 
     expect(await screen.findByText('Up to date')).toBeOnTheScreen();
   });
@@ -53,8 +54,8 @@ describe('signing out', () => {
     await savePlan(phone);
     await renderApp('/profile', phone);
 
-    fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
-    fireEvent.press(await screen.findByRole('button', { name: 'Remove from this phone' }));
+    await pressButton('Sign out');
+    await pressButton('Remove from this phone');
 
     expect(await screen.findByText('Take your treks with you')).toBeOnTheScreen();
     expect(phone.services.dialogs.requests[1].message).toMatch(
@@ -76,7 +77,7 @@ describe('plan edits that lost a conflict', () => {
   it('can be kept as a copy', async () => {
     await renderConflict();
 
-    fireEvent.press(screen.getByRole('button', { name: 'Keep them as a copy' }));
+    await pressButton('Keep them as a copy');
 
     expect(await screen.findByText('Mine (copy)')).toBeOnTheScreen();
     expect(screen.getByText('Theirs')).toBeOnTheScreen();
@@ -85,7 +86,7 @@ describe('plan edits that lost a conflict', () => {
   it('can be discarded', async () => {
     const device = await renderConflict();
 
-    fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+    await pressButton('Discard');
 
     await waitFor(() =>
       expect(screen.queryByText(/changed on another device/)).not.toBeOnTheScreen(),

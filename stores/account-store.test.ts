@@ -1,10 +1,9 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { createDevice } from '@/__tests__/support/device';
+import { createDevice, failRequest } from '@/__tests__/support/device';
 import { buildRouteDetail, ROUTE_ID } from '@/__tests__/support/route-factories';
 import {
   createSignedInDevice,
-  failRequest,
   getPlanTitles,
   restartSyncedDevice,
   saveActivity,
@@ -12,7 +11,7 @@ import {
   setOffline,
   syncDevices,
 } from '@/__tests__/support/sync-devices';
-import { ANA, BEN } from '@/__tests__/support/sync-factories';
+import { FIRST_LOGIN, SECOND_LOGIN } from '@/__tests__/support/sync-factories';
 import { createFakeServices } from '@/dev/fake-services';
 
 import { createStores } from './create-stores';
@@ -49,7 +48,9 @@ describe('a guest', () => {
     const { stores, services } = await createDevice();
     services.backend.setInterceptor(failRequest);
 
-    await expect(stores.account.getState().signIn(ANA)).rejects.toThrow('no valid response');
+    await expect(stores.account.getState().signIn(FIRST_LOGIN)).rejects.toThrow(
+      'no valid response',
+    );
 
     expect(stores.network.getState().isServerReachable).toBe(true);
   });
@@ -59,7 +60,7 @@ describe('the session', () => {
   it('persists across a restart', async () => {
     const { stores } = await restartSyncedDevice(await createSignedInDevice());
 
-    expect(stores.account.getState().session?.email).toBe('ana@example.com');
+    expect(stores.account.getState().session?.email).toBe('first@example.com');
   });
 
   it('expires on a 401 and keeps the data', async () => {
@@ -86,11 +87,11 @@ describe('the session', () => {
     const lateRequest = api.getTileMetadata().catch((error) => error.status);
 
     await signOut();
-    await createAccount(BEN);
+    await createAccount(SECOND_LOGIN);
     await vi.advanceTimersByTimeAsync(1000);
 
     expect(await lateRequest).toBe(401);
-    expect(stores.account.getState().session?.email).toBe('ben@example.com');
+    expect(stores.account.getState().session?.email).toBe('second@example.com');
   });
 
   it('outlasts its first 90-day token when used every 60 days', async () => {
@@ -101,7 +102,7 @@ describe('the session', () => {
       await syncDevices(device);
     }
 
-    expect(device.stores.account.getState().session?.email).toBe('ana@example.com');
+    expect(device.stores.account.getState().session?.email).toBe('first@example.com');
   });
 
   it('continues when the app starts with the keychain locked', async () => {
@@ -114,7 +115,7 @@ describe('the session', () => {
     await stores.load();
     await stores.sync.getState().syncNow();
 
-    expect(stores.account.getState().session?.email).toBe('ana@example.com');
+    expect(stores.account.getState().session?.email).toBe('first@example.com');
   });
 
   it('expires when a restored backup has no token', async () => {

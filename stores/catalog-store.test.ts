@@ -1,15 +1,14 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 
-import { createDevice, type Device } from '@/__tests__/support/device';
+import { createDevice, failRequest, type Device } from '@/__tests__/support/device';
 import { buildId, buildRouteDetail, ROUTE_ID } from '@/__tests__/support/route-factories';
 import {
   createSignedInDevice,
-  failRequest,
   restartSyncedDevice,
   savePlan,
   syncDevices,
 } from '@/__tests__/support/sync-devices';
-import { ANA } from '@/__tests__/support/sync-factories';
+import { FIRST_LOGIN } from '@/__tests__/support/sync-factories';
 import { createInMemoryBackend } from '@/dev/backend/in-memory-backend';
 
 const BUNDLED_ROUTE = buildRouteDetail({ name: 'Bundled', updatedAt: '2027-01-01T00:00:00.000Z' });
@@ -29,7 +28,7 @@ async function loadDetailName({ stores }: Device) {
 /** The device bundles `BUNDLED_ROUTE` and has been notified of `UPDATED_ROUTE`. */
 async function createUpdatedDevice() {
   const device = await createDevice({ routeDetails: [BUNDLED_ROUTE] });
-  await device.stores.account.getState().createAccount(ANA);
+  await device.stores.account.getState().createAccount(FIRST_LOGIN);
   await device.stores.sync.getState().syncNow();
   device.services.backend.publishRoute(UPDATED_ROUTE);
   await vi.advanceTimersByTimeAsync(0);

@@ -1,11 +1,10 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { restartDevice, type Device } from '@/__tests__/support/device';
+import { failRequest, restartDevice, type Device } from '@/__tests__/support/device';
 import {
   countTileRequests,
   createDownloadDevice,
   downloadMap,
-  failRequest,
   interceptTiles,
   listTilePaths,
 } from '@/__tests__/support/offline-device';

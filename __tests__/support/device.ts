@@ -38,3 +38,8 @@ export function restartDevice({ services }: Device) {
   const { disk, backend, bundledCatalog, getLanguageTags } = services;
   return startDevice({ ...createFakeServices({ disk, backend }), bundledCatalog, getLanguageTags });
 }
+
+/** A backend interceptor that simulates a lost connection. */
+export function failRequest(): never {
+  throw new Error('Network Error');
+}

@@ -1,17 +1,10 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act } from 'expo-router/testing-library';
+
+import { pressButton } from '@/__tests__/support/screen-actions';
 
 import { START_MS } from './navigation-factories';
 import { createPlanDevice } from './recording-device';
 import { renderApp } from './render-app';
-
-export function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-export async function pressControl(name, { role = 'button', container = screen } = {}) {
-  fireEvent.press(await container.findByRole(role, { name }));
-  await advanceTime(50);
-}
 
 export async function openNavigate(device) {
   await device.stores.settings.getState().update({ hasAcceptedNavigationNotice: true });
@@ -22,7 +15,7 @@ export async function openNavigate(device) {
 
 export async function startNavigation(options) {
   const device = await openNavigate(await createPlanDevice(options));
-  await pressControl('Start');
+  await pressButton('Start');
   return device;
 }
 

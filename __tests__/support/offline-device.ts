@@ -32,10 +32,6 @@ export function interceptTiles(
   });
 }
 
-export function failRequest(): never {
-  throw new Error('Network Error');
-}
-
 export function countTileRequests({ services }: Device) {
   return services.backend.requestLog.filter((entry) => TILE_PATH_PATTERN.test(entry)).length;
 }

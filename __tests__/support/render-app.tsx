@@ -1,6 +1,7 @@
-import { act, getMockContext, renderRouter, screen } from 'expo-router/testing-library';
+import { getMockContext, renderRouter, screen } from 'expo-router/testing-library';
 import { TextInput } from 'react-native';
 
+import { advanceTime } from '@/__tests__/support/screen-actions';
 import { AppProviders } from '@/components/shell/app-providers';
 import type { DatePickerProps } from '@/services/date-picker';
 
@@ -24,13 +25,13 @@ export async function renderApp(initialUrl: string, device?: Device) {
     initialUrl,
     wrapper: ({ children }) => <AppProviders dependencies={dependencies}>{children}</AppProviders>,
   });
-  await act(() => jest.advanceTimersByTimeAsync(50));
+  await advanceTime();
   return { stores, services };
 }
 
 /** Unmounts the app and starts it again with nothing but the device's stored data. */
 export async function restartApp(initialUrl: string, device: Device) {
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  await advanceTime(0);
   screen.unmount();
   return renderApp(initialUrl, await restartDevice(device));
 }

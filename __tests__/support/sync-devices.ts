@@ -1,21 +1,16 @@
+import { ACTIVITY_ID, buildActivityData } from '@/__tests__/support/activity-factories';
 import { createDevice, restartDevice, type Device } from '@/__tests__/support/device';
 import { PLAN_ID } from '@/__tests__/support/plan-factories';
 import {
-  ACTIVITY_ID,
-  ANA,
-  buildActivityData,
+  FIRST_LOGIN,
   buildItemData,
   buildTrackPoints,
   ITEM_ID,
   PLAN_DATA,
 } from '@/__tests__/support/sync-factories';
-import { createInMemoryBackend, type RequestInterceptor } from '@/dev/backend/in-memory-backend';
+import { createInMemoryBackend } from '@/dev/backend/in-memory-backend';
 import type { PlanData } from '@/lib/api/generated/types.gen';
 import { summarizeSync } from '@/lib/sync/sync-summary';
-
-export const failRequest: RequestInterceptor = () => {
-  throw new Error('Network Error');
-};
 
 export function setOffline(...devices: Device[]) {
   for (const { services } of devices) services.network.setOnline(false);
@@ -30,11 +25,11 @@ export async function syncDevices(...devices: Device[]) {
   }
 }
 
-/** Returns an online device that has completed its first sync as `ANA`. */
+/** Returns an online device that has completed its first sync as `FIRST_LOGIN`. */
 export async function createSignedInDevice(backend = createInMemoryBackend()) {
   const device = await createDevice({ backend });
   const { createAccount, signIn } = device.stores.account.getState();
-  await createAccount(ANA).catch(() => signIn(ANA));
+  await createAccount(FIRST_LOGIN).catch(() => signIn(FIRST_LOGIN));
   await device.stores.sync.getState().syncNow();
   return device;
 }

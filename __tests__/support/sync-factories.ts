@@ -1,16 +1,10 @@
 import { buildPlanData, PLAN_ID } from '@/__tests__/support/plan-factories';
 import { buildId, getRoutePosition } from '@/__tests__/support/route-factories';
-import type {
-  ActivityData,
-  ChecklistItemData,
-  SyncRecord,
-  TrackPoint,
-} from '@/lib/api/generated/types.gen';
+import type { ChecklistItemData, SyncRecord, TrackPoint } from '@/lib/api/generated/types.gen';
 
-export const ANA = { email: 'ana@example.com', password: 'first-password' };
-export const BEN = { email: 'ben@example.com', password: 'second-password' };
+export const FIRST_LOGIN = { email: 'first@example.com', password: 'first-password' };
+export const SECOND_LOGIN = { email: 'second@example.com', password: 'second-password' };
 export const ITEM_ID = buildId(30);
-export const ACTIVITY_ID = buildId(40);
 export const PLAN_DATA = buildPlanData();
 
 const START_MS = Date.parse('2026-08-09T06:00:00Z');
@@ -21,20 +15,6 @@ export function buildUniqueLogin() {
 
 export function buildItemData(overrides: Partial<ChecklistItemData> = {}): ChecklistItemData {
   return { planId: PLAN_ID, text: 'Head torch', done: false, order: 0, ...overrides };
-}
-
-export function buildActivityData(overrides: Partial<ActivityData> = {}): ActivityData {
-  return {
-    planId: null,
-    name: 'Morning walk',
-    startedAt: '2026-08-09T06:00:00.000Z',
-    endedAt: '2026-08-09T12:00:00.000Z',
-    distanceKm: 16.5,
-    movingSec: 18_000,
-    ascentM: 900,
-    pointCount: 0,
-    ...overrides,
-  };
 }
 
 export function buildTrackPoints(pointCount: number): TrackPoint[] {

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
+import { buildActivityData } from '@/__tests__/support/activity-factories';
 import type { Device } from '@/__tests__/support/device';
 import { buildPlanData } from '@/__tests__/support/plan-factories';
 import { buildLoadedRoute, ROUTE_ID } from '@/__tests__/support/route-factories';
 import { getSyncSummary, setOffline, syncDevices } from '@/__tests__/support/sync-devices';
 import {
-  buildActivityData,
   buildItemData,
   buildTrackPoints,
   buildUniqueLogin,

@@ -3,8 +3,9 @@
 import { expect, test } from '@playwright/test';
 import fc from 'fast-check';
 
+import { ACTIVITY_ID } from '@/__tests__/support/activity-factories';
 import { saveActivity, syncDevices } from '@/__tests__/support/sync-devices';
-import { ACTIVITY_ID, buildUniqueLogin } from '@/__tests__/support/sync-factories';
+import { buildUniqueLogin } from '@/__tests__/support/sync-factories';
 import { runSimulation, stepsArbitrary } from '@/__tests__/support/sync-simulation';
 import { createFakeServices } from '@/dev/fake-services';
 import { API_URL } from '@/e2e/support/environment';

@@ -41,4 +41,3 @@ export type Activity = RecordItem<'activity'>;
 export type ChecklistItem = RecordItem<'checklistItem'>;
 export type CustomRoute = RecordItem<'customRoute'>;
 export type Plan = RecordItem<'plan'>;
-export type Preferences = PreferencesData;

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
+import { changeAccount, switchToOtherAccount } from '@/__tests__/support/account-changes';
 import { restartDevice, type Device } from '@/__tests__/support/device';
 import {
   createDownloadDevice,
@@ -9,8 +10,6 @@ import {
 } from '@/__tests__/support/offline-device';
 import { buildRouteDetail, ROUTE_ID } from '@/__tests__/support/route-factories';
 import { TEST_LOGIN } from '@/dev/test-login';
-
-const OTHER_LOGIN = { ...TEST_LOGIN, email: 'other@example.com' };
 
 let device: Device;
 
@@ -30,35 +29,25 @@ function listStoredData() {
   return [...keys, ...listTilePaths(device)];
 }
 
-async function changeAccount(change) {
-  await change(device.stores.account.getState());
-  await new Promise(setImmediate);
-}
-
-async function switchToOtherAccount() {
-  await changeAccount(({ signOut }) => signOut());
-  await changeAccount(({ createAccount }) => createAccount(OTHER_LOGIN));
-}
-
 function deleteAccount(localData: 'keep' | 'erase') {
-  return changeAccount((account) => account.deleteAccount(TEST_LOGIN.password, localData));
+  return changeAccount(device, (account) => account.deleteAccount(TEST_LOGIN.password, localData));
 }
 
 describe('offline area ownership', () => {
   it('keeps the map visible after signing out', async () => {
-    await changeAccount(({ signOut }) => signOut());
+    await changeAccount(device, ({ signOut }) => signOut());
 
     expect(getStatuses()).toEqual(['ready']);
   });
 
   it('hides the map from another account', async () => {
-    await switchToOtherAccount();
+    await switchToOtherAccount(device);
 
     expect(getStatuses()).toEqual([]);
   });
 
   it('keeps it hidden after a restart', async () => {
-    await switchToOtherAccount();
+    await switchToOtherAccount(device);
 
     device = await restartDevice(device);
 
@@ -66,10 +55,10 @@ describe('offline area ownership', () => {
   });
 
   it('returns the map to its owner after another account is erased', async () => {
-    await switchToOtherAccount();
+    await switchToOtherAccount(device);
     await deleteAccount('erase');
 
-    await changeAccount(({ signIn }) => signIn(TEST_LOGIN));
+    await changeAccount(device, ({ signIn }) => signIn(TEST_LOGIN));
 
     expect(getStatuses()).toEqual(['ready']);
   });
@@ -95,8 +84,8 @@ describe('offline area ownership', () => {
 
   it('completes an interrupted erasure at the next launch', async () => {
     vi.spyOn(device.services.fileStore, 'deletePath').mockRejectedValue(new Error('EIO'));
-    await changeAccount(({ signOut }) => signOut());
-    await changeAccount(({ eraseLastAccount }) => eraseLastAccount());
+    await changeAccount(device, ({ signOut }) => signOut());
+    await changeAccount(device, ({ eraseLastAccount }) => eraseLastAccount());
 
     device = await restartDevice(device);
 

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { changeAccount, switchToOtherAccount } from '@/__tests__/support/account-changes';
 import { createDevice, restartDevice } from '@/__tests__/support/device';
 import { buildFixes } from '@/__tests__/support/navigation-factories';
 import { buildPlanData, PLAN_ID } from '@/__tests__/support/plan-factories';
@@ -7,26 +8,12 @@ import { getActivities, getRecordingState } from '@/__tests__/support/recording-
 import { buildRouteDetail } from '@/__tests__/support/route-factories';
 import { TEST_LOGIN } from '@/dev/test-login';
 
-const OTHER_LOGIN = { ...TEST_LOGIN, email: 'other@example.com' };
-
 async function startRecordingAs(login) {
   const device = await createDevice();
   if (login) await device.stores.account.getState().createAccount(login);
   await getRecordingState(device).start(null);
   await device.services.location.emitFixes(buildFixes(5));
   return device;
-}
-
-async function changeAccount(device, change) {
-  await change(device.stores.account.getState());
-  await new Promise(setImmediate);
-}
-
-function switchToOtherAccount(device) {
-  return changeAccount(device, async ({ signOut, createAccount }) => {
-    await signOut();
-    await createAccount(OTHER_LOGIN);
-  });
 }
 
 describe('recording ownership', () => {

@@ -12,7 +12,7 @@ import {
   setOffline,
   syncDevices,
 } from '@/__tests__/support/sync-devices';
-import { ANA, BEN } from '@/__tests__/support/sync-factories';
+import { FIRST_LOGIN, SECOND_LOGIN } from '@/__tests__/support/sync-factories';
 import type { FakeDisk } from '@/dev/fake-disk';
 import { DEFAULT_PREFERENCES, PREFERENCES_ID } from '@/lib/preferences';
 import { getPreferences } from '@/stores/get-preferences';
@@ -46,7 +46,7 @@ describe('first sign-in', () => {
     const device = await createDevice();
     await saveTwoPlans(device);
 
-    await device.stores.account.getState().createAccount(ANA);
+    await device.stores.account.getState().createAccount(FIRST_LOGIN);
     await syncDevices(device);
 
     expect(getPlanTitles(await createSignedInDevice(device.services.backend))).toEqual([
@@ -61,7 +61,7 @@ describe('first sign-in', () => {
     setOffline(device);
     const diskStates = recordDiskStates(device);
 
-    await device.stores.account.getState().createAccount(ANA);
+    await device.stores.account.getState().createAccount(FIRST_LOGIN);
 
     expect(diskStates.length).toBeGreaterThan(4);
     for (const disk of diskStates) {
@@ -74,7 +74,7 @@ describe('first sign-in', () => {
     await saveTwoPlans(device);
     device.services.disk.freeBytes = 0;
 
-    await device.stores.account.getState().createAccount(ANA);
+    await device.stores.account.getState().createAccount(FIRST_LOGIN);
 
     expect(getPlanTitles(await restartSyncedDevice(device))).toEqual(['Alps', 'Pyrenees']);
   });
@@ -87,7 +87,7 @@ describe('first sign-in', () => {
     const newPhone = await createDevice({ backend: oldPhone.services.backend });
     await saveMaxDays(newPhone, 5);
 
-    await newPhone.stores.account.getState().signIn(ANA);
+    await newPhone.stores.account.getState().signIn(FIRST_LOGIN);
     await syncDevices(newPhone);
 
     expect(getPreferences(newPhone.stores.records).maxDays).toBe(21);
@@ -97,10 +97,10 @@ describe('first sign-in', () => {
     const device = await createDevice();
     await saveMaxDays(device, 5);
 
-    await device.stores.account.getState().createAccount(ANA);
+    await device.stores.account.getState().createAccount(FIRST_LOGIN);
     await syncDevices(device);
 
-    expect(device.services.backend.listRecords(ANA.email)).toMatchObject([
+    expect(device.services.backend.listRecords(FIRST_LOGIN.email)).toMatchObject([
       { data: { maxDays: 5 } },
     ]);
   });
@@ -110,10 +110,10 @@ describe('first sign-in', () => {
     await device.stores.records.savedRoute.getState().save(ROUTE_ID, { routeId: ROUTE_ID });
     await device.stores.records.savedRoute.getState().remove(ROUTE_ID);
 
-    await device.stores.account.getState().createAccount(ANA);
+    await device.stores.account.getState().createAccount(FIRST_LOGIN);
     await syncDevices(device);
 
-    expect(device.services.backend.listRecords(ANA.email)).toEqual([]);
+    expect(device.services.backend.listRecords(FIRST_LOGIN.email)).toEqual([]);
   });
 });
 
@@ -134,7 +134,7 @@ describe('a shared phone', () => {
   it('hides them from another account', async () => {
     const device = await createSignedOutDevice();
 
-    await device.stores.account.getState().createAccount(BEN);
+    await device.stores.account.getState().createAccount(SECOND_LOGIN);
 
     expect(getPlanTitles(device)).toEqual([]);
   });
@@ -142,23 +142,23 @@ describe('a shared phone', () => {
   it('uploads none of them to another account', async () => {
     const device = await createSignedOutDevice();
 
-    await device.stores.account.getState().createAccount(BEN);
+    await device.stores.account.getState().createAccount(SECOND_LOGIN);
     await syncDevices(device);
 
-    expect(device.services.backend.listRecords(BEN.email)).toEqual([]);
+    expect(device.services.backend.listRecords(SECOND_LOGIN.email)).toEqual([]);
   });
 
   it('shows and uploads them when their owner returns', async () => {
     const device = await createSignedOutDevice();
-    await device.stores.account.getState().createAccount(BEN);
+    await device.stores.account.getState().createAccount(SECOND_LOGIN);
     await savePlan(device, { title: 'Andes' }, buildId(4));
     await device.stores.account.getState().signOut();
 
-    await device.stores.account.getState().signIn(ANA);
+    await device.stores.account.getState().signIn(FIRST_LOGIN);
     await syncDevices(device);
 
     expect(getPlanTitles(device)).toEqual(['Alps', 'Pyrenees']);
-    expect(device.services.backend.listRecords(ANA.email)).toHaveLength(2);
+    expect(device.services.backend.listRecords(FIRST_LOGIN.email)).toHaveLength(2);
   });
 
   it("discards the first account's pull when it arrives after the second signed in", async () => {
@@ -168,14 +168,14 @@ describe('a shared phone', () => {
     backend.setInterceptor(async (_request, respond) => {
       const response = respond();
       backend.setInterceptor(null);
-      await phone.stores.account.getState().createAccount(BEN);
+      await phone.stores.account.getState().createAccount(SECOND_LOGIN);
       return response;
     });
 
     await syncDevices(phone);
     await vi.advanceTimersByTimeAsync(0);
 
-    expect(phone.stores.account.getState().session?.email).toBe('ben@example.com');
+    expect(phone.stores.account.getState().session?.email).toBe('second@example.com');
     expect(getPlanTitles(phone)).toEqual([]);
   });
 
@@ -186,7 +186,7 @@ describe('a shared phone', () => {
     await device.stores.account.getState().signOut();
     await device.stores.account.getState().eraseLastAccount();
 
-    await device.stores.account.getState().signIn(ANA);
+    await device.stores.account.getState().signIn(FIRST_LOGIN);
     await syncDevices(device);
 
     expect(getPlanTitles(device)).toEqual(['Alps']);
@@ -199,7 +199,7 @@ describe('account deletion', () => {
     await savePlan(device);
     await saveActivity(device, 10);
 
-    await device.stores.account.getState().deleteAccount(ANA.password, 'erase');
+    await device.stores.account.getState().deleteAccount(FIRST_LOGIN.password, 'erase');
 
     const { values, files, secrets } = device.services.disk;
     const accountKeys = [...values.keys()].filter((key) => /^(account|record|sync)/.test(key));
@@ -210,12 +210,14 @@ describe('account deletion', () => {
     const device = await createSignedInDevice();
     await saveActivity(device, 10);
     await syncDevices(device);
-    await device.stores.account.getState().deleteAccount(ANA.password, 'keep');
+    await device.stores.account.getState().deleteAccount(FIRST_LOGIN.password, 'keep');
 
-    await device.stores.account.getState().createAccount(BEN);
+    await device.stores.account.getState().createAccount(SECOND_LOGIN);
     await syncDevices(device);
 
-    const uploadedTypes = device.services.backend.listRecords(BEN.email).map(({ type }) => type);
+    const uploadedTypes = device.services.backend
+      .listRecords(SECOND_LOGIN.email)
+      .map(({ type }) => type);
     expect(uploadedTypes).toEqual(['activity', 'trackChunk']);
   });
 
@@ -223,23 +225,23 @@ describe('account deletion', () => {
     const { backend, phone, tablet } = await createDevicePair();
     await saveActivity(tablet, 10);
     await syncDevices(tablet);
-    await phone.stores.account.getState().deleteAccount(ANA.password, 'keep');
+    await phone.stores.account.getState().deleteAccount(FIRST_LOGIN.password, 'keep');
     await syncDevices(tablet);
 
-    await tablet.stores.account.getState().createAccount(ANA);
+    await tablet.stores.account.getState().createAccount(FIRST_LOGIN);
     await syncDevices(tablet);
 
-    const uploadedTypes = backend.listRecords(ANA.email).map(({ type }) => type);
+    const uploadedTypes = backend.listRecords(FIRST_LOGIN.email).map(({ type }) => type);
     expect(uploadedTypes).toEqual(['activity', 'trackChunk']);
   });
 
   it('keeps hidden records hidden when the same email registers again', async () => {
     const { phone, tablet } = await createDevicePair();
     await savePlan(tablet);
-    await phone.stores.account.getState().deleteAccount(ANA.password, 'keep');
-    await tablet.stores.account.getState().createAccount(BEN);
+    await phone.stores.account.getState().deleteAccount(FIRST_LOGIN.password, 'keep');
+    await tablet.stores.account.getState().createAccount(SECOND_LOGIN);
 
-    await tablet.stores.account.getState().createAccount(ANA);
+    await tablet.stores.account.getState().createAccount(FIRST_LOGIN);
 
     expect(getPlanTitles(tablet)).toEqual([]);
   });
@@ -249,12 +251,12 @@ describe('account deletion', () => {
     await saveTwoPlans(device);
     const diskStates = recordDiskStates(device);
 
-    await device.stores.account.getState().deleteAccount(ANA.password, 'keep');
+    await device.stores.account.getState().deleteAccount(FIRST_LOGIN.password, 'keep');
 
     expect(diskStates.length).toBeGreaterThan(4);
     for (const disk of diskStates) {
       const restartedDevice = await createDevice({ disk });
-      await restartedDevice.stores.account.getState().createAccount(BEN);
+      await restartedDevice.stores.account.getState().createAccount(SECOND_LOGIN);
       expect(getPlanTitles(restartedDevice)).toEqual(['Alps', 'Pyrenees']);
     }
   });

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { ACTIVITY_ID } from '@/__tests__/support/activity-factories';
 import { createDevice, restartDevice } from '@/__tests__/support/device';
 import { PLAN_ID } from '@/__tests__/support/plan-factories';
 import { buildId } from '@/__tests__/support/route-factories';
@@ -10,7 +11,6 @@ import {
   saveItem,
   savePlan,
 } from '@/__tests__/support/sync-devices';
-import { ACTIVITY_ID } from '@/__tests__/support/sync-factories';
 
 describe('save', () => {
   it('shows the record before its write completes', async () => {

@@ -1,9 +1,8 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
-import type { Device } from '@/__tests__/support/device';
+import { failRequest, type Device } from '@/__tests__/support/device';
 import {
   createSignedInDevice,
-  failRequest,
   getPlanTitles,
   getSyncSummary,
   savePlan,

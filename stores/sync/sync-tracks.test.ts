@@ -1,19 +1,16 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 
+import { ACTIVITY_ID, buildActivityData } from '@/__tests__/support/activity-factories';
+import { failRequest } from '@/__tests__/support/device';
 import {
   createDevicePair,
   createSignedInDevice,
-  failRequest,
   getSyncSummary,
   restartSyncedDevice,
   saveActivity,
   syncDevices,
 } from '@/__tests__/support/sync-devices';
-import {
-  ACTIVITY_ID,
-  buildActivityData,
-  buildTrackPoints,
-} from '@/__tests__/support/sync-factories';
+import { buildTrackPoints } from '@/__tests__/support/sync-factories';
 import type { PullResponse, SyncRecord } from '@/lib/api/generated/types.gen';
 
 beforeEach(() => vi.useFakeTimers());
