@@ -46,6 +46,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: ['dev/index.tsx'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   restrictImports(['index.ts', 'services/native/**'], DEV_IMPORTS),
   restrictImports(['app-root.tsx', 'app/**', 'constants/**', 'services/*.ts'], ENTRY_ONLY_IMPORTS),
   restrictImports(['components/**'], [...ENTRY_ONLY_IMPORTS, '@/app/*']),
