@@ -3,7 +3,8 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { buildViewport, NO_INSETS } from '@/__tests__/support/geo-factories';
+import { buildViewport } from '@/__tests__/support/geo-factories';
+import { NO_INSETS } from '@/lib/map/viewport';
 import { isNativeMapSupported, NativePlatformMap } from '@/services/native/platform-map';
 import type { PlatformMapProps, StyledMarker } from '@/services/platform-map';
 

@@ -9,3 +9,7 @@ export function interpolateNumber(from: number, to: number, fraction: number): n
   'worklet';
   return fraction === 1 ? to : from + (to - from) * fraction;
 }
+
+export function roundToTenth(value: number): number {
+  return Math.round(value * 10) / 10;
+}

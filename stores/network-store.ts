@@ -26,3 +26,7 @@ export function createNetworkStore({ services }: { services: DeviceServices }): 
     setServerReachable: (isServerReachable) => set({ isServerReachable }),
   }));
 }
+
+export function selectIsOffline({ isDeviceOnline, isServerReachable }: NetworkState): boolean {
+  return !isDeviceOnline || !isServerReachable;
+}

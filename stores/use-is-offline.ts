@@ -1,11 +1,10 @@
 import { useStore } from 'zustand';
 
+import { selectIsOffline } from '@/stores/network-store';
+
 import { useStores } from './stores-context';
 
 /** True if the device has no connection or the backend is unreachable. */
 export function useIsOffline(): boolean {
-  return useStore(
-    useStores().network,
-    (state) => !state.isDeviceOnline || !state.isServerReachable,
-  );
+  return useStore(useStores().network, selectIsOffline);
 }

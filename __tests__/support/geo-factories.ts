@@ -1,9 +1,8 @@
 import { createRouteLine } from '@/lib/geo/route-line';
-import { centerViewport } from '@/lib/map/viewport';
+import { centerViewport, NO_INSETS } from '@/lib/map/viewport';
 
 const METERS_PER_DEGREE = 111_195.08;
 
-export const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 export const MAP_SIZE = { width: 400, height: 800 };
 
 /** Returns the point at an offset in metres from 0° N, 0° E. */

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
+import { joinDetails } from '@/lib/format/join-details';
 import type { FailedRecord } from '@/lib/sync/sync-summary';
 import { useStores } from '@/stores/stores-context';
 
@@ -18,7 +19,7 @@ function FailedRecordRow({ record }: { record: FailedRecord }): ReactElement {
       icon="alert-circle-outline"
       tone="warning"
       title={name}
-      subtitle={record.name ? `${typeName} · ${reason}` : reason}
+      subtitle={joinDetails([record.name && typeName, reason])}
       action={
         <IconButton
           icon="refresh"

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +9,9 @@ import type { IconName } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { useToast } from '@/components/ui/use-toast';
 import { spacing, type Tone } from '@/constants/theme';
+import { toCalendarDate } from '@/lib/calendar-date';
 import type { SyncSummary } from '@/lib/sync/sync-summary';
+import { selectIsOffline } from '@/stores/network-store';
 import { useStores } from '@/stores/stores-context';
 import type { SyncProgress } from '@/stores/sync/sync-session';
 import { useFormatter } from '@/stores/use-formatter';
@@ -50,14 +51,13 @@ export function SyncStatusRow({ summary }: { summary: SyncSummary }): ReactEleme
   function describeLastSync(): string {
     if (!lastSyncedAt) return t('account.sync.never');
     const time = format.formatTime(lastSyncedAt);
-    if (dayjs(lastSyncedAt).isSame(today, 'day')) return t('account.sync.lastToday', { time });
+    if (toCalendarDate(lastSyncedAt) === today) return t('account.sync.lastToday', { time });
     return t('account.sync.lastOnDate', { date: format.formatDate(lastSyncedAt), time });
   }
 
   async function handleSyncPress(): Promise<void> {
     await syncNow();
-    const { isDeviceOnline, isServerReachable } = network.getState();
-    if (!isDeviceOnline || !isServerReachable) showToast(t('account.error.unreachable'));
+    if (selectIsOffline(network.getState())) showToast(t('account.error.unreachable'));
   }
 
   return (

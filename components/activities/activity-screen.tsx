@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { MapSheetScreen } from '@/components/map/map-sheet-screen';
 import { MapSheetSkeleton } from '@/components/map/map-sheet-skeleton';
-import type { MapLine } from '@/components/map/map-types';
-import { buildDotMarker, buildEndpointMarkers } from '@/components/map/route-overlays';
+import {
+  buildDotMarker,
+  buildEndpointMarkers,
+  buildTrackLines,
+} from '@/components/map/route-overlays';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { Screen } from '@/components/ui/screen';
-import { splitTrackSegments } from '@/lib/activity/track-segments';
 import type { TrackPoint } from '@/lib/api/generated/types.gen';
 import { getBbox, type LatLon } from '@/lib/geo/geo-point';
 import type { Activity } from '@/lib/records/record-types';
@@ -28,11 +30,7 @@ function ActivityMap({
   points: TrackPoint[];
 }): ReactElement {
   const [scrubLocation, setScrubLocation] = useState<LatLon | null>(null);
-  const lines = splitTrackSegments(points).map((segment, index): MapLine => ({
-    id: `segment-${index}`,
-    points: segment,
-    style: 'route',
-  }));
+  const lines = buildTrackLines(points, 'route');
   const scrubMarkers = scrubLocation ? [buildDotMarker(scrubLocation)] : [];
   const markers = [...buildEndpointMarkers(points), ...scrubMarkers];
   return (

@@ -7,11 +7,10 @@ import { splitTrackSegments } from '@/lib/activity/track-segments';
 import type { TrackPoint } from '@/lib/api/generated/types.gen';
 import { getBbox } from '@/lib/geo/geo-point';
 import { buildLinePath } from '@/lib/map/line-path';
-import { fitViewport } from '@/lib/map/viewport';
+import { fitViewport, NO_INSETS } from '@/lib/map/viewport';
 import { useActivityTrack } from '@/stores/use-activity-track';
 
 const SIZE = { width: 60, height: 60 };
-const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 const PADDING = 10;
 
 function buildThumbnailPath(points: TrackPoint[]): string {

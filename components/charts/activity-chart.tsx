@@ -9,6 +9,7 @@ import { spacing } from '@/constants/theme';
 import type { TrackPoint } from '@/lib/api/generated/types.gen';
 import { buildActivitySeries, type ActivitySeries } from '@/lib/charts/activity-series';
 import { buildElevationSeries, getSeriesValue } from '@/lib/charts/series';
+import { joinDetails } from '@/lib/format/join-details';
 import type { LatLon } from '@/lib/geo/geo-point';
 import { getAltitudeAtKm, getPointAtKm } from '@/lib/geo/line-queries';
 import { useFormatter } from '@/stores/use-formatter';
@@ -44,11 +45,11 @@ function ActivitySeriesChart({
 
   function formatValue(km: number): string {
     const altM = getAltitudeAtKm(line, km);
-    return [
+    return joinDetails([
       format.formatDistance(km),
-      ...(altM === null ? [] : [format.formatElevation(altM)]),
-      ...(speeds.length === 0 ? [] : [format.formatSpeed(getSeriesValue(speeds, km))]),
-    ].join(' · ');
+      altM !== null && format.formatElevation(altM),
+      speeds.length > 0 && format.formatSpeed(getSeriesValue(speeds, km)),
+    ]);
   }
 
   return (

@@ -5,6 +5,7 @@ import { ChartPlaceholder } from '@/components/charts/chart-placeholder';
 import { ELEVATION_BUCKET_COUNT, ElevationChart } from '@/components/charts/elevation-chart';
 import { getValueRange } from '@/lib/charts/chart-geometry';
 import { buildElevationSeries } from '@/lib/charts/series';
+import { joinDetails } from '@/lib/format/join-details';
 import { getAltitudeAtKm } from '@/lib/geo/line-queries';
 import type { RouteLine } from '@/lib/geo/route-line';
 import { useFormatter } from '@/stores/use-formatter';
@@ -46,7 +47,7 @@ export function ElevationProfile({
 
   function formatValue(km: number): string {
     const altM = getAltitudeAtKm(line, startKm + km) ?? 0;
-    return `${format.formatDistance(km)} · ${format.formatElevation(altM)}`;
+    return joinDetails([format.formatDistance(km), format.formatElevation(altM)]);
   }
 
   return (

@@ -7,6 +7,7 @@ import { Chip } from '@/components/ui/chip';
 import { spacing } from '@/constants/theme';
 import { type FilterName, getActiveFilterNames } from '@/lib/catalog/route-filters';
 import { formatDayRange, formatSeason } from '@/lib/catalog/route-labels';
+import { joinDetails } from '@/lib/format/join-details';
 import { useStores } from '@/stores/stores-context';
 import { useFormatter } from '@/stores/use-formatter';
 
@@ -29,7 +30,7 @@ export function FilterChips({
     landscapes:
       landscapes.length === 1
         ? t(`common.landscape.${landscapes[0]}`)
-        : `${t('discover.filters.landscapes')} · ${landscapes.length}`,
+        : joinDetails([t('discover.filters.landscapes'), String(landscapes.length)]),
     popularity: t(`discover.filters.${popularity}`),
   };
 

@@ -5,7 +5,7 @@ import { ActionSheet } from '@/components/ui/action-sheet';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import type { RouteCandidate } from '@/lib/custom-route/route-candidates';
-import { joinDetails } from '@/lib/plan/plan-labels';
+import { joinDetails } from '@/lib/format/join-details';
 import { useFormatter } from '@/stores/use-formatter';
 
 interface CandidatePickerProps {

@@ -9,7 +9,7 @@ import { CoverArt } from '@/components/ui/cover-art';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
-import { joinDetails } from '@/lib/plan/plan-labels';
+import { joinDetails } from '@/lib/format/join-details';
 import { useFormatter } from '@/stores/use-formatter';
 import { useRecords } from '@/stores/use-records';
 

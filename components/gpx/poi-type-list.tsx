@@ -12,7 +12,7 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { spacing } from '@/constants/theme';
 import type { Poi, PoiType } from '@/lib/api/generated/types.gen';
 import { zPoiType } from '@/lib/api/generated/zod.gen';
-import { joinDetails } from '@/lib/plan/plan-labels';
+import { joinDetails } from '@/lib/format/join-details';
 
 const INITIAL_ROW_COUNT = 20;
 

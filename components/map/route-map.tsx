@@ -23,14 +23,13 @@ import { useMapCamera } from '@/components/map/use-map-camera';
 import { Pill } from '@/components/ui/pill';
 import { spacing, TOUCH_TARGET_SIZE, useTheme } from '@/constants/theme';
 import type { MapCamera } from '@/lib/map/camera-state';
-import { MAX_ZOOM, MIN_ZOOM, type MapInsets } from '@/lib/map/viewport';
+import { MAX_ZOOM, MIN_ZOOM, NO_INSETS, type MapInsets } from '@/lib/map/viewport';
 import { selectVisibleMarkers } from '@/lib/map/visible-markers';
 import type { PlatformMapProps } from '@/services/platform-map';
 import { usePlatformComponents } from '@/stores/stores-context';
 import { useIsOffline } from '@/stores/use-is-offline';
 import { useOfflineTiles } from '@/stores/use-offline-tiles';
 
-const NO_INSETS: MapInsets = { top: 0, right: 0, bottom: 0, left: 0 };
 /** Clears the scale bar, or the logo of a platform map. */
 const OUTLINE_LABEL_OFFSET = 34;
 

@@ -1,6 +1,7 @@
-import type { MapLine, MapMarker } from '@/components/map/map-types';
+import type { MapLine, MapLineStyle, MapMarker } from '@/components/map/map-types';
 import { POI_STYLES } from '@/components/ui/poi-style';
-import type { Poi } from '@/lib/api/generated/types.gen';
+import { splitTrackSegments } from '@/lib/activity/track-segments';
+import type { Poi, TrackPoint } from '@/lib/api/generated/types.gen';
 import { getDistanceM, type LatLon } from '@/lib/geo/geo-point';
 import { getPointAtKm, sliceLine, type KmRange } from '@/lib/geo/line-queries';
 import type { RouteLine } from '@/lib/geo/route-line';
@@ -35,6 +36,15 @@ export function buildStageLines(route: DrawableRoute, stage: KmRange): MapLine[]
     { id: 'whole-route', points: route.line.points, style: 'muted' },
     buildRouteLine(route, stage),
   ];
+}
+
+/** Builds one line for each track segment, so that nothing is drawn across a pause. */
+export function buildTrackLines(points: readonly TrackPoint[], style: MapLineStyle): MapLine[] {
+  return splitTrackSegments(points).map((segment, index) => ({
+    id: `track-${index}`,
+    points: segment,
+    style,
+  }));
 }
 
 /** Builds a marker for each night. Pass `nightNumbers` when rest days leave gaps in 1, 2, 3. */

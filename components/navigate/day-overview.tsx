@@ -11,9 +11,9 @@ import { AppText } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { StatRow, type Stat } from '@/components/ui/stat-row';
 import { spacing, type Tone } from '@/constants/theme';
-import type { Measure } from '@/lib/format/measure-formatter';
+import { joinDetails } from '@/lib/format/join-details';
+import { UNKNOWN_MEASURE, type Measure } from '@/lib/format/measure-formatter';
 import { formatDayTitle } from '@/lib/navigation/navigation-text';
-import { joinDetails } from '@/lib/plan/plan-labels';
 import { useFormatter } from '@/stores/use-formatter';
 import { useToday } from '@/stores/use-today';
 
@@ -68,7 +68,7 @@ export function DayOverview({
   const isLate = sunsetTime !== null && guidance.isArrivalAfterSunset;
 
   function getAscentMeasure(): Measure {
-    if (!planRoute.line.hasElevation) return { value: '–', unit: '' };
+    if (!planRoute.line.hasElevation) return UNKNOWN_MEASURE;
     const isApproximate = planRoute.lineToleranceM > 0;
     return format.getElevationMeasure(guidance.remainingAscentM, { isApproximate });
   }

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useDateLabel } from '@/components/navigate/use-date-label';
 import { usePlanLabels } from '@/components/planner/use-plan-labels';
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
+import { joinDetails } from '@/lib/format/join-details';
 import { formatDayTitle } from '@/lib/navigation/navigation-text';
 import type { ItineraryDay } from '@/lib/plan/itinerary';
-import { joinDetails } from '@/lib/plan/plan-labels';
 import type { PlanRoute } from '@/lib/plan/plan-route';
 import { useFormatter } from '@/stores/use-formatter';
 

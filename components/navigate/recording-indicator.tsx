@@ -10,7 +10,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { spacing, TOUCH_TARGET_SIZE, useTheme } from '@/constants/theme';
 import { getActivityStats } from '@/lib/activity/activity-stats';
 import type { Formatter } from '@/lib/format/formatter';
-import { joinDetails } from '@/lib/plan/plan-labels';
+import { joinDetails } from '@/lib/format/join-details';
 import type { Recording } from '@/stores/recording/recording';
 import { useStores } from '@/stores/stores-context';
 import { useFormatter } from '@/stores/use-formatter';

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ActivityStatRow } from '@/components/activities/activity-stat-row';
+import { RouteCover } from '@/components/route/route-cover';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { CoverArt } from '@/components/ui/cover-art';
 import { ModalSheet } from '@/components/ui/modal-sheet';
 import { Pill } from '@/components/ui/pill';
 import { spacing } from '@/constants/theme';
@@ -35,12 +35,7 @@ function SummaryCard({ activity }: { activity: Activity }): ReactElement {
 
   return (
     <Card isPadded={false} style={styles.card}>
-      <CoverArt
-        profileM={route?.profileM}
-        landscape={route?.landscapes[0]}
-        seed={route?.id ?? id}
-        style={styles.cover}
-      />
+      <RouteCover route={route} fallbackSeed={id} style={styles.cover} />
       {isPlanDone && (
         <Pill
           variant="glass"

@@ -1,13 +1,12 @@
 import type { MapLine, MapMarker } from '@/components/map/map-types';
-import { buildPoiMarkers, buildStageLines } from '@/components/map/route-overlays';
+import { buildPoiMarkers, buildStageLines, buildTrackLines } from '@/components/map/route-overlays';
 import type { GuidedPlan } from '@/components/navigate/use-guided-plan';
 import { usePlanLabels } from '@/components/planner/use-plan-labels';
 import { POI_STYLES } from '@/components/ui/poi-style';
 import { getTrackPoints, type LiveTrack } from '@/lib/activity/live-track';
-import { splitTrackSegments } from '@/lib/activity/track-segments';
 import { getBbox, type Bbox } from '@/lib/geo/geo-point';
-import { getPointAtKm, sliceLine } from '@/lib/geo/line-queries';
-import type { ItineraryDay } from '@/lib/plan/itinerary';
+import { sliceLine } from '@/lib/geo/line-queries';
+import { getStopPoint, type ItineraryDay } from '@/lib/plan/itinerary';
 import { findPoisInRange } from '@/lib/plan/plan-pois';
 import type { PlanRoute } from '@/lib/plan/plan-route';
 
@@ -20,7 +19,7 @@ export interface MapOverlays {
 
 function buildDayMarkers(planRoute: PlanRoute, day: ItineraryDay, stopName: string): MapMarker[] {
   const { overnightPoi, stage, isLastDay } = day;
-  const { lat, lon } = overnightPoi ?? getPointAtKm(planRoute.line, stage.endKm);
+  const { lat, lon } = getStopPoint(planRoute.line, day);
   const icon = overnightPoi && !isLastDay ? POI_STYLES[overnightPoi.type].icon : 'flag-checkered';
   const otherPois = findPoisInRange(planRoute, stage).filter((poi) => poi !== overnightPoi);
   return [
@@ -37,11 +36,7 @@ function getDayBbox({ line }: PlanRoute, { stage, overnightPoi }: ItineraryDay):
 function buildTrackOverlays(track: LiveTrack | undefined): Omit<MapOverlays, 'markers'> {
   const points = track ? getTrackPoints(track) : [];
   return {
-    lines: splitTrackSegments(points).map((segment, index) => ({
-      id: `track-${index}`,
-      points: segment,
-      style: 'track',
-    })),
+    lines: buildTrackLines(points, 'track'),
     bbox: points.length > 0 ? getBbox(points) : null,
   };
 }

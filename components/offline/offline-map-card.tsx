@@ -6,13 +6,13 @@ import { MAP_STATUS_STYLES } from '@/components/offline/map-status-style';
 import { PendingAreaPanel } from '@/components/offline/pending-area-panel';
 import { ReadyAreaPanel } from '@/components/offline/ready-area-panel';
 import type { MapDownload } from '@/components/offline/use-map-download';
+import { RouteCover } from '@/components/route/route-cover';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
-import { CoverArt } from '@/components/ui/cover-art';
 import { Pill } from '@/components/ui/pill';
 import { spacing } from '@/constants/theme';
+import { joinDetails } from '@/lib/format/join-details';
 import { BYTES_PER_MB } from '@/lib/format/units';
-import { joinDetails } from '@/lib/plan/plan-labels';
 import { useFormatter } from '@/stores/use-formatter';
 import { useOfflineMap } from '@/stores/use-offline-map';
 import { useRoute } from '@/stores/use-routes';
@@ -29,12 +29,7 @@ export function OfflineMapCard({ download }: { download: MapDownload }): ReactEl
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <CoverArt
-          profileM={route?.profileM}
-          landscape={route?.landscapes[0]}
-          seed={download.routeId}
-          style={styles.cover}
-        />
+        <RouteCover route={route} fallbackSeed={download.routeId} style={styles.cover} />
         <View style={styles.titles}>
           <AppText role="heading" variant="bodyStrong">
             {route?.name ?? t('offline.unknownRoute')}

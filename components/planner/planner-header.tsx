@@ -7,8 +7,8 @@ import { usePlanLabels } from '@/components/planner/use-plan-labels';
 import { AppText } from '@/components/ui/app-text';
 import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/theme';
+import { joinDetails, joinUnbreakableDetails } from '@/lib/format/join-details';
 import type { LoadedPlan } from '@/lib/plan/loaded-plan';
-import { joinDetails, joinUnbreakableDetails } from '@/lib/plan/plan-labels';
 import { isWholeRoute } from '@/lib/plan/plan-section';
 import { usePlanStatus } from '@/stores/use-plan';
 

@@ -22,6 +22,7 @@ import { usePlanEditor } from '@/components/planner/use-plan-editor';
 import { usePlannerSheet } from '@/components/planner/use-planner-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { spacing } from '@/constants/theme';
+import { getNightKms } from '@/lib/plan/itinerary';
 import type { LoadedPlan } from '@/lib/plan/loaded-plan';
 
 /** A share of the screen's height. */
@@ -44,7 +45,7 @@ export function PlannerOverview({ loadedPlan, onDelete }: PlannerOverviewProps):
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
 
   const nights = days.slice(0, -1);
-  const nightKms = nights.map(({ stage }) => stage.endKm);
+  const nightKms = getNightKms(days);
   const nightNumbers = nights.map(({ dayNumber }) => dayNumber);
   const nightMarkers = buildNightMarkers(line, nightKms, nightNumbers).map((marker, index) => ({
     ...marker,

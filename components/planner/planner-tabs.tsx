@@ -9,7 +9,7 @@ import { PreparationList } from '@/components/planner/preparation-list';
 import { StageList, type StageListProps } from '@/components/planner/stages/stage-list';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { spacing } from '@/constants/theme';
-import { countNights, hasOvernightStop } from '@/lib/plan/plan-stage';
+import { getNightCounts } from '@/lib/plan/plan-stage';
 import { useChecklist } from '@/stores/use-checklist';
 
 type PlannerTab = 'stages' | 'nights' | 'checklist';
@@ -24,8 +24,7 @@ export function PlannerTabs({ scrollRef, ...listProps }: StageListProps): ReactE
   const [tab, setTab] = useState<PlannerTab>('stages');
   const checklistItems = useChecklist(plan.id);
   const doneCount = checklistItems.filter((item) => item.done).length;
-  const nights = plan.stages.slice(0, -1);
-  const plannedNightCount = countNights(nights.filter(hasOvernightStop));
+  const { nightCount, withStopCount } = getNightCounts(plan.stages);
 
   return (
     <View style={styles.tabs}>
@@ -36,7 +35,7 @@ export function PlannerTabs({ scrollRef, ...listProps }: StageListProps): ReactE
           { value: 'stages', label: t('planner.stagesTab') },
           {
             value: 'nights',
-            label: appendProgress(t('planner.nightsTab'), plannedNightCount, countNights(nights)),
+            label: appendProgress(t('planner.nightsTab'), withStopCount, nightCount),
           },
           {
             value: 'checklist',

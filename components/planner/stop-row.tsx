@@ -5,7 +5,7 @@ import { usePlanLabels } from '@/components/planner/use-plan-labels';
 import { AppText } from '@/components/ui/app-text';
 import { ListRow } from '@/components/ui/list-row';
 import { POI_STYLES } from '@/components/ui/poi-style';
-import { joinUnbreakableDetails } from '@/lib/plan/plan-labels';
+import { joinUnbreakableDetails } from '@/lib/format/join-details';
 import type { StagePoi } from '@/lib/plan/stage-pois';
 
 interface StopRowProps {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { parseDecimal } from '@/lib/format/parse-decimal';
-import { clamp } from '@/lib/math';
+import { clamp, roundToTenth } from '@/lib/math';
 import { useFormatter } from '@/stores/use-formatter';
 
 interface DistanceFormOptions {
@@ -23,10 +23,6 @@ export interface DistanceForm {
   /** Calls `onValid` if the text is valid, and otherwise shows the field's error. */
   submitForm(onValid: (distanceKm: number) => Promise<void>): Promise<void>;
   resetForm(): void;
-}
-
-function roundToTenth(value: number): number {
-  return Math.round(value * 10) / 10;
 }
 
 /** A form with one distance, typed in the hiker's units. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { CoverArt } from '@/components/ui/cover-art';
+import { RouteCover } from '@/components/route/route-cover';
 import { useRoute } from '@/stores/use-routes';
 
 interface PlanCoverProps {
@@ -11,12 +11,5 @@ interface PlanCoverProps {
 
 export function PlanCover({ routeId, style }: PlanCoverProps): ReactElement {
   const route = useRoute(routeId);
-  return (
-    <CoverArt
-      profileM={route?.profileM}
-      landscape={route?.landscapes[0]}
-      seed={routeId}
-      style={style}
-    />
-  );
+  return <RouteCover route={route} fallbackSeed={routeId} style={style} />;
 }

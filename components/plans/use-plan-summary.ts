@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { usePlanLabels } from '@/components/planner/use-plan-labels';
+import { joinDetails } from '@/lib/format/join-details';
 import { getTotalDayCount } from '@/lib/plan/plan-dates';
-import { joinDetails } from '@/lib/plan/plan-labels';
 import type { Plan } from '@/lib/records/record-types';
 import { useFormatter } from '@/stores/use-formatter';
 import { useRoute } from '@/stores/use-routes';

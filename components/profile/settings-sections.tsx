@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { zUnits } from '@/lib/api/generated/zod.gen';
 import { formatDayRange } from '@/lib/catalog/route-labels';
 import { FITNESS_LEVELS } from '@/lib/catalog/route-traits';
-import { joinDetails } from '@/lib/plan/plan-labels';
+import { joinDetails } from '@/lib/format/join-details';
 import { useStores } from '@/stores/stores-context';
 import { useFormatter } from '@/stores/use-formatter';
 import { usePreferences } from '@/stores/use-preferences';

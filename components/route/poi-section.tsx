@@ -13,7 +13,7 @@ import { spacing } from '@/constants/theme';
 import type { Poi, PoiType } from '@/lib/api/generated/types.gen';
 import { zPoiType } from '@/lib/api/generated/zod.gen';
 import type { LoadedRoute } from '@/lib/catalog/loaded-route';
-import { joinDetails } from '@/lib/plan/plan-labels';
+import { joinDetails } from '@/lib/format/join-details';
 import { isOvernightPoi } from '@/lib/plan/plan-pois';
 
 const INITIAL_POI_COUNT = 5;
@@ -43,7 +43,7 @@ export function PoiSection({ route, onPoiPress }: PoiSectionProps): ReactElement
           <Chip
             key={type}
             role="radio"
-            label={`${t(`common.poiType.${type}`)} · ${poisByType.get(type)?.length}`}
+            label={joinDetails([t(`common.poiType.${type}`), String(poisByType.get(type)?.length)])}
             isSelected={type === selectedType}
             onPress={() => setChosenType(type)}
           />

@@ -9,7 +9,7 @@ import { ModalSheet } from '@/components/ui/modal-sheet';
 import { POI_STYLES } from '@/components/ui/poi-style';
 import type { Poi, Route } from '@/lib/api/generated/types.gen';
 import { formatSeason } from '@/lib/catalog/route-labels';
-import { joinDetails } from '@/lib/plan/plan-labels';
+import { joinDetails } from '@/lib/format/join-details';
 import { getDetourM, isOvernightPoi } from '@/lib/plan/plan-pois';
 import { useFormatter } from '@/stores/use-formatter';
 

@@ -5,16 +5,19 @@ import { CoverArt } from '@/components/ui/cover-art';
 import type { Route } from '@/lib/api/generated/types.gen';
 
 interface RouteCoverProps {
-  route: Route;
+  /** Undefined for a route that is not on the device. */
+  route: Route | undefined;
+  /** Selects the picture when there is no `route`. */
+  fallbackSeed?: string;
   style: StyleProp<ViewStyle>;
 }
 
-export function RouteCover({ route, style }: RouteCoverProps): ReactElement {
+export function RouteCover({ route, fallbackSeed = '', style }: RouteCoverProps): ReactElement {
   return (
     <CoverArt
-      profileM={route.profileM}
-      landscape={route.landscapes[0]}
-      seed={route.id}
+      profileM={route?.profileM}
+      landscape={route?.landscapes[0]}
+      seed={route?.id ?? fallbackSeed}
       style={style}
     />
   );

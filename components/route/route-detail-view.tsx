@@ -12,7 +12,7 @@ import { PoiSection } from '@/components/route/poi-section';
 import { PoiSheet } from '@/components/route/poi-sheet';
 import { RouteFooter } from '@/components/route/route-footer';
 import { RouteHeader } from '@/components/route/route-header';
-import { getNightKms, type MapFocus } from '@/components/route/route-map-content';
+import type { MapFocus } from '@/components/route/route-map-content';
 import { RoutePlansSection } from '@/components/route/route-plans-section';
 import { SaveRouteButton } from '@/components/route/save-route-button';
 import { SeasonCard } from '@/components/route/season-card';
@@ -24,6 +24,7 @@ import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import type { Poi } from '@/lib/api/generated/types.gen';
 import type { LoadedRoute } from '@/lib/catalog/loaded-route';
+import { getNightKms } from '@/lib/plan/itinerary';
 
 export function RouteDetailView({ route }: { route: LoadedRoute }): ReactElement {
   const { t } = useTranslation();

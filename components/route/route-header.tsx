@@ -9,7 +9,7 @@ import { type Stat, StatRow } from '@/components/ui/stat-row';
 import { spacing } from '@/constants/theme';
 import type { LoadedRoute } from '@/lib/catalog/loaded-route';
 import { formatLocation, getClimbMeasure } from '@/lib/catalog/route-labels';
-import { joinDetails } from '@/lib/plan/plan-labels';
+import { joinDetails } from '@/lib/format/join-details';
 import { useFormatter } from '@/stores/use-formatter';
 
 export function RouteHeader({ route }: { route: LoadedRoute }): ReactElement {

@@ -8,9 +8,8 @@ import {
 } from '@/components/map/route-overlays';
 import type { Poi } from '@/lib/api/generated/types.gen';
 import type { LoadedRoute } from '@/lib/catalog/loaded-route';
-import { getBbox } from '@/lib/geo/geo-point';
-import { sliceLine } from '@/lib/geo/line-queries';
-import type { ItineraryDay } from '@/lib/plan/itinerary';
+import { getRangeBbox } from '@/lib/geo/line-queries';
+import { getNightKms, type ItineraryDay } from '@/lib/plan/itinerary';
 import { findPoisInRange } from '@/lib/plan/plan-pois';
 
 const POI_ZOOM = 13;
@@ -18,10 +17,6 @@ const POI_ZOOM = 13;
 export type MapFocus = { kind: 'day'; day: ItineraryDay } | { kind: 'poi'; poi: Poi };
 
 export type MapContent = Required<Pick<RouteMapProps, 'lines' | 'markers' | 'camera'>>;
-
-export function getNightKms(days: ItineraryDay[]): number[] {
-  return days.slice(0, -1).map(({ stage }) => stage.endKm);
-}
 
 /** The whole route shows only its nights. A focus is close enough to show every POI as well. */
 export function buildMapContent(
@@ -46,11 +41,10 @@ export function buildMapContent(
 
   if (focus.kind === 'day') {
     const { stage } = focus.day;
-    const { points } = sliceLine(route.line, stage.startKm, stage.endKm);
     return {
       lines: buildStageLines(route, stage),
       markers: [...markers, ...buildPoiMarkers(findPoisInRange(route, stage), onPoiPress)],
-      camera: { kind: 'fit', bbox: getBbox(points) },
+      camera: { kind: 'fit', bbox: getRangeBbox(route.line, stage) },
     };
   }
 

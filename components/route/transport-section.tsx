@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { PagedListGroup } from '@/components/ui/paged-list-group';
 import { POI_STYLES } from '@/components/ui/poi-style';
 import { listTransportStops } from '@/lib/catalog/transport-stops';
-import { joinDetails } from '@/lib/plan/plan-labels';
+import { joinDetails } from '@/lib/format/join-details';
 
 const INITIAL_STOP_COUNT = 3;
 

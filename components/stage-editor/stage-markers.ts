@@ -1,5 +1,6 @@
 import type { MapMarker } from '@/components/map/map-types';
 import { buildEndpointMarker, buildPoiMarkers } from '@/components/map/route-overlays';
+import { getLastPoint } from '@/lib/geo/line-queries';
 import type { LoadedPlan } from '@/lib/plan/loaded-plan';
 import { findPoisInRange } from '@/lib/plan/plan-pois';
 
@@ -11,7 +12,7 @@ export function buildStageMarkers({ planRoute }: LoadedPlan, stageIndex: number)
   const markers = buildPoiMarkers(findPoisInRange(planRoute, { startKm, endKm }));
   if (stageIndex === 0) markers.push(buildEndpointMarker('start', line.points[0]));
   if (stageIndex === stages.length - 1) {
-    markers.push(buildEndpointMarker('finish', line.points[line.points.length - 1]));
+    markers.push(buildEndpointMarker('finish', getLastPoint(line)));
   }
   return markers;
 }

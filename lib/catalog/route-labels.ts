@@ -2,7 +2,8 @@ import type { TFunction } from 'i18next';
 
 import type { Route } from '@/lib/api/generated/types.gen';
 import type { Formatter } from '@/lib/format/formatter';
-import type { Measure } from '@/lib/format/measure-formatter';
+import { joinDetails } from '@/lib/format/join-details';
+import { UNKNOWN_MEASURE, type Measure } from '@/lib/format/measure-formatter';
 
 import { type DayRange, MONTHS, REMOTENESS_LEVELS } from './route-traits';
 
@@ -20,12 +21,12 @@ export function formatRemoteness(t: TFunction, remoteness: number): string {
 }
 
 export function formatLocation(format: Formatter, { region, countryCode }: Route): string {
-  return `${region} · ${format.formatCountry(countryCode)}`;
+  return joinDetails([region, format.formatCountry(countryCode)]);
 }
 
 /** An ascent or descent on `route`: a dash when unknown, rounded and marked "≈" on an outline. */
 export function getClimbMeasure(format: Formatter, route: Route, metres: number): Measure {
-  if (route.profileM.length === 0) return { value: '–', unit: '' };
+  if (route.profileM.length === 0) return UNKNOWN_MEASURE;
   return format.getElevationMeasure(metres, { isApproximate: route.lineToleranceM > 0 });
 }
 

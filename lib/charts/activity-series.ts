@@ -1,6 +1,7 @@
 import { accumulateStats, INITIAL_STATS_STATE } from '@/lib/activity/activity-stats';
 import type { TrackPoint } from '@/lib/api/generated/types.gen';
 import type { SeriesPoint } from '@/lib/charts/series';
+import { SECONDS_PER_HOUR } from '@/lib/format/units';
 import { getCumulativeValue, locateKm } from '@/lib/geo/line-queries';
 import { createRouteLine, type RouteLine } from '@/lib/geo/route-line';
 
@@ -15,7 +16,6 @@ export interface ActivitySeries {
 const SPEED_SAMPLE_COUNT = 80;
 /** Over a shorter distance, speed is mostly GPS noise. */
 const MIN_SPEED_WINDOW_KM = 0.1;
-const SECONDS_PER_HOUR = 3600;
 
 /** Returns null for a track that covers no distance. */
 export function buildActivitySeries(points: TrackPoint[]): ActivitySeries | null {

@@ -1,3 +1,5 @@
+import { roundToTenth } from '@/lib/math';
+
 /** A square crop shows the middle 160 units, so the sun and the highest peak lie there. */
 export const SCENE_WIDTH = 400;
 export const SCENE_HEIGHT = 160;
@@ -14,16 +16,12 @@ export interface Shape {
   bottomOpacity?: number;
 }
 
-function roundCoordinate(value: number): number {
-  return Math.round(value * 10) / 10;
-}
-
 export function createPolygonPath(points: Point[]): string {
-  return `M${points.map(([x, y]) => `${roundCoordinate(x)},${roundCoordinate(y)}`).join(' ')}Z`;
+  return `M${points.map(([x, y]) => `${roundToTenth(x)},${roundToTenth(y)}`).join(' ')}Z`;
 }
 
 export function createEllipsePath([x, y]: Point, radiusX: number, radiusY = radiusX): string {
-  const [left, top, rx, ry] = [x - radiusX, y, radiusX, radiusY].map(roundCoordinate);
+  const [left, top, rx, ry] = [x - radiusX, y, radiusX, radiusY].map(roundToTenth);
   return `M${left},${top}a${rx},${ry} 0 1 0 ${2 * rx},0a${rx},${ry} 0 1 0 ${-2 * rx},0Z`;
 }
 

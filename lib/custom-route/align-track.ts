@@ -5,7 +5,7 @@ import type { LoadedRoute } from '@/lib/catalog/loaded-route';
 import { locateOnTrack } from '@/lib/custom-route/exact-track';
 import type { RouteCandidate } from '@/lib/custom-route/route-candidates';
 import { getDistanceM, type GeoPoint } from '@/lib/geo/geo-point';
-import { getPointAtKm, sliceLine } from '@/lib/geo/line-queries';
+import { getLastPoint, getPointAtKm, sliceLine } from '@/lib/geo/line-queries';
 import { projectPoint } from '@/lib/geo/project-point';
 import { createRouteLine, type RouteLine } from '@/lib/geo/route-line';
 
@@ -96,10 +96,6 @@ function addOutlineAltitudes(track: RouteLine, outlineLine: RouteLine): RouteLin
 
 function rejectTrack(mismatch: TrackMismatch): TrackAlignment {
   return { status: 'rejected', mismatch };
-}
-
-function getLastPoint(line: RouteLine): GeoPoint {
-  return line.points[line.points.length - 1];
 }
 
 /** Near 0 when `track` passes `samples` in their order. */

@@ -3,12 +3,12 @@ import { least } from 'd3-array';
 import type { Poi } from '@/lib/api/generated/types.gen';
 import {
   getMaxStageCount,
+  isValidBoundary,
   isValidStageRange,
   MAX_STAGE_COUNT,
   MIN_STAGE_KM,
 } from '@/lib/plan/plan-limits';
 import { isOvernightPoi } from '@/lib/plan/plan-pois';
-import { isValidBoundary } from '@/lib/plan/stage-edits';
 
 /** An overnight POI ends a stage only if that stage is at least this share of the daily limit. */
 const MIN_DAILY_SHARE = 0.4;

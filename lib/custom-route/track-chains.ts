@@ -1,6 +1,7 @@
 import { greatest, sort, sum } from 'd3-array';
 
 import { getDistanceM, type GeoPoint } from '@/lib/geo/geo-point';
+import { getLastPoint } from '@/lib/geo/line-queries';
 import { projectPoint } from '@/lib/geo/project-point';
 import { createRouteLine, type RouteLine } from '@/lib/geo/route-line';
 
@@ -65,7 +66,7 @@ function getStart(part: TrackPart): GeoPoint {
 }
 
 function getEnd(part: TrackPart): GeoPoint {
-  return part.line.points[part.line.points.length - 1];
+  return getLastPoint(part.line);
 }
 
 function isOnPart(part: TrackPart, point: GeoPoint): boolean {

@@ -10,6 +10,8 @@ export interface Measure {
   unit: string;
 }
 
+export const UNKNOWN_MEASURE: Measure = { value: '–', unit: '' };
+
 interface ElevationOptions {
   /** Rounds to 10, or to 100 from 2,000 up, and adds "≈". */
   isApproximate?: boolean;

@@ -1,6 +1,7 @@
 import type { Units } from '@/lib/api/generated/types.gen';
 
 export const BYTES_PER_MB = 1_000_000;
+export const SECONDS_PER_HOUR = 3600;
 
 const KM_PER_MILE = 1.609344;
 const METRES_PER_FOOT = 0.3048;

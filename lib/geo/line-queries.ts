@@ -1,6 +1,6 @@
 import { bisectRight } from 'd3-array';
 
-import { interpolatePoint, type GeoPoint } from '@/lib/geo/geo-point';
+import { getBbox, interpolatePoint, type Bbox, type GeoPoint } from '@/lib/geo/geo-point';
 import type { RouteLine } from '@/lib/geo/route-line';
 import { clamp, interpolateNumber } from '@/lib/math';
 
@@ -24,6 +24,14 @@ export interface LinePosition {
   segmentIndex: number;
   /** In [0, 1] along the segment. */
   fraction: number;
+}
+
+export function getMidpointKm({ startKm, endKm }: KmRange): number {
+  return (startKm + endKm) / 2;
+}
+
+export function getLastPoint({ points }: RouteLine): GeoPoint {
+  return points[points.length - 1];
 }
 
 /** Finds the segment that contains `km`. Like every query here, it clamps `km` to the line. */
@@ -64,6 +72,10 @@ export function sliceLine(line: RouteLine, startKm: number, endKm: number): Line
     points: [getPointAtKm(line, fromKm)].concat(innerPoints, getPointAtKm(line, toKm)),
     cumulativeDistancesKm: [0].concat(innerDistancesKm, toKm - fromKm),
   };
+}
+
+export function getRangeBbox(line: RouteLine, { startKm, endKm }: KmRange): Bbox {
+  return getBbox(sliceLine(line, startKm, endKm).points);
 }
 
 /** Returns unrounded metres, so contiguous ranges add up to the line's totals. */

@@ -1,7 +1,7 @@
-import type { Poi, PoiType, TrackPoint } from '@/lib/api/generated/types.gen';
-import { getPointAtKm, sliceLine } from '@/lib/geo/line-queries';
+import type { PoiType, TrackPoint } from '@/lib/api/generated/types.gen';
+import { sliceLine } from '@/lib/geo/line-queries';
 import type { GpxDocument, GpxLine, GpxWaypoint } from '@/lib/gpx/gpx-types';
-import type { ItineraryDay } from '@/lib/plan/itinerary';
+import { getStopPoint, type ItineraryDay } from '@/lib/plan/itinerary';
 import type { LoadedPlan } from '@/lib/plan/loaded-plan';
 import type { PlanRoute } from '@/lib/plan/plan-route';
 
@@ -58,8 +58,8 @@ function buildNightWaypoint(
   day: ItineraryDay,
   labels: PlanGpxLabels,
 ): GpxWaypoint {
-  const poi: Poi | null = day.overnightPoi;
-  const { lat, lon, altM } = poi ?? getPointAtKm(line, day.stage.endKm);
+  const poi = day.overnightPoi;
+  const { lat, lon, altM } = getStopPoint(line, day);
   return {
     lat,
     lon,

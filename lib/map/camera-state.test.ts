@@ -1,13 +1,13 @@
 import { describe, expect, it } from 'vitest';
 
-import { buildViewport, MAP_SIZE, NO_INSETS } from '@/__tests__/support/geo-factories';
+import { buildViewport, MAP_SIZE } from '@/__tests__/support/geo-factories';
 import {
   applyCameraRequest,
   createCameraState,
   zoomCamera,
   type MapCamera,
 } from '@/lib/map/camera-state';
-import { convertToLatLon, convertToScreen } from '@/lib/map/viewport';
+import { convertToLatLon, convertToScreen, NO_INSETS } from '@/lib/map/viewport';
 
 function buildRequest(camera: MapCamera, insets = NO_INSETS) {
   return { camera, size: MAP_SIZE, insets, renderer: 'platform' as const };

@@ -1,7 +1,7 @@
 import type { LatLon } from '@/lib/geo/geo-point';
 import { sampleLine } from '@/lib/map/sample-line';
 import { getDistanceOutside, type Point, type Size, type Viewport } from '@/lib/map/viewport';
-import { interpolateNumber } from '@/lib/math';
+import { interpolateNumber, roundToTenth } from '@/lib/math';
 
 /** Returns SVG path data for the parts of a line inside `viewport`, in its screen coordinates. */
 export function buildLinePath(points: readonly LatLon[], viewport: Viewport): string {
@@ -25,7 +25,7 @@ export function buildLinePath(points: readonly LatLon[], viewport: Viewport): st
 }
 
 function formatPoint({ x, y }: Point): string {
-  return `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
+  return `${roundToTenth(x)} ${roundToTenth(y)}`;
 }
 
 /** Liang-Barsky clipping to the rectangle from (0, 0) to `size`. */

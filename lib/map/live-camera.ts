@@ -1,4 +1,11 @@
-import { getWorldSize, TILE_SIZE, type Point, type Size, type Viewport } from '@/lib/map/viewport';
+import {
+  getWorldSize,
+  TILE_SIZE,
+  type Point,
+  type Size,
+  type Viewport,
+  type ZoomRange,
+} from '@/lib/map/viewport';
 import { clamp } from '@/lib/math';
 
 /**
@@ -11,11 +18,6 @@ export type LiveCamera = {
   /** World units per screen point. */
   resolution: number;
 };
-
-export interface ZoomRange {
-  minZoom: number;
-  maxZoom: number;
-}
 
 export type LayerTransform = [{ translateX: number }, { translateY: number }, { scale: number }];
 

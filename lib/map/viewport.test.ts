@@ -1,11 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
-import { buildViewport, MAP_SIZE, NO_INSETS } from '@/__tests__/support/geo-factories';
+import { buildViewport, MAP_SIZE } from '@/__tests__/support/geo-factories';
 import {
   convertFromScreen,
   convertToScreen,
   fitViewport,
   getMetersPerPoint,
+  NO_INSETS,
 } from '@/lib/map/viewport';
 
 describe('convertFromScreen', () => {

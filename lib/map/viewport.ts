@@ -25,6 +25,12 @@ export interface Viewport extends Point, Size {
   zoom: number;
 }
 
+export interface ZoomRange {
+  minZoom: number;
+  maxZoom: number;
+}
+
+export const NO_INSETS: MapInsets = { top: 0, right: 0, bottom: 0, left: 0 };
 export const TILE_SIZE = 256;
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 18;

@@ -1,4 +1,3 @@
-import type { ZoomRange } from '@/lib/map/live-camera';
 import {
   expandViewport,
   getWorldSize,
@@ -6,6 +5,7 @@ import {
   MIN_ZOOM,
   type Point,
   type Viewport,
+  type ZoomRange,
 } from '@/lib/map/viewport';
 import { clamp } from '@/lib/math';
 
@@ -15,11 +15,11 @@ export interface TileSource extends ZoomRange {
   attribution: string;
 }
 
-interface TileAddress extends Point {
+export interface TileCoordinate extends Point {
   z: number;
 }
 
-export interface VisibleTile extends TileAddress {
+export interface VisibleTile extends TileCoordinate {
   uri: string;
 }
 
@@ -59,7 +59,7 @@ export function selectTiles(
 }
 
 /** Returns the centre and side length of `tile` in the screen coordinates of `viewport`. */
-export function getTileFrame(tile: TileAddress, viewport: Viewport): Point & { size: number } {
+export function getTileFrame(tile: TileCoordinate, viewport: Viewport): Point & { size: number } {
   const worldSize = getWorldSize(viewport.zoom);
   const size = worldSize / 2 ** tile.z;
   return {
@@ -96,7 +96,7 @@ function getTileSpan(worldCenter: number, worldExtent: number, z: number): numbe
   );
 }
 
-function findTileOrAncestor(source: TileSource, { z, x, y }: TileAddress): VisibleTile | null {
+function findTileOrAncestor(source: TileSource, { z, x, y }: TileCoordinate): VisibleTile | null {
   if (z < source.minZoom) return null;
   const uri = source.getTileUri(z, x, y);
   return uri ? { z, x, y, uri } : findTileOrAncestor(source, { z: z - 1, x: x >> 1, y: y >> 1 });

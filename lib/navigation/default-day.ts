@@ -1,6 +1,7 @@
 import { sum } from 'd3-array';
 
 import type { PlanStatusData } from '@/lib/api/generated/types.gen';
+import { getMidpointKm } from '@/lib/geo/line-queries';
 import { getStageIndexOnDate } from '@/lib/plan/plan-dates';
 import type { Activity, Plan } from '@/lib/records/record-types';
 
@@ -31,8 +32,6 @@ export function selectDefaultPlan(
 
 /** Returns the stage of `today`, or outside the plan's dates the first stage not yet walked. */
 export function selectDefaultStageIndex(plan: Plan, progressKm: number, today: string): number {
-  const unwalkedIndex = plan.stages.findIndex(
-    ({ startKm, endKm }) => progressKm < (startKm + endKm) / 2,
-  );
+  const unwalkedIndex = plan.stages.findIndex((stage) => progressKm < getMidpointKm(stage));
   return getStageIndexOnDate(plan, today) ?? Math.max(0, unwalkedIndex);
 }

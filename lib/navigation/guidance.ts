@@ -2,7 +2,7 @@ import { getTimes } from 'suncalc';
 
 import type { Fitness, Poi, PoiType } from '@/lib/api/generated/types.gen';
 import { getDistanceM, type LatLon } from '@/lib/geo/geo-point';
-import { getElevationChange, getPointAtKm } from '@/lib/geo/line-queries';
+import { getElevationChange, getMidpointKm, getPointAtKm } from '@/lib/geo/line-queries';
 import { getCurrentDay } from '@/lib/navigation/current-day';
 import type { NavigationTarget } from '@/lib/navigation/recorder';
 import type { ItineraryDay } from '@/lib/plan/itinerary';
@@ -73,7 +73,7 @@ function hasReachedStop(
   arrivalKm: number,
 ): boolean {
   if (overnightPoi === null || position === null) return false;
-  const isPastHalfway = routeKm > (stage.startKm + stage.endKm) / 2;
+  const isPastHalfway = routeKm > getMidpointKm(stage);
   return isPastHalfway && getDistanceM(position, overnightPoi) / 1000 <= arrivalKm;
 }
 

@@ -1,19 +1,9 @@
 import { pointToTileFraction } from '@mapbox/tilebelt';
 
 import { getDistanceM, interpolatePoint, type GeoPoint } from '@/lib/geo/geo-point';
-import { getWorldLengthM } from '@/lib/map/viewport';
+import { getWorldLengthM, type ZoomRange } from '@/lib/map/viewport';
+import type { TileCoordinate } from '@/lib/map/visible-tiles';
 import { clamp } from '@/lib/math';
-
-export interface TileCoordinate {
-  z: number;
-  x: number;
-  y: number;
-}
-
-export interface ZoomRange {
-  minZoom: number;
-  maxZoom: number;
-}
 
 const MAX_MERCATOR_LATITUDE = 85.05;
 /** Every point of the line is within this distance of a sample. */

@@ -4,8 +4,9 @@ import { z } from 'zod';
 import type { TileMetadata } from '@/lib/api/generated/types.gen';
 import type { LoadedRoute } from '@/lib/catalog/loaded-route';
 import { BYTES_PER_MB } from '@/lib/format/units';
+import type { ZoomRange } from '@/lib/map/viewport';
+import type { TileCoordinate } from '@/lib/map/visible-tiles';
 import { clamp } from '@/lib/math';
-import type { TileCoordinate, ZoomRange } from '@/lib/offline/corridor-tiles';
 import { listCorridorTiles } from '@/lib/offline/corridor-tiles';
 
 export const RESERVED_BYTES = 500 * BYTES_PER_MB;

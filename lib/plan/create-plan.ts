@@ -1,6 +1,6 @@
 import type { PlanData, PlanStage } from '@/lib/api/generated/types.gen';
 import type { LoadedRoute } from '@/lib/catalog/loaded-route';
-import { DEFAULT_MAX_DAILY_KM, isValidStageRange, MAX_STAGE_COUNT } from '@/lib/plan/plan-limits';
+import { DEFAULT_MAX_DAILY_KM, isValidBoundary, MAX_STAGE_COUNT } from '@/lib/plan/plan-limits';
 import { createStage, linkStages } from '@/lib/plan/plan-stage';
 
 /** Copies the route's stages into a draft plan. A stage under 1 km joins its neighbour. */
@@ -13,7 +13,7 @@ export function createPlanData(
   const stages: PlanStage[] = [];
   for (const { endKm, toPoiId } of route.stages.slice(0, -1).slice(0, MAX_STAGE_COUNT - 1)) {
     const startKm = stages.at(-1)?.endKm ?? 0;
-    if (isValidStageRange(startKm, endKm) && isValidStageRange(endKm, distanceKm)) {
+    if (isValidBoundary(startKm, endKm, distanceKm)) {
       stages.push(createStage(createId(), endKm, toPoiId));
     }
   }

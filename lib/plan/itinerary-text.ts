@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
 
 import type { Formatter } from '@/lib/format/formatter';
-import { getPointAtKm } from '@/lib/geo/line-queries';
-import type { ItineraryDay } from '@/lib/plan/itinerary';
+import { joinDetails } from '@/lib/format/join-details';
+import { getStopPoint, type ItineraryDay } from '@/lib/plan/itinerary';
 import type { LoadedPlan } from '@/lib/plan/loaded-plan';
-import { createPlanLabels, joinDetails, type DayHeading } from '@/lib/plan/plan-labels';
+import { createPlanLabels, type DayHeading } from '@/lib/plan/plan-labels';
 
 const COORDINATE_FRACTION_DIGITS = 4;
 
@@ -24,7 +24,7 @@ export function formatItineraryText(
   const labels = createPlanLabels(t, format);
 
   function formatNight(day: ItineraryDay): string {
-    const { lat, lon } = day.overnightPoi ?? getPointAtKm(planRoute.line, day.stage.endKm);
+    const { lat, lon } = getStopPoint(planRoute.line, day);
     const { booking } = day.stage;
     return joinDetails([
       t('planner.text.sleep', { stop: day.toName ?? t('planner.text.undecided') }),

@@ -1,5 +1,11 @@
 import type { Fitness, PlanData, PlanStage, Poi } from '@/lib/api/generated/types.gen';
-import { getAltitudeAtKm, getElevationChange, type KmRange } from '@/lib/geo/line-queries';
+import type { GeoPoint } from '@/lib/geo/geo-point';
+import {
+  getAltitudeAtKm,
+  getElevationChange,
+  getPointAtKm,
+  type KmRange,
+} from '@/lib/geo/line-queries';
 import type { RouteLine } from '@/lib/geo/route-line';
 import { getBookingMismatch, type BookingMismatch } from '@/lib/plan/bookings';
 import { getDayOffsets, getStageDates, getStayMonths } from '@/lib/plan/plan-dates';
@@ -110,4 +116,13 @@ export function buildItinerary(
 /** The last day has a night only while it holds a booking or note, such as a removed night's. */
 export function hasNight({ isLastDay, stage }: ItineraryDay): boolean {
   return !isLastDay || stage.booking !== null || stage.note !== '';
+}
+
+export function getNightKms(days: readonly ItineraryDay[]): number[] {
+  return days.slice(0, -1).map(({ stage }) => stage.endKm);
+}
+
+/** Returns the day's overnight POI, or else the point of `line` at which its stage ends. */
+export function getStopPoint(line: RouteLine, { overnightPoi, stage }: ItineraryDay): GeoPoint {
+  return overnightPoi ?? getPointAtKm(line, stage.endKm);
 }

@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import type { Booking, PlanData, Poi } from '@/lib/api/generated/types.gen';
 import { addDays } from '@/lib/calendar-date';
 import type { Formatter } from '@/lib/format/formatter';
+import { joinUnbreakableDetails } from '@/lib/format/join-details';
 import type { EditRefusal } from '@/lib/plan/edit-result';
 import type { ItineraryDay, StageStats } from '@/lib/plan/itinerary';
 import { getEndDate, getTotalDayCount } from '@/lib/plan/plan-dates';
@@ -51,15 +52,6 @@ export interface PlanLabels {
 }
 
 const NEGLIGIBLE_DISTANCE_M = 50;
-
-export function joinDetails(details: (string | null | undefined | false)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
-
-/** Joins short details so that a line can break only between them. */
-export function joinUnbreakableDetails(details: string[]): string {
-  return joinDetails(details.map((detail) => detail.replaceAll(' ', '\u00a0')));
-}
 
 export function createPlanLabels(t: TFunction, format: Formatter): PlanLabels {
   function formatWaymark(km: number): string {

@@ -20,6 +20,10 @@ export function isValidStageRange(startKm: number, endKm: number): boolean {
   return endKm - startKm >= MIN_STAGE_KM - KM_EPSILON;
 }
 
+export function isValidBoundary(startKm: number, boundaryKm: number, endKm: number): boolean {
+  return isValidStageRange(startKm, boundaryKm) && isValidStageRange(boundaryKm, endKm);
+}
+
 export function getMaxStageCount(distanceKm: number): number {
   const fittingCount = Math.floor((distanceKm + KM_EPSILON) / MIN_STAGE_KM);
   return Math.max(1, Math.min(fittingCount, MAX_STAGE_COUNT));

@@ -43,3 +43,15 @@ export function hasOvernightStop(stage: PlanStage): boolean {
 export function countNights(stages: readonly PlanStage[]): number {
   return stages.reduce((count, stage) => count + 1 + stage.restDayCount, 0);
 }
+
+/** Counts a plan's nights and those that have a stop. The last stage has no night. */
+export function getNightCounts(stages: readonly PlanStage[]): {
+  nightCount: number;
+  withStopCount: number;
+} {
+  const nights = stages.slice(0, -1);
+  return {
+    nightCount: countNights(nights),
+    withStopCount: countNights(nights.filter(hasOvernightStop)),
+  };
+}

@@ -1,7 +1,7 @@
 import type { PlanData, PlanStage, Poi } from '@/lib/api/generated/types.gen';
-import type { KmRange } from '@/lib/geo/line-queries';
+import { getMidpointKm, type KmRange } from '@/lib/geo/line-queries';
 import { applyChanges, refuseEdit, type EditResult } from '@/lib/plan/edit-result';
-import { isSameKm, isValidStageRange, MIN_STAGE_KM } from '@/lib/plan/plan-limits';
+import { isSameKm, isValidBoundary, MIN_STAGE_KM } from '@/lib/plan/plan-limits';
 import {
   findNearestPoi,
   findPoisInRange,
@@ -29,17 +29,13 @@ export function getBoundaryRange(plan: PlanData, stageIndex: number): KmRange | 
   };
 }
 
-export function isValidBoundary(startKm: number, boundaryKm: number, endKm: number): boolean {
-  return isValidStageRange(startKm, boundaryKm) && isValidStageRange(boundaryKm, endKm);
-}
-
 export function canEndStageAt(plan: PlanData, stageIndex: number, endKm: number): boolean {
   if (getBoundaryRange(plan, stageIndex) === null) return false;
   return isValidBoundary(plan.stages[stageIndex].startKm, endKm, plan.stages[stageIndex + 1].endKm);
 }
 
-export function canSplitStage({ startKm, endKm }: PlanStage): boolean {
-  return isValidBoundary(startKm, (startKm + endKm) / 2, endKm);
+export function canSplitStage(stage: PlanStage): boolean {
+  return isValidBoundary(stage.startKm, getMidpointKm(stage), stage.endKm);
 }
 
 /** Adds a night at `splitKm`, counted from the plan's start. The second part keeps the old night. */

@@ -1,7 +1,9 @@
 import { sort } from 'd3-array';
 
 import type { PlanData, Poi } from '@/lib/api/generated/types.gen';
+import { getMidpointKm } from '@/lib/geo/line-queries';
 import { getStageDates, getStayMonths } from '@/lib/plan/plan-dates';
+import { isValidBoundary } from '@/lib/plan/plan-limits';
 import {
   findPoisInRange,
   getDetourM,
@@ -10,7 +12,7 @@ import {
   type Opening,
   type PoiSource,
 } from '@/lib/plan/plan-pois';
-import { canEndStageAt, isValidBoundary } from '@/lib/plan/stage-edits';
+import { canEndStageAt } from '@/lib/plan/stage-edits';
 
 export interface StagePoi {
   poi: Poi;
@@ -65,5 +67,5 @@ export function findSplitStops(source: PoiSource, plan: PlanData, stageIndex: nu
   const stops = findStagePois(source, plan, stageIndex).filter(
     ({ poi }) => isOvernightPoi(poi) && isValidBoundary(startKm, poi.routeKm, endKm),
   );
-  return keepNearestStops(stops, (startKm + endKm) / 2);
+  return keepNearestStops(stops, getMidpointKm({ startKm, endKm }));
 }

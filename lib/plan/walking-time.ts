@@ -1,4 +1,5 @@
 import type { Fitness } from '@/lib/api/generated/types.gen';
+import { SECONDS_PER_HOUR } from '@/lib/format/units';
 
 export interface WalkingEffort {
   distanceKm: number;
@@ -9,7 +10,6 @@ export interface WalkingEffort {
 const FLAT_KM_PER_HOUR = 4;
 const ASCENT_M_PER_HOUR = 400;
 const DESCENT_M_PER_HOUR = 800;
-const SECONDS_PER_HOUR = 3600;
 const FITNESS_FACTORS: Record<Fitness, number> = { low: 1.25, medium: 1, high: 0.85 };
 
 /** Estimates walking time without breaks. */

@@ -1,5 +1,5 @@
-import { getBbox, type Bbox } from '@/lib/geo/geo-point';
-import { getPointAtKm, sliceLine, type KmRange } from '@/lib/geo/line-queries';
+import type { Bbox } from '@/lib/geo/geo-point';
+import { getPointAtKm, getRangeBbox, type KmRange } from '@/lib/geo/line-queries';
 import type { RouteLine } from '@/lib/geo/route-line';
 
 /** The share of a stage's length that stays visible beyond each end, as room to drag into. */
@@ -14,8 +14,8 @@ export function getStageBbox(
   zoomStep: number,
 ): Bbox {
   const contextKm = Math.max(MIN_CONTEXT_KM, (endKm - startKm) * CONTEXT_RATIO);
-  const { points } = sliceLine(line, startKm - contextKm, endKm + contextKm);
-  const [west, south, east, north] = getBbox(points);
+  const visibleRange = { startKm: startKm - contextKm, endKm: endKm + contextKm };
+  const [west, south, east, north] = getRangeBbox(line, visibleRange);
   const { lat, lon } =
     zoomStep > 0
       ? getPointAtKm(line, focusKm)

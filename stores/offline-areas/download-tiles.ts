@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 
-import type { TileCoordinate } from '@/lib/offline/corridor-tiles';
+import type { TileCoordinate } from '@/lib/map/visible-tiles';
 import { getShortfallBytes } from '@/lib/offline/offline-area';
 import { isCompleteImage } from '@/lib/offline/tile-image';
 

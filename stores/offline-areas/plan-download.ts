@@ -1,6 +1,7 @@
 import type { ApiClient } from '@/lib/api/api-client';
 import type { LoadedRoute } from '@/lib/catalog/loaded-route';
-import type { TileCoordinate, ZoomRange } from '@/lib/offline/corridor-tiles';
+import type { ZoomRange } from '@/lib/map/viewport';
+import type { TileCoordinate } from '@/lib/map/visible-tiles';
 import {
   getShortfallBytes,
   getDownloadZoomRange,

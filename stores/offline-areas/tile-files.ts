@@ -1,4 +1,4 @@
-import type { TileCoordinate } from '@/lib/offline/corridor-tiles';
+import type { TileCoordinate } from '@/lib/map/visible-tiles';
 import type { FileStore } from '@/services/file-store';
 
 /** Image decoders detect the format from the content, so all formats share one extension. */

@@ -3,6 +3,7 @@ import { extent } from 'd3-array';
 import { getActivityStats } from '@/lib/activity/activity-stats';
 import { getTrackPoints } from '@/lib/activity/live-track';
 import type { ActivityData } from '@/lib/api/generated/types.gen';
+import { getMidpointKm } from '@/lib/geo/line-queries';
 import { i18n } from '@/lib/i18n/i18n';
 import { getTrackedKm } from '@/lib/navigation/default-day';
 import { formatPlanActivityName } from '@/lib/navigation/navigation-text';
@@ -22,8 +23,7 @@ interface Dependencies {
 function getActivityName({ name, firstDayNumber, target, sequence }: Recording): string {
   const { routeKm } = sequence.state.progress;
   const walkedDays = target?.days.filter(
-    ({ dayNumber, stage }) =>
-      dayNumber >= firstDayNumber && routeKm > (stage.startKm + stage.endKm) / 2,
+    ({ dayNumber, stage }) => dayNumber >= firstDayNumber && routeKm > getMidpointKm(stage),
   );
   const lastDay = walkedDays?.at(-1);
   return lastDay ? formatPlanActivityName(firstDayNumber, lastDay, i18n.t) : name;

@@ -2,8 +2,8 @@ import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { panCamera, scaleCamera, type LiveCamera, type ZoomRange } from '@/lib/map/live-camera';
-import type { Size } from '@/lib/map/viewport';
+import { panCamera, scaleCamera, type LiveCamera } from '@/lib/map/live-camera';
+import type { Size, ZoomRange } from '@/lib/map/viewport';
 import { CAMERA_ANIMATION_MS } from '@/services/platform-map';
 
 const MOMENTUM_DURATION_MS = 600;

@@ -14,9 +14,9 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/theme';
+import { joinDetails } from '@/lib/format/join-details';
 import { hasNight, type ItineraryDay } from '@/lib/plan/itinerary';
 import type { LoadedPlan } from '@/lib/plan/loaded-plan';
-import { joinDetails } from '@/lib/plan/plan-labels';
 import { countNights } from '@/lib/plan/plan-stage';
 import { getSuggestionMark, type Suggestion, type SuggestionMark } from '@/lib/plan/suggest-stops';
 

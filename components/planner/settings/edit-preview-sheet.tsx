@@ -18,7 +18,7 @@ import type { PlanData } from '@/lib/api/generated/types.gen';
 import type { EditResult } from '@/lib/plan/edit-result';
 import { buildItinerary } from '@/lib/plan/itinerary';
 import { buildPlanRoute } from '@/lib/plan/plan-route';
-import { countNights, getStageDistanceKm, hasOvernightStop } from '@/lib/plan/plan-stage';
+import { getNightCounts, getStageDistanceKm } from '@/lib/plan/plan-stage';
 import { useFormatter } from '@/stores/use-formatter';
 import { usePreferences } from '@/stores/use-preferences';
 
@@ -87,7 +87,7 @@ function DaysPreview({ plan }: { plan: PlanData }): ReactElement {
   const distancesKm = plan.stages.map(getStageDistanceKm);
   const longestKm = Math.max(...distancesKm);
   const averageKm = plan.sectionDistanceKm / plan.stages.length;
-  const nights = plan.stages.slice(0, -1);
+  const { nightCount, withStopCount } = getNightCounts(plan.stages);
 
   return (
     <Card style={styles.preview}>
@@ -97,7 +97,7 @@ function DaysPreview({ plan }: { plan: PlanData }): ReactElement {
           { label: t('planner.dayCount.longest'), ...format.getDistanceMeasure(longestKm) },
           {
             label: t('planner.dayCount.nightsWithStop'),
-            value: `${countNights(nights.filter(hasOvernightStop))}/${countNights(nights)}`,
+            value: `${withStopCount}/${nightCount}`,
           },
         ]}
       />

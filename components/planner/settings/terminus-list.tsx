@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { POI_STYLES } from '@/components/ui/poi-style';
 import { TextField } from '@/components/ui/text-field';
 import { parseSearchTerms } from '@/lib/catalog/search-text';
-import { joinDetails } from '@/lib/plan/plan-labels';
+import { joinDetails } from '@/lib/format/join-details';
 import type { Terminus } from '@/lib/plan/section-edits';
 import { isSameTerminus, type TerminusOption } from '@/lib/plan/termini';
 

@@ -20,8 +20,8 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { ModalSheet } from '@/components/ui/modal-sheet';
 import { spacing } from '@/constants/theme';
+import { joinDetails } from '@/lib/format/join-details';
 import type { ItineraryDay } from '@/lib/plan/itinerary';
-import { joinDetails } from '@/lib/plan/plan-labels';
 import { canSplitStage, mergeStages } from '@/lib/plan/stage-edits';
 
 interface DaySheetProps extends PlannerSheetProps {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePlanEditor } from '@/components/planner/use-plan-editor';
 import type { LoadedPlan } from '@/lib/plan/loaded-plan';
-import { countNights, hasOvernightStop } from '@/lib/plan/plan-stage';
+import { getNightCounts } from '@/lib/plan/plan-stage';
 import { reorderStage } from '@/lib/plan/stage-edits';
 
 type MoveStage = (fromIndex: number, toIndex: number) => Promise<boolean>;
@@ -16,8 +16,8 @@ export function useMoveStage({ plan, planRoute }: LoadedPlan): MoveStage {
     const result = reorderStage(plan, planRoute, fromIndex, toIndex);
     if (result.status === 'refused') return applyEdit(result);
 
-    const nights = result.plan.stages.slice(0, -1);
-    const count = countNights(nights.filter((stage) => !hasOvernightStop(stage)));
+    const { nightCount, withStopCount } = getNightCounts(result.plan.stages);
+    const count = nightCount - withStopCount;
     const message =
       count === 0 ? t('planner.stage.moved') : t('planner.stage.movedWithoutStops', { count });
     return applyEdit(result, message);

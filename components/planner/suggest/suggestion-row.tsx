@@ -6,8 +6,8 @@ import { StopTile } from '@/components/planner/nights/stop-tile';
 import { usePlanLabels } from '@/components/planner/use-plan-labels';
 import { AppText } from '@/components/ui/app-text';
 import { ListRow } from '@/components/ui/list-row';
+import { joinDetails } from '@/lib/format/join-details';
 import type { ItineraryDay } from '@/lib/plan/itinerary';
-import { joinDetails } from '@/lib/plan/plan-labels';
 import type { SuggestionMark } from '@/lib/plan/suggest-stops';
 import { useFormatter } from '@/stores/use-formatter';
 

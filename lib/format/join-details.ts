@@ -1,0 +1,8 @@
+export function joinDetails(details: (string | null | undefined | false)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+/** Joins short details so that a line can break only between them. */
+export function joinUnbreakableDetails(details: string[]): string {
+  return joinDetails(details.map((detail) => detail.replaceAll(' ', '\u00a0')));
+}
