@@ -14,7 +14,7 @@ import {
 } from '@/__tests__/support/route-factories';
 import { ElevationProfile } from '@/components/charts/elevation-profile';
 import { RouteMap, type RouteMapProps } from '@/components/map/route-map';
-import { buildPoiMarkers, buildRouteLine } from '@/components/map/route-overlays';
+import { buildPoiMarkers, buildRouteMapLine } from '@/components/map/route-overlays';
 import { AppProviders } from '@/components/shell/app-providers';
 import { DEFAULT_PREFERENCES, PREFERENCES_ID } from '@/lib/preferences';
 
@@ -38,7 +38,7 @@ function buildMap(props: Partial<RouteMapProps> = {}) {
   return (
     <RouteMap
       routeId={ROUTE_ID}
-      lines={[buildRouteLine(route)]}
+      lines={[buildRouteMapLine(route)]}
       markers={[]}
       camera={{ kind: 'fit', bbox: route.line.bbox }}
       {...props}
@@ -114,7 +114,7 @@ describe('zoom 8 to 15 downloaded, offline', () => {
 
 describe('overlays', () => {
   it('labels an outline', async () => {
-    const lines = [buildRouteLine({ ...route, lineToleranceM: 1000 })];
+    const lines = [buildRouteMapLine({ ...route, lineToleranceM: 1000 })];
 
     await renderOnDevice(buildMap({ lines }), await createDevice());
 

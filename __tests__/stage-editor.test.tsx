@@ -45,7 +45,7 @@ async function typeEndDistance(text: string) {
 }
 
 describe('moving the ends of a stage', () => {
-  it('updates the figures and the next day before anything is saved', async () => {
+  it('updates the stats and the next day before anything is saved', async () => {
     const device = await renderEditor(1);
 
     await pressControl('Increase: End of the day');

@@ -38,14 +38,14 @@ export const typography = {
   secondaryStrong: { fontFamily: fonts.semibold, fontSize: 13, lineHeight: 18 },
   pill: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16 },
   caption: { fontFamily: fonts.regular, fontSize: 11, lineHeight: 14 },
-  figure: {
+  stat: {
     fontFamily: fonts.bold,
     fontSize: 21,
     lineHeight: 26,
     letterSpacing: -0.5,
     fontVariant: ['tabular-nums'],
   },
-  largeFigure: {
+  largeStat: {
     fontFamily: fonts.bold,
     fontSize: 30,
     lineHeight: 36,

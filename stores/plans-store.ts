@@ -34,7 +34,7 @@ export interface PlansState {
 
 export type PlansStore = StoreApi<PlansState>;
 
-interface PlansDependencies {
+interface Dependencies {
   services: Pick<DeviceServices, 'createId'>;
   records: RecordStores;
 }
@@ -45,7 +45,7 @@ export function getUndoSnapshots(state: PlansState, plan: Plan | undefined): Pla
   return history && history.updatedAt === plan.updatedAt ? history.snapshots : [];
 }
 
-export function createPlansStore({ services, records }: PlansDependencies): PlansStore {
+export function createPlansStore({ services, records }: Dependencies): PlansStore {
   function getPlan(id: string): Plan | undefined {
     return records.plan.getState().items[id];
   }
@@ -64,7 +64,7 @@ export function createPlansStore({ services, records }: PlansDependencies): Plan
 
       async createPlan(route) {
         const id = services.createId();
-        const createdAt = new Date(Date.now()).toISOString();
+        const createdAt = new Date().toISOString();
         await writePlan(id, createPlanData(route, createdAt, services.createId), []);
         return id;
       },

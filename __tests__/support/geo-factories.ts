@@ -1,13 +1,13 @@
 import { createRouteLine } from '@/lib/geo/route-line';
 import { centerViewport, NO_INSETS } from '@/lib/map/viewport';
 
-const METERS_PER_DEGREE = 111_195.08;
+const METRES_PER_DEGREE = 111_195.08;
 
 export const MAP_SIZE = { width: 400, height: 800 };
 
 /** Returns the point at an offset in metres from 0° N, 0° E. */
 export function buildPoint(eastM: number, northM: number, altM: number | null = null) {
-  return { lat: northM / METERS_PER_DEGREE, lon: eastM / METERS_PER_DEGREE, altM };
+  return { lat: northM / METRES_PER_DEGREE, lon: eastM / METRES_PER_DEGREE, altM };
 }
 
 export function buildLine(offsetsM: [eastM: number, northM: number][]) {

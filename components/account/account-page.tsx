@@ -21,7 +21,7 @@ interface AccountPageProps {
   children: ReactNode;
 }
 
-/** A form on a sheet under a picture. The picture gives up its height to the keyboard. */
+/** A form on a sheet under a picture. The picture shrinks when the keyboard opens. */
 export function AccountPage({
   title,
   message,

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Gesture, type ComposedGesture, type PanGesture } from 'react-native-gesture-handler';
 
 /** Both are under the map sheet's drag threshold, so the direction is settled before it reacts. */
-const SIDEWAYS_THRESHOLD = 6;
+const HORIZONTAL_THRESHOLD = 6;
 const VERTICAL_THRESHOLD = 8;
 const HOLD_DURATION_MS = 250;
 
@@ -12,7 +12,7 @@ interface ChartScrub {
   gesture: ComposedGesture;
 }
 
-/** A sideways drag or a held finger scrubs. A vertical drag is left to the surrounding view. */
+/** A horizontal drag or a held finger scrubs. A vertical drag is left to the surrounding view. */
 export function useChartScrub(
   getKmAtX: (x: number) => number,
   onScrub?: (km: number | null) => void,
@@ -34,7 +34,7 @@ export function useChartScrub(
 
   const gesture = Gesture.Race(
     createScrubGesture()
-      .activeOffsetX([-SIDEWAYS_THRESHOLD, SIDEWAYS_THRESHOLD])
+      .activeOffsetX([-HORIZONTAL_THRESHOLD, HORIZONTAL_THRESHOLD])
       .failOffsetY([-VERTICAL_THRESHOLD, VERTICAL_THRESHOLD]),
     createScrubGesture().activateAfterLongPress(HOLD_DURATION_MS),
   );

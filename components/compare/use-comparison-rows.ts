@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Route } from '@/lib/api/generated/types.gen';
 import { computeMatchScore } from '@/lib/catalog/match-score';
-import { formatClimb, formatRemoteness, formatSeason } from '@/lib/catalog/route-labels';
+import { formatElevationChange, formatRemoteness, formatSeason } from '@/lib/catalog/route-labels';
 import { useFormatter } from '@/stores/use-formatter';
 import { usePreferences } from '@/stores/use-preferences';
 
@@ -26,12 +26,12 @@ export function useComparisonRows(): ComparisonRow[] {
     },
     {
       label: t('common.ascent'),
-      formatValue: (route) => formatClimb(format, route, route.ascentM),
+      formatValue: (route) => formatElevationChange(format, route, route.ascentM),
       getMagnitude: ({ ascentM }) => ascentM,
     },
     {
       label: t('common.descent'),
-      formatValue: (route) => formatClimb(format, route, route.descentM),
+      formatValue: (route) => formatElevationChange(format, route, route.descentM),
       getMagnitude: ({ descentM }) => descentM,
     },
     {

@@ -24,7 +24,7 @@ interface FilterSheetProps {
   onClose: () => void;
 }
 
-/** Each change applies at once, so closing the sheet in any way keeps it. */
+/** Each change applies at once, so it is kept however the sheet closes. */
 export function FilterSheet({ scope, resultCount, onClose }: FilterSheetProps): ReactElement {
   const { t } = useTranslation();
   const { filters, updateFilters } = useStore(useStores().discover);

@@ -12,7 +12,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Pill } from '@/components/ui/pill';
 import { radii, spacing, TOUCH_TARGET_SIZE, useTheme } from '@/constants/theme';
 import type { Route } from '@/lib/api/generated/types.gen';
-import { formatClimb, formatLocation } from '@/lib/catalog/route-labels';
+import { formatElevationChange, formatLocation } from '@/lib/catalog/route-labels';
 import { useFormatter } from '@/stores/use-formatter';
 
 interface RouteCardProps {
@@ -28,7 +28,7 @@ export function RouteCard({ route, score, isChecked, onPress }: RouteCardProps):
   const { colors } = useTheme();
   const format = useFormatter();
   const isSelectable = isChecked !== undefined;
-  const ascent = formatClimb(format, route, route.ascentM);
+  const ascent = formatElevationChange(format, route, route.ascentM);
 
   return (
     <View style={styles.container}>

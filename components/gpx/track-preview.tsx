@@ -10,7 +10,7 @@ import {
   buildEndpointMarkers,
   buildNightMarkers,
   buildPoiMarkers,
-  buildRouteLine,
+  buildRouteMapLine,
   buildScrubMarkers,
 } from '@/components/map/route-overlays';
 import { AppText } from '@/components/ui/app-text';
@@ -80,7 +80,7 @@ export function TrackPreview({
   return (
     <MapSheetScreen
       map={{
-        lines: [...backgroundLines, buildRouteLine({ line, lineToleranceM: 0 })],
+        lines: [...backgroundLines, buildRouteMapLine({ line, lineToleranceM: 0 })],
         markers: [...routeMarkers, ...buildScrubMarkers(line, scrubKm)],
         camera: { kind: 'fit', bbox: line.bbox },
       }}

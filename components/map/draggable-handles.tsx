@@ -12,7 +12,7 @@ import { Pill } from '@/components/ui/pill';
 import { radii, shadows, useTheme } from '@/constants/theme';
 import { getPointAtKm } from '@/lib/geo/line-queries';
 import { snapHandle } from '@/lib/map/snap-handle';
-import { convertToScreen, getMetersPerPoint, type Viewport } from '@/lib/map/viewport';
+import { convertToScreen, getMetresPerPoint, type Viewport } from '@/lib/map/viewport';
 import { useServices } from '@/stores/stores-context';
 
 const TOUCH_AREA_SIZE = 52;
@@ -67,7 +67,7 @@ function HandleKnob({ handle, viewport }: { handle: MapHandle; viewport: Viewpor
     })
     .onUpdate(({ absoluteX, absoluteY }) => handle.onDrag(getKmAtFinger(absoluteX, absoluteY)))
     .onEnd(({ absoluteX, absoluteY }) => {
-      const toleranceKm = (DROP_TOLERANCE * getMetersPerPoint(viewport)) / 1000;
+      const toleranceKm = (DROP_TOLERANCE * getMetresPerPoint(viewport)) / 1000;
       haptics.play('impact');
       handle.onDrop(getKmAtFinger(absoluteX, absoluteY), toleranceKm);
     })

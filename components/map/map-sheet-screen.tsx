@@ -42,7 +42,7 @@ import { spacing, TOUCH_TARGET_SIZE, useTheme } from '@/constants/theme';
 import { getMapAreas } from '@/lib/map/map-areas';
 import { DEFAULT_MIDDLE_HEIGHT, getSheetHeights } from '@/lib/map/sheet-heights';
 
-/** The sheet waits for this much vertical travel, which leaves sideways drags to its content. */
+/** The sheet waits for this much vertical travel, which leaves horizontal drags to its content. */
 const SHEET_DRAG_THRESHOLD = 10;
 
 export interface MapSheetHandle extends RouteMapHandle {

@@ -39,7 +39,7 @@ export interface MapHandle extends HandleTrack {
   /** Shown above the handle during a drag, and read by screen readers. */
   valueText: string;
   onDrag: (km: number) => void;
-  /** `toleranceKm` is how precisely a finger can place the handle at the current zoom. */
+  /** `toleranceKm` is how precisely a finger can position the handle at the current zoom. */
   onDrop: (km: number, toleranceKm: number) => void;
   /** The screen reader's alternative to dragging. */
   onStep: (direction: 1 | -1) => void;

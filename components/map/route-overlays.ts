@@ -21,7 +21,7 @@ const ENDPOINT_STYLES = {
 } as const;
 
 /** Builds the line of a route, or of its part within `rangeKm`. An outline gets its own style. */
-export function buildRouteLine(route: DrawableRoute, rangeKm?: KmRange): MapLine {
+export function buildRouteMapLine(route: DrawableRoute, rangeKm?: KmRange): MapLine {
   const { line, lineToleranceM } = route;
   return {
     id: 'route',
@@ -34,7 +34,7 @@ export function buildRouteLine(route: DrawableRoute, rangeKm?: KmRange): MapLine
 export function buildStageLines(route: DrawableRoute, stage: KmRange): MapLine[] {
   return [
     { id: 'whole-route', points: route.line.points, style: 'muted' },
-    buildRouteLine(route, stage),
+    buildRouteMapLine(route, stage),
   ];
 }
 

@@ -28,7 +28,7 @@ function SizeStat({ label, bytes }: { label: string; bytes: number }): ReactElem
   const format = useFormatter();
   return (
     <View accessible style={styles.stat}>
-      <AppText variant="figure">{format.formatFileSize(bytes)}</AppText>
+      <AppText variant="stat">{format.formatFileSize(bytes)}</AppText>
       <AppText variant="secondary" color="textMuted">
         {label}
       </AppText>

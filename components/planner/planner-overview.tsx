@@ -9,7 +9,7 @@ import { MapSheetScreen } from '@/components/map/map-sheet-screen';
 import {
   buildEndpointMarkers,
   buildNightMarkers,
-  buildRouteLine,
+  buildRouteMapLine,
   buildScrubMarkers,
 } from '@/components/map/route-overlays';
 import { PlannerFooter } from '@/components/planner/planner-footer';
@@ -57,7 +57,7 @@ export function PlannerOverview({ loadedPlan, onDelete }: PlannerOverviewProps):
       <MapSheetScreen
         map={{
           routeId: planRoute.routeId,
-          lines: [buildRouteLine(planRoute)],
+          lines: [buildRouteMapLine(planRoute)],
           markers: [
             ...buildEndpointMarkers(line.points),
             ...nightMarkers,

@@ -45,7 +45,7 @@ export function ProductPicker({
               <AppText variant="bodyStrong">{t(`premium.period.${product.period}`)}</AppText>
               <CheckMark isChecked={isSelected} />
             </View>
-            <AppText variant="figure">{product.displayPrice}</AppText>
+            <AppText variant="stat">{product.displayPrice}</AppText>
             {percent > 0 && <Pill tone="success" label={t('premium.saving', { percent })} />}
           </Card>
         );

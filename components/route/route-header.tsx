@@ -8,7 +8,7 @@ import { Banner } from '@/components/ui/banner';
 import { type Stat, StatRow } from '@/components/ui/stat-row';
 import { spacing } from '@/constants/theme';
 import type { LoadedRoute } from '@/lib/catalog/loaded-route';
-import { formatLocation, getClimbMeasure } from '@/lib/catalog/route-labels';
+import { formatLocation, getElevationChangeMeasure } from '@/lib/catalog/route-labels';
 import { joinDetails } from '@/lib/format/join-details';
 import { useFormatter } from '@/stores/use-formatter';
 
@@ -23,7 +23,7 @@ export function RouteHeader({ route }: { route: LoadedRoute }): ReactElement {
       unit: t('route.dayUnit', { count: route.days }),
     },
     { label: t('common.distance'), ...format.getDistanceMeasure(route.distanceKm) },
-    { label: t('common.ascent'), ...getClimbMeasure(format, route, route.ascentM) },
+    { label: t('common.ascent'), ...getElevationChangeMeasure(format, route, route.ascentM) },
     ...(route.hutCount > 0 ? [{ label: t('route.huts'), value: String(route.hutCount) }] : []),
   ];
 

@@ -3,7 +3,7 @@ import {
   buildEndpointMarkers,
   buildNightMarkers,
   buildPoiMarkers,
-  buildRouteLine,
+  buildRouteMapLine,
   buildStageLines,
 } from '@/components/map/route-overlays';
 import type { Poi } from '@/lib/api/generated/types.gen';
@@ -33,7 +33,7 @@ export function buildMapContent(
 
   if (focus === null) {
     return {
-      lines: [buildRouteLine(route)],
+      lines: [buildRouteMapLine(route)],
       markers,
       camera: { kind: 'fit', bbox: route.line.bbox },
     };
@@ -52,7 +52,7 @@ export function buildMapContent(
   const [focusMarker] = buildPoiMarkers([focus.poi], onPoiPress);
   const otherPois = route.pois.filter((poi) => poi.id !== id);
   return {
-    lines: [buildRouteLine(route)],
+    lines: [buildRouteMapLine(route)],
     markers: [
       { ...focusMarker, size: 'large', tone: 'primary' },
       ...markers,

@@ -11,7 +11,7 @@ import { useFormatter } from '@/stores/use-formatter';
 
 const PLOT_HEIGHT = 64;
 const BAR_WIDTH = 9;
-// Twelve columns leave no room for larger figures; each column has a spoken description.
+// Twelve columns leave no room for larger text; each column has an accessibility label.
 const MAX_LABEL_FONT_SCALE = 1.15;
 
 interface WeatherChartProps {

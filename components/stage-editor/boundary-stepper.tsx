@@ -38,8 +38,8 @@ export function BoundaryStepper({ draft, boundary }: BoundaryStepperProps): Reac
   if (!rangeKm) return null;
 
   const km = getBoundaryKm(loadedPlan.plan.stages[stageIndex], boundary);
-  const neighbor = loadedPlan.days[stageIndex + (boundary === 'start' ? -1 : 1)];
-  const isNeighborOverLimit = neighbor.limitWarnings.length > 0;
+  const neighbour = loadedPlan.days[stageIndex + (boundary === 'start' ? -1 : 1)];
+  const isNeighbourOverLimit = neighbour.limitWarnings.length > 0;
 
   return (
     <View style={[styles.column, { flexBasis: MIN_WIDTH * fontScale }]}>
@@ -47,11 +47,11 @@ export function BoundaryStepper({ draft, boundary }: BoundaryStepperProps): Reac
         <AppText variant="secondaryStrong" style={styles.name}>
           {t(`stageEditor.${boundary}.label`)}
         </AppText>
-        {isNeighborOverLimit && <Icon name="alert-outline" size={13} color="warning" />}
-        <AppText variant="caption" color={isNeighborOverLimit ? 'warning' : 'textMuted'}>
-          {t('stageEditor.neighbor', {
-            number: neighbor.dayNumber,
-            distance: format.formatDistance(neighbor.distanceKm),
+        {isNeighbourOverLimit && <Icon name="alert-outline" size={13} color="warning" />}
+        <AppText variant="caption" color={isNeighbourOverLimit ? 'warning' : 'textMuted'}>
+          {t('stageEditor.neighbour', {
+            number: neighbour.dayNumber,
+            distance: format.formatDistance(neighbour.distanceKm),
           })}
         </AppText>
       </View>

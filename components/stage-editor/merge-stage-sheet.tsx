@@ -17,7 +17,7 @@ interface MergeStageSheetProps {
   onSubmit: (result: EditResult) => void;
 }
 
-/** Offers each neighbouring day, with the figures of the day that the merge would make. */
+/** Offers each neighbouring day, with the stats of the day that the merge would make. */
 export function MergeStageSheet({
   loadedPlan: { plan, planRoute, days },
   stageIndex,
@@ -29,15 +29,15 @@ export function MergeStageSheet({
   const labels = usePlanLabels();
   const { fitness } = usePreferences();
 
-  function buildAction(neighbor: ItineraryDay): SheetAction {
-    const firstIndex = Math.min(stageIndex, neighbor.stageIndex);
+  function buildAction(neighbour: ItineraryDay): SheetAction {
+    const firstIndex = Math.min(stageIndex, neighbour.stageIndex);
     const range = {
       startKm: plan.stages[firstIndex].startKm,
       endKm: plan.stages[firstIndex + 1].endKm,
     };
     return {
-      icon: neighbor.stageIndex < stageIndex ? 'arrow-collapse-up' : 'arrow-collapse-down',
-      label: t('stageEditor.mergeWith', { number: neighbor.dayNumber }),
+      icon: neighbour.stageIndex < stageIndex ? 'arrow-collapse-up' : 'arrow-collapse-down',
+      label: t('stageEditor.mergeWith', { number: neighbour.dayNumber }),
       subtitle: labels.formatStageStats(
         computeStageStats(planRoute.line, range, fitness),
         planRoute,

@@ -60,7 +60,7 @@ export function NearbyPois({ draft }: { draft: StageDraftEditor }): ReactElement
     <View style={styles.section}>
       <SectionHeader
         title={t(
-          days.length > 1 ? `stageEditor.${activeBoundary}.nearby` : 'stageEditor.alongTheWay',
+          days.length > 1 ? `stageEditor.${activeBoundary}.nearby` : 'stageEditor.alongRoute',
         )}
         action={stageIndex > 0 && !days[stageIndex].isLastDay ? switchAction : undefined}
       />
@@ -76,7 +76,7 @@ export function NearbyPois({ draft }: { draft: StageDraftEditor }): ReactElement
       ) : (
         <Card>
           <AppText color="textMuted">
-            {t('stageEditor.noPlaces', { distance: format.formatShortDistance(MAX_DETOUR_M) })}
+            {t('stageEditor.noPois', { distance: format.formatShortDistance(MAX_DETOUR_M) })}
           </AppText>
         </Card>
       )}

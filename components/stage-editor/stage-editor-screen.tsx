@@ -32,7 +32,7 @@ function TrackedStage({ loadedPlan: latestPlan, initialIndex }: TrackedStageProp
   const { t } = useTranslation();
   const router = useRouter();
   const [stageId] = useState(latestPlan.plan.stages[initialIndex]?.id);
-  // The screen holds still while it saves and closes; a merge would otherwise remove its stage.
+  // The plan is frozen while the screen saves and closes; a merge would otherwise remove its stage.
   const [frozenPlan, setFrozenPlan] = useState<LoadedPlan | null>(null);
   const loadedPlan = frozenPlan ?? latestPlan;
   const stageIndex = loadedPlan.plan.stages.findIndex((stage) => stage.id === stageId);

@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Chip } from '@/components/ui/chip';
 import { StatRow } from '@/components/ui/stat-row';
 import { spacing } from '@/constants/theme';
-import { getClimbMeasure } from '@/lib/catalog/route-labels';
+import { getElevationChangeMeasure } from '@/lib/catalog/route-labels';
 import type { LoadedPlan } from '@/lib/plan/loaded-plan';
 import { canSplitStage } from '@/lib/plan/stage-edits';
 import { useFormatter } from '@/stores/use-formatter';
@@ -59,7 +59,7 @@ export function StageSummary({
       <StatRow
         stats={[
           { label: t('common.distance'), ...format.getDistanceMeasure(day.distanceKm) },
-          { label: t('common.ascent'), ...getClimbMeasure(format, route, day.ascentM) },
+          { label: t('common.ascent'), ...getElevationChangeMeasure(format, route, day.ascentM) },
           { label: t('common.walkingTime'), ...format.getDurationMeasure(day.walkingSec) },
         ]}
       />

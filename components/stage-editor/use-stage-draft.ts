@@ -24,10 +24,10 @@ export interface StageDraftEditor {
   /** What saving would apply. */
   result: EditResult;
   hasChanges: boolean;
-  /** The stage as it was before the drag in progress, so that the map holds still under it. */
+  /** The stage as it was before the drag in progress, so that the camera does not follow the drag. */
   settledRange: KmRange;
   activeBoundary: Boundary;
-  /** Places are listed by their distance from here. Picking one leaves it, and so the order. */
+  /** POIs are sorted by their distance from this kilometre, which `pickPoi` does not change. */
   listOriginKm: number;
   activateBoundary(boundary: Boundary): void;
   setBoundaryKm(boundary: Boundary, km: number): void;

@@ -22,8 +22,8 @@ export function StatRow({ stats, size = 'regular', style }: StatRowProps): React
     <View style={[styles.row, style]}>
       {stats.map(({ label, value, unit = '', tone }) => (
         <View key={label} accessible role="group" aria-label={`${label}: ${value} ${unit}`.trim()}>
-          <View style={styles.figure}>
-            <AppText variant={size === 'large' ? 'largeFigure' : 'figure'} color={tone}>
+          <View style={styles.measure}>
+            <AppText variant={size === 'large' ? 'largeStat' : 'stat'} color={tone}>
               {value}
             </AppText>
             {unit ? (
@@ -43,5 +43,5 @@ export function StatRow({ stats, size = 'regular', style }: StatRowProps): React
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.sm },
-  figure: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
+  measure: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
 });

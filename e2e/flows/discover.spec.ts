@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { navigateTo, openApp, waitForApp } from '../support/app';
 
-test('a fresh install leads to a Tour du Mont Blanc plan that survives a reload', async ({
+test('a fresh install leads to a Tour du Mont Blanc plan that persists across a reload', async ({
   page,
 }) => {
   await openApp(page, { isOnboarded: false });
@@ -26,7 +26,7 @@ test('a fresh install leads to a Tour du Mont Blanc plan that survives a reload'
   await expect(page.getByRole('button', { name: /Tour du Mont Blanc.*Draft/ })).toBeVisible();
 });
 
-test('the filter sheet reopens after each way of closing it', async ({ page }) => {
+test('the filter sheet reopens however it was closed', async ({ page }) => {
   await openApp(page);
   const sheet = page.getByRole('dialog', { name: 'Month' });
   const closeButton = sheet.getByRole('button', { name: 'Close' });

@@ -50,7 +50,7 @@ test('a pinch zooms in', async ({ page }) => {
   expect((await measureNightGap(page)) / initialGap).toBeGreaterThan(2);
 });
 
-test('a sideways drag on the profile scrubs, and leaves the sheet still', async ({ page }) => {
+test('a horizontal drag on the profile scrubs, and leaves the sheet still', async ({ page }) => {
   const center = await getSettledCenter(page.getByRole('slider', { name: /^Elevation profile/ }));
 
   await startDrag(page, center, { x: center.x + 100, y: center.y - 20 });

@@ -19,9 +19,7 @@ function getSavedStages(page: Page) {
   );
 }
 
-test('a handle dragged past the other one stops 1 km short, with live figures', async ({
-  page,
-}) => {
+test('a handle dragged past the other one stops 1 km short, with live stats', async ({ page }) => {
   const { start, end } = await openSecondDay(page);
 
   await startDrag(page, end, start);

@@ -5,7 +5,7 @@ import { buildPlanRoute } from '@/lib/plan/plan-route';
 
 import type { LoadedRoute } from './loaded-route';
 
-/** The days of the plan that "Plan this trek" would create, so both screens show equal figures. */
+/** The days of the plan that "Plan this trek" would create, so both screens show equal stats. */
 export function buildRouteDays(route: LoadedRoute, fitness: Fitness): ItineraryDay[] {
   let stageCount = 0;
   const plan = createPlanData(route, route.updatedAt, () => `stage-${stageCount++}`);

@@ -4,23 +4,27 @@ import { buildRoute } from '@/__tests__/support/discover-factories';
 import { createFormatter } from '@/lib/format/formatter';
 import { i18n } from '@/lib/i18n/i18n';
 
-import { formatClimb, formatDayRange, formatSeason } from './route-labels';
+import { formatElevationChange, formatDayRange, formatSeason } from './route-labels';
 import { MONTHS } from './route-traits';
 
 const t = i18n.getFixedT('en');
 const format = createFormatter(t, 'metric');
 
-describe('formatClimb', () => {
+describe('formatElevationChange', () => {
   it('is exact on a track', () => {
-    expect(formatClimb(createFormatter(t, 'imperial'), buildRoute(), 1000)).toBe('3,281 ft');
+    expect(formatElevationChange(createFormatter(t, 'imperial'), buildRoute(), 1000)).toBe(
+      '3,281 ft',
+    );
   });
 
   it('is approximate on an outline', () => {
-    expect(formatClimb(format, buildRoute({ lineToleranceM: 800 }), 8989)).toBe('≈9,000 m');
+    expect(formatElevationChange(format, buildRoute({ lineToleranceM: 800 }), 8989)).toBe(
+      '≈9,000 m',
+    );
   });
 
   it('is a dash without altitudes', () => {
-    expect(formatClimb(format, buildRoute({ profileM: [] }), 0)).toBe('–');
+    expect(formatElevationChange(format, buildRoute({ profileM: [] }), 0)).toBe('–');
   });
 });
 

@@ -25,12 +25,16 @@ export function formatLocation(format: Formatter, { region, countryCode }: Route
 }
 
 /** An ascent or descent on `route`: a dash when unknown, rounded and marked "≈" on an outline. */
-export function getClimbMeasure(format: Formatter, route: Route, metres: number): Measure {
+export function getElevationChangeMeasure(
+  format: Formatter,
+  route: Route,
+  metres: number,
+): Measure {
   if (route.profileM.length === 0) return UNKNOWN_MEASURE;
   return format.getElevationMeasure(metres, { isApproximate: route.lineToleranceM > 0 });
 }
 
-export function formatClimb(format: Formatter, route: Route, metres: number): string {
-  const { value, unit } = getClimbMeasure(format, route, metres);
+export function formatElevationChange(format: Formatter, route: Route, metres: number): string {
+  const { value, unit } = getElevationChangeMeasure(format, route, metres);
   return `${value} ${unit}`.trim();
 }

@@ -12,7 +12,7 @@ export type Bbox = [west: number, south: number, east: number, north: number];
 
 export const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
-export const METERS_PER_LATITUDE_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
+export const METRES_PER_LATITUDE_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 /** Returns the great-circle (haversine) distance. Altitude is ignored. */
 export function getDistanceM(from: LatLon, to: LatLon): number {

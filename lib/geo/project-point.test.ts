@@ -34,11 +34,11 @@ describe('projectPoint', () => {
     expect(projectPoint(outline, buildPoint(1000, 50)).routeKm).toBeCloseTo(1.5);
   });
 
-  it('prefers the first leg of an out-and-back', () => {
+  it('prefers the first pass of an out-and-back', () => {
     expect(projectPoint(outAndBack, buildPoint(3000, 10)).routeKm).toBeCloseTo(3);
   });
 
-  it('finds the return leg within rangeKm', () => {
+  it('finds the return pass within rangeKm', () => {
     const rangeKm = { startKm: 5, endKm: 10 };
 
     expect(projectPoint(outAndBack, buildPoint(3000, 10), rangeKm).routeKm).toBeCloseTo(7);

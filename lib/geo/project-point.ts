@@ -1,7 +1,7 @@
 import {
   getDistanceM,
   interpolatePoint,
-  METERS_PER_LATITUDE_DEGREE,
+  METRES_PER_LATITUDE_DEGREE,
   RADIANS_PER_DEGREE,
   type GeoPoint,
   type LatLon,
@@ -32,7 +32,7 @@ interface ProjectionQuery {
 const SEARCH_PADDING_M = 1;
 /** Further from the line the result is approximate, which keeps the search small. */
 const EXACT_SEARCH_LIMIT_M = 10_000;
-/** Distances this close are equal, as on the two legs of an out-and-back. */
+/** Distances this close are equal, as on the two passes of an out-and-back. */
 const TIE_TOLERANCE_M = 1e-6;
 
 /** Returns the nearest point of the line, or of its part within `rangeKm`. Ties go to the first. */
@@ -79,7 +79,7 @@ function findCandidates(query: ProjectionQuery, marginM: number): Projection[] {
   const lonScale = distanceM <= EXACT_SEARCH_LIMIT_M ? query.lonScale : treeLonScale;
   const radiusDeg =
     Math.hypot((point.lon - target.lon) * lonScale, point.lat - target.lat) +
-    (marginM + SEARCH_PADDING_M) / METERS_PER_LATITUDE_DEGREE;
+    (marginM + SEARCH_PADDING_M) / METRES_PER_LATITUDE_DEGREE;
   const treeRadius = radiusDeg * Math.max(1, treeLonScale / lonScale);
   return tree
     .neighbors(treeX, target.lat, Infinity, treeRadius, isInRange)

@@ -18,7 +18,7 @@ export interface RouteLine {
   getSegmentIndex(): SegmentIndex;
 }
 
-export function measureCumulativeDistancesKm(points: readonly LatLon[]): number[] {
+function measureCumulativeDistancesKm(points: readonly LatLon[]): number[] {
   const distancesKm: number[] = [];
   let totalM = 0;
   for (let index = 0; index < points.length; index++) {

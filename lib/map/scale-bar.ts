@@ -8,8 +8,8 @@ export interface ScaleBar {
 }
 
 /** Returns the longest bar of 1, 2 or 5 times a power of ten that fits in `maxWidth` points. */
-export function getScaleBar(metersPerPoint: number, maxWidth: number, units: UnitSystem): ScaleBar {
-  const maxLengthM = metersPerPoint * maxWidth;
+export function getScaleBar(metresPerPoint: number, maxWidth: number, units: UnitSystem): ScaleBar {
+  const maxLengthM = metresPerPoint * maxWidth;
   const maxDistance = units.convertFromKm(maxLengthM / 1000);
   const isLong = maxDistance >= 1;
   const maxLength = isLong ? maxDistance : units.convertFromM(maxLengthM);

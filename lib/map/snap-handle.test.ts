@@ -21,7 +21,7 @@ describe('snapHandle', () => {
     expect(dragHandle({}, 2500, 900)).toBeCloseTo(2.5);
   });
 
-  it('stays on the return leg of an out-and-back', () => {
+  it('stays on the return pass of an out-and-back', () => {
     expect(dragHandle({ km: 8 }, 2500, 0)).toBeCloseTo(7.5);
   });
 

@@ -5,7 +5,7 @@ import { findNearProjections } from '@/lib/geo/project-point';
 import type { RouteLine } from '@/lib/geo/route-line';
 import {
   convertFromScreen,
-  getMetersPerPoint,
+  getMetresPerPoint,
   type Point,
   type Viewport,
 } from '@/lib/map/viewport';
@@ -22,13 +22,13 @@ const SNAP_MARGIN = 24;
 /** The cost of a metre along the line, relative to a metre from the finger. */
 const TRAVEL_COST = 0.05;
 
-/** Returns the kilometre for a handle dragged to `screenPoint`. It keeps to its own leg. */
+/** Returns the kilometre for a handle dragged to `screenPoint`. It keeps to its own pass. */
 export function snapHandle(handle: HandleTrack, screenPoint: Point, viewport: Viewport): number {
   const { line, km, rangeKm } = handle;
   const projections = findNearProjections(
     line,
     convertFromScreen(viewport, screenPoint),
-    SNAP_MARGIN * getMetersPerPoint(viewport),
+    SNAP_MARGIN * getMetresPerPoint(viewport),
     rangeKm,
   );
   const best = least(

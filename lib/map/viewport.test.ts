@@ -5,7 +5,7 @@ import {
   convertFromScreen,
   convertToScreen,
   fitViewport,
-  getMetersPerPoint,
+  getMetresPerPoint,
   NO_INSETS,
 } from '@/lib/map/viewport';
 
@@ -40,9 +40,9 @@ describe('fitViewport', () => {
   });
 });
 
-describe('getMetersPerPoint', () => {
+describe('getMetresPerPoint', () => {
   it('is half as much at 60° N as at the equator', () => {
-    expect(getMetersPerPoint(buildViewport(10))).toBeCloseTo(152.7, 1);
-    expect(getMetersPerPoint(buildViewport(10, { lat: 60, lon: 0 }))).toBeCloseTo(76.35, 1);
+    expect(getMetresPerPoint(buildViewport(10))).toBeCloseTo(152.7, 1);
+    expect(getMetresPerPoint(buildViewport(10, { lat: 60, lon: 0 }))).toBeCloseTo(76.35, 1);
   });
 });

@@ -78,7 +78,7 @@ export function getWorldLengthM(lat: number): number {
   return 2 * Math.PI * EARTH_RADIUS_M * Math.cos(lat * RADIANS_PER_DEGREE);
 }
 
-export function getMetersPerPoint(viewport: Viewport): number {
+export function getMetresPerPoint(viewport: Viewport): number {
   return getWorldLengthM(convertToLatLon(viewport).lat) / getWorldSize(viewport.zoom);
 }
 

@@ -9,9 +9,11 @@ import { advanceProgress, createProgress } from './route-progress';
 
 const OUT_AND_BACK = buildLineThrough([[0], [5], [0]]);
 const LOOP = buildLineThrough([[0], [2.5], [2.5, 2500], [0, 2500], [0, 10]]);
-/** Ten legs of 200 m, 30 m apart, so one bend is 0.23 km. */
+/** Ten passes of 200 m, 30 m apart, so one bend is 0.23 km. */
 const SWITCHBACKS = buildLineThrough(
-  range(10).flatMap((leg) => (leg % 2 ? [200, 0] : [0, 200]).map((eastM) => [leg * 0.03, eastM])),
+  range(10).flatMap((pass) =>
+    (pass % 2 ? [200, 0] : [0, 200]).map((eastM) => [pass * 0.03, eastM]),
+  ),
 );
 
 function trackRouteKms(line, positions, { startKm = 0, isLoop = false, lineToleranceM = 0 } = {}) {
@@ -45,19 +47,19 @@ describe('advanceProgress', () => {
     expect(trackRouteKms(OUT_AND_BACK, [...buildWalk(0, 2), ...rest]).at(-1)).toBeCloseTo(2, 1);
   });
 
-  it('switches to the return leg after a turn 50 m early', () => {
+  it('switches to the return pass after a turn 50 m early', () => {
     const positions = [...buildWalk(0, 4.95), ...buildWalk(4.95, 4.7)];
 
     expect(trackRouteKms(OUT_AND_BACK, positions).at(-1)).toBeCloseTo(5.3, 3);
   });
 
-  it('stays on the outward leg after 190 m of backward progress', () => {
+  it('stays on the outward pass after 190 m of backward progress', () => {
     const positions = [...buildWalk(0, 2), ...buildWalk(2, 1.81)];
 
     expect(trackRouteKms(OUT_AND_BACK, positions).at(-1)).toBeCloseTo(1.81, 3);
   });
 
-  it('returns to the outward leg when the hiker turns around a second time', () => {
+  it('returns to the outward pass when the hiker turns around a second time', () => {
     const positions = [...buildWalk(0, 2), ...buildWalk(2, 1.5), ...buildWalk(1.5, 2)];
 
     expect(trackRouteKms(OUT_AND_BACK, positions).at(-1)).toBeCloseTo(2, 3);
@@ -67,15 +69,15 @@ describe('advanceProgress', () => {
     expect(trackRouteKms(OUT_AND_BACK, [[2.5]], { startKm: 3 })[0]).toBeCloseTo(2.5, 3);
   });
 
-  it('goes backward where the line runs one way only', () => {
+  it('goes backward where the line runs in one direction only', () => {
     const positions = [...buildWalk(0, 2), ...buildWalk(2, 1)];
 
     expect(trackRouteKms(LOOP, positions).at(-1)).toBeCloseTo(1, 3);
   });
 
   it('never jumps more than one bend of switchbacks 30 m apart with 15 m of noise', () => {
-    const positions = range(10).flatMap((leg) =>
-      range(0, 201, 5).map((eastM) => [leg * 0.03, leg % 2 ? 200 - eastM : eastM]),
+    const positions = range(10).flatMap((pass) =>
+      range(0, 201, 5).map((eastM) => [pass * 0.03, pass % 2 ? 200 - eastM : eastM]),
     );
 
     const routeKms = trackRouteKms(SWITCHBACKS, addNoise(positions, 15));
@@ -91,7 +93,7 @@ describe('advanceProgress', () => {
     expect(trackRouteKms(line, [[4]])[0]).toBeCloseTo(6, 3);
   });
 
-  it('stays at km 0 while the hiker approaches a loop along its closing leg', () => {
+  it('stays at km 0 while the hiker approaches a loop along its closing section', () => {
     const positions = [
       [0, 500],
       [0, 300],

@@ -8,8 +8,8 @@ import { getMatchCostM, matchPosition } from '@/lib/navigation/match-position';
 import { OFF_ROUTE_THRESHOLD_M } from '@/lib/navigation/off-route';
 import type { PlanRoute } from '@/lib/plan/plan-route';
 
-const LEG_SWITCH_RETREAT_KM = 0.2;
-/** Two legs this close are the same path. The neighbouring bend of a switchback is further. */
+const PASS_SWITCH_RETREAT_KM = 0.2;
+/** Two passes this close are the same path. The neighbouring bend of a switchback is further. */
 const SAME_PATH_MARGIN_M = 20;
 /** Single segments of a recorded line point anywhere, so direction is taken over a window. */
 const DIRECTION_WINDOW_KM = 0.04;
@@ -22,7 +22,7 @@ type TrackedRoute = Pick<PlanRoute, 'line' | 'lineToleranceM' | 'isLoop'>;
 
 export interface RouteProgress {
   routeKm: number;
-  /** The highest `routeKm` on the current leg; null until the first fix on the path. */
+  /** The highest `routeKm` on the current pass; null until the first fix on the path. */
   furthestKm: number | null;
 }
 
@@ -44,7 +44,7 @@ function getLineBearingDeg(line: RouteLine, km: number): number {
 }
 
 /** Returns the kilometre at which the line passes `position` in the opposite direction, if any. */
-function findOppositeLegKm(line: RouteLine, position: LatLon, routeKm: number): number | null {
+function findOppositePassKm(line: RouteLine, position: LatLon, routeKm: number): number | null {
   const bearingDeg = getLineBearingDeg(line, routeKm);
   const oppositeCandidates = findNearProjections(line, position, SAME_PATH_MARGIN_M).filter(
     (candidate) =>
@@ -62,10 +62,10 @@ function followPath(
 ): RouteProgress {
   const furthestKm = Math.max(progress.furthestKm ?? routeKm, routeKm);
   // A bend of the real path projects backward onto an outline, by up to its tolerance.
-  const minRetreatKm = LEG_SWITCH_RETREAT_KM + lineToleranceM / 1000;
+  const minRetreatKm = PASS_SWITCH_RETREAT_KM + lineToleranceM / 1000;
   if (furthestKm - routeKm < minRetreatKm) return { routeKm, furthestKm };
 
-  const oppositeKm = findOppositeLegKm(line, position, routeKm);
+  const oppositeKm = findOppositePassKm(line, position, routeKm);
   if (oppositeKm === null) return { routeKm, furthestKm };
   return { routeKm: oppositeKm, furthestKm: oppositeKm };
 }
@@ -80,7 +80,7 @@ export function advanceProgress(
   const pathDistanceM = Math.max(0, crossTrackDistanceM - lineToleranceM);
   const stepKm = routeKm - progress.routeKm;
 
-  // The hiker approaches a loop's start along its last leg, or passes its finish onto the first.
+  // The hiker approaches a loop's start along its last section, or passes its finish onto the first.
   const approachKm = Math.min(MAX_LOOP_APPROACH_KM, line.distanceKm * MAX_LOOP_APPROACH_FRACTION);
   if (isLoop && Math.abs(stepKm) > line.distanceKm - approachKm) return { progress, pathDistanceM };
 

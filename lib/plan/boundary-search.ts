@@ -20,7 +20,7 @@ export interface BoundarySearch<T extends BoundaryCandidate> {
   listCandidates(stageIndex: number, startRange: KmRange): T[];
 }
 
-/** The cheapest way to end a stage at `km`. The start of the plan has no `step`. */
+/** The lowest-cost path to a stage end at `km`. The start of the plan has no `step`. */
 interface SearchNode<T> {
   km: number;
   cost: number;

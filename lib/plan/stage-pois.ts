@@ -53,7 +53,7 @@ function keepNearestStops(stops: StagePoi[], km: number): StagePoi[] {
   return stops.filter((stop) => nearestStops.includes(stop));
 }
 
-/** Lists a night's stop and the nearest places to sleep that it can move to, in walking order. */
+/** Lists a night's stop and the nearest overnight POIs that it can move to, in walking order. */
 export function findNightStops(source: PoiSource, plan: PlanData, stageIndex: number): StagePoi[] {
   const stops = findStagePois(source, plan, stageIndex).filter(
     (stop) => stop.isSelected || (stop.canBeOvernightStop && isOvernightPoi(stop.poi)),
@@ -61,7 +61,7 @@ export function findNightStops(source: PoiSource, plan: PlanData, stageIndex: nu
   return keepNearestStops(stops, plan.stages[stageIndex].endKm);
 }
 
-/** Lists the places to sleep nearest to the middle of a stage, in walking order. */
+/** Lists the overnight POIs nearest to the middle of a stage, in walking order. */
 export function findSplitStops(source: PoiSource, plan: PlanData, stageIndex: number): StagePoi[] {
   const { startKm, endKm } = plan.stages[stageIndex];
   const stops = findStagePois(source, plan, stageIndex).filter(

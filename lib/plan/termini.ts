@@ -13,7 +13,7 @@ export interface TerminusOption extends Terminus {
 }
 
 const OUTBOUND_SAMPLE_FRACTIONS = [0.05, 0.1, 0.15, 0.2, 0.25, 0.3];
-/** Leaves room for side trips and variants that are walked only on the way out. */
+/** Leaves room for side trips and variants that are walked only outbound. */
 const MIN_RETRACED_SAMPLE_COUNT = 4;
 const SAME_PATH_M = 200;
 
@@ -59,7 +59,7 @@ export function isClockwise({ points }: RouteLine): boolean {
   return doubleArea > 0;
 }
 
-/** True when the second half of a closed line retraces the way out. */
+/** True when the second half of a closed line retraces the first. */
 export function isOutAndBack(line: RouteLine): boolean {
   const returnRange = { startKm: line.distanceKm / 2, endKm: line.distanceKm };
   const retracedSamples = OUTBOUND_SAMPLE_FRACTIONS.filter((fraction) => {

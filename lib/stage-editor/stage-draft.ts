@@ -45,7 +45,7 @@ export function applyStageDraft(plan: PlanData, stageIndex: number, draft: Stage
 
 /**
  * Returns where a handle dropped at the end of stage `stageIndex` settles. Within `radiusKm` it
- * returns to `savedKm`, which restores that night's stop, or else snaps to a place to sleep.
+ * returns to `savedKm`, which restores that night's stop, or else snaps to an overnight POI.
  */
 export function findDropTarget(
   source: PoiSource,

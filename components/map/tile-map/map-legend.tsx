@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { spacing, useTheme } from '@/constants/theme';
 import { getScaleBar } from '@/lib/map/scale-bar';
-import { getMetersPerPoint, type MapInsets, type Viewport } from '@/lib/map/viewport';
+import { getMetresPerPoint, type MapInsets, type Viewport } from '@/lib/map/viewport';
 import { useFormatter } from '@/stores/use-formatter';
 
 const MAX_SCALE_BAR_WIDTH = 60;
@@ -20,7 +20,7 @@ interface MapLegendProps {
 export function MapLegend({ viewport, insets, attribution }: MapLegendProps): ReactElement {
   const { colors } = useTheme();
   const format = useFormatter();
-  const scaleBar = getScaleBar(getMetersPerPoint(viewport), MAX_SCALE_BAR_WIDTH, format);
+  const scaleBar = getScaleBar(getMetresPerPoint(viewport), MAX_SCALE_BAR_WIDTH, format);
   const itemStyle = [styles.item, { backgroundColor: `${colors.surface}b8` }];
 
   return (
