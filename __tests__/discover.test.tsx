@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton, pressByRole } from '@/__tests__/support/screen-actions';
 import { getPreferences } from '@/stores/get-preferences';
 
 import { createDevice } from './support/device';
@@ -16,11 +17,6 @@ async function renderDiscover({ url = '/', languageTag = 'en-GB' } = {}) {
   return renderApp(url, device);
 }
 
-async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await act(() => jest.advanceTimersByTimeAsync(50));
-}
-
 function getListedNames() {
   return screen.queryAllByText(ROUTE_NAME_PATTERN).map(({ props }) => props.children);
 }
@@ -31,12 +27,12 @@ function enterQuery(query: string) {
 
 async function completePickers() {
   const device = await renderApp('/', await createDevice({ routeDetails, isOnboarded: false }));
-  await pressControl('radio', '5–8 days');
-  await pressControl('checkbox', 'July');
-  await pressControl('button', 'Continue');
-  await pressControl('button', 'Continue');
-  await pressControl('radio', 'Hard');
-  await pressControl('button', 'Continue');
+  await pressByRole('radio', '5–8 days');
+  await pressByRole('checkbox', 'July');
+  await pressButton('Continue');
+  await pressButton('Continue');
+  await pressByRole('radio', 'Hard');
+  await pressButton('Continue');
   return device;
 }
 
@@ -44,14 +40,14 @@ describe('acceptance 1: onboarding ranks Discover', () => {
   it('lists only the routes that score above 0, best first', async () => {
     await completePickers();
 
-    await pressControl('button', 'I understand');
+    await pressButton('I understand');
 
     expect(getListedNames()).toEqual(RANKED_NAMES);
   });
 
   it('keeps the preferences after a restart', async () => {
     const device = await completePickers();
-    await pressControl('button', 'I understand');
+    await pressButton('I understand');
 
     const { stores } = await restartApp('/', device);
 
@@ -72,7 +68,7 @@ describe('acceptance 1: onboarding ranks Discover', () => {
   it('keeps a choice when the hiker goes back', async () => {
     await completePickers();
 
-    await pressControl('button', 'Back');
+    await pressButton('Back');
 
     expect(screen.getByRole('radio', { name: 'Hard' })).toBeChecked();
   });
@@ -81,9 +77,9 @@ describe('acceptance 1: onboarding ranks Discover', () => {
 describe('acceptance 2: filters that match nothing', () => {
   async function filterByDecember() {
     await renderDiscover();
-    await pressControl('button', 'Filters');
-    await pressControl('checkbox', 'December');
-    await pressControl('button', 'No treks match');
+    await pressButton('Filters');
+    await pressByRole('checkbox', 'December');
+    await pressButton('No treks match');
   }
 
   it('shows the empty message', async () => {
@@ -96,7 +92,7 @@ describe('acceptance 2: filters that match nothing', () => {
   it('restores the full list on reset', async () => {
     await filterByDecember();
 
-    await pressControl('button', 'Reset filters');
+    await pressButton('Reset filters');
 
     expect(getListedNames()).toEqual(RANKED_NAMES);
   });
@@ -105,16 +101,16 @@ describe('acceptance 2: filters that match nothing', () => {
 describe('acceptance 3: comparing routes', () => {
   async function selectThreeRoutes() {
     await renderDiscover();
-    await pressControl('button', 'Compare');
+    await pressButton('Compare');
     for (const name of [/July Circuit/, /Long Traverse/, /Spring Coast/]) {
-      await pressControl('checkbox', name);
+      await pressByRole('checkbox', name);
     }
   }
 
   it('shows distance, ascent, days and best months side by side', async () => {
     await selectThreeRoutes();
 
-    await pressControl('button', 'Compare 3 treks');
+    await pressButton('Compare 3 treks');
 
     for (const expectedRow of [
       'Distance. July Circuit: 45 km; Long Traverse: 75 km; Spring Coast: 20 km',
@@ -129,7 +125,7 @@ describe('acceptance 3: comparing routes', () => {
   it('refuses a fourth route with a message', async () => {
     await selectThreeRoutes();
 
-    await pressControl('checkbox', /Expert Ridge/);
+    await pressByRole('checkbox', /Expert Ridge/);
 
     expect(screen.getByText('You can compare up to 3 treks. Remove one first.')).toBeOnTheScreen();
     expect(screen.getByRole('checkbox', { name: /Expert Ridge/ })).not.toBeChecked();
@@ -137,9 +133,9 @@ describe('acceptance 3: comparing routes', () => {
 
   it('accepts another route once one is removed', async () => {
     await selectThreeRoutes();
-    await pressControl('button', 'Remove Spring Coast from the comparison');
+    await pressButton('Remove Spring Coast from the comparison');
 
-    await pressControl('checkbox', /Expert Ridge/);
+    await pressByRole('checkbox', /Expert Ridge/);
 
     expect(screen.getByRole('checkbox', { name: /Expert Ridge/ })).toBeChecked();
   });
@@ -164,29 +160,29 @@ describe('Discover', () => {
 
   it('counts the results while the filter sheet is open', async () => {
     await renderDiscover();
-    await pressControl('button', 'Fitness');
+    await pressButton('Fitness');
 
-    await pressControl('radio', 'Low');
+    await pressByRole('radio', 'Low');
 
     expect(screen.getByRole('button', { name: 'Show 1 trek' })).toBeOnTheScreen();
   });
 
   it('lists a saved trek after a restart', async () => {
     const device = await renderDiscover();
-    await pressControl('button', 'Save Long Traverse');
+    await pressButton('Save Long Traverse');
     await restartApp('/', device);
 
-    await pressControl('checkbox', 'Saved');
+    await pressByRole('checkbox', 'Saved');
 
     expect(getListedNames()).toEqual(['Long Traverse']);
   });
 
   it('explains the saved list once its last trek is removed', async () => {
     await renderDiscover();
-    await pressControl('button', 'Save Long Traverse');
-    await pressControl('checkbox', 'Saved');
+    await pressButton('Save Long Traverse');
+    await pressByRole('checkbox', 'Saved');
 
-    await pressControl('button', 'Remove Long Traverse from saved treks');
+    await pressButton('Remove Long Traverse from saved treks');
 
     expect(screen.getByText('No saved treks yet')).toBeOnTheScreen();
   });
@@ -203,8 +199,8 @@ describe('Discover', () => {
   it('makes no backend request for a guest who opens and plans a trek', async () => {
     const { services } = await renderDiscover();
 
-    await pressControl('link', /July Circuit/);
-    await pressControl('button', 'Plan this trek');
+    await pressByRole('link', /July Circuit/);
+    await pressButton('Plan this trek');
 
     expect(services.backend.requestLog).toEqual([]);
   });
@@ -214,7 +210,7 @@ describe('Trek preferences', () => {
   it('saves a change at once', async () => {
     const { stores } = await renderDiscover({ url: '/preferences' });
 
-    await pressControl('checkbox', 'Coast');
+    await pressByRole('checkbox', 'Coast');
 
     expect(getPreferences(stores.records).landscapes).toEqual(['mountains', 'coast']);
   });
@@ -223,7 +219,7 @@ describe('Trek preferences', () => {
     const { stores } = await renderDiscover({ url: '/preferences' });
 
     for (let pressCount = 0; pressCount < 4; pressCount++) {
-      await pressControl('button', 'Increase: At least');
+      await pressButton('Increase: At least');
     }
 
     expect(getPreferences(stores.records)).toMatchObject({ minDays: 9, maxDays: 9 });

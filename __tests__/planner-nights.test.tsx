@@ -1,18 +1,19 @@
 import { act, screen } from 'expo-router/testing-library';
 
 import { buildBooking, buildPlanData, PLAN_ID } from '@/__tests__/support/plan-factories';
-import { enterText, pressByRole, renderPlanner } from '@/__tests__/support/render-planner';
+import { renderPlanner } from '@/__tests__/support/render-planner';
 import { buildPoi } from '@/__tests__/support/route-factories';
+import { enterText, pressButton, pressByRole } from '@/__tests__/support/screen-actions';
 
 const BOOKED_PLAN = { startDate: '2027-08-09', stageOverrides: { 0: { booking: buildBooking() } } };
 
 async function openFirstNight() {
   await pressByRole('tab', /^Nights/);
-  await pressByRole('button', 'Hut 15');
+  await pressButton('Hut 15');
 }
 
 async function postponePlan() {
-  await pressByRole('button', /^Start date:/);
+  await pressButton(/^Start date:/);
   await enterText('Date picker', '2027-08-12');
 }
 
@@ -23,7 +24,7 @@ describe("a night's sheet", () => {
     await openFirstNight();
     await pressByRole('radio', 'Booked');
     await enterText('Booking reference', 'AB-123');
-    await pressByRole('button', 'Save');
+    await pressButton('Save');
 
     expect(getPlan().stages[0].booking).toEqual(buildBooking());
     expect(screen.getByText('1 of 2 nights booked')).toBeOnTheScreen();
@@ -33,8 +34,8 @@ describe("a night's sheet", () => {
     await renderPlanner({ startDate: '2027-08-09' });
 
     await openFirstNight();
-    await pressByRole('button', /Increase/);
-    await pressByRole('button', 'Save');
+    await pressButton(/Increase/);
+    await pressButton('Save');
 
     expect(screen.getByText('Night 3 · Wed 11 Aug')).toBeOnTheScreen();
   });
@@ -44,9 +45,9 @@ describe("a night's sheet", () => {
     const { getPlan } = await renderPlanner({ routeOptions: { pois } });
 
     await openFirstNight();
-    await pressByRole('button', 'Sleep somewhere else');
+    await pressButton('Sleep somewhere else');
     await pressByRole('radio', /3 km longer/);
-    await pressByRole('button', 'Save');
+    await pressButton('Save');
 
     expect(getPlan().stages[0]).toMatchObject({ endKm: 18, overnightPoiId: pois[1].id });
   });
@@ -55,10 +56,10 @@ describe("a night's sheet", () => {
     await renderPlanner();
 
     await openFirstNight();
-    await pressByRole('button', 'Sleep somewhere else');
+    await pressButton('Sleep somewhere else');
     await pressByRole('radio', 'A stop of my own');
     await enterText('Name of your stop', 'Wild camp');
-    await pressByRole('button', 'Save');
+    await pressButton('Save');
 
     expect(screen.getByRole('button', { name: 'Wild camp' })).toBeOnTheScreen();
   });
@@ -69,7 +70,7 @@ describe("a night's sheet", () => {
     await enterText('Note', 'Cash only');
 
     await act(() => stores.records.plan.getState().save(PLAN_ID, buildPlanData(BOOKED_PLAN)));
-    await pressByRole('button', 'Save');
+    await pressButton('Save');
 
     expect(getPlan().stages[0]).toMatchObject({ note: 'Cash only', booking: buildBooking() });
   });
@@ -80,7 +81,7 @@ describe("a night's sheet", () => {
 
     await openFirstNight();
     await enterText('Note', 'Cash only');
-    await pressByRole('button', 'Close');
+    await pressButton('Close');
 
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Cash only');
   });
@@ -110,7 +111,7 @@ describe('an edit that moves a booked night', () => {
 
     await openFirstNight();
     await pressByRole('checkbox', 'I have changed the booking');
-    await pressByRole('button', 'Save');
+    await pressButton('Save');
 
     expect(screen.getByText('1 of 2 nights booked')).toBeOnTheScreen();
   });
@@ -134,8 +135,8 @@ describe('sleeping altitude', () => {
   it('warns before a shorter plan is saved', async () => {
     await renderPlanner({ routeOptions });
 
-    await pressByRole('button', /^Number of days:/);
-    await pressByRole('button', /Decrease/);
+    await pressButton(/^Number of days:/);
+    await pressButton(/Decrease/);
 
     expect(screen.getByText(/^Night 1 is at 3,625 m/)).toBeOnTheScreen();
   });

@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import { act, screen, within } from 'expo-router/testing-library';
 
 import { buildBooking, getEndKms, PLAN_ID } from '@/__tests__/support/plan-factories';
-import { enterText, pressByRole, renderPlanner } from '@/__tests__/support/render-planner';
+import { renderPlanner } from '@/__tests__/support/render-planner';
 import { buildPoi } from '@/__tests__/support/route-factories';
+import { enterText, pressButton } from '@/__tests__/support/screen-actions';
 
 // The target is 20 km a day. No hut that is open in August qualifies for the third night.
 const routeOptions = {
@@ -22,8 +23,8 @@ describe('acceptance 6: Suggest for a premium hiker in August', () => {
   it('moves each night to an open hut within 30% of the target', async () => {
     const { getPlan } = await renderPlanner(AUGUST_PLAN);
 
-    await pressByRole('button', 'Suggest');
-    await pressByRole('button', 'Keep');
+    await pressButton('Suggest');
+    await pressButton('Keep');
 
     expect(getEndKms(getPlan())).toEqual([19, 41, 60, 80]);
     expect(screen.getByText('Hut 19 → Hut 41')).toBeOnTheScreen();
@@ -32,8 +33,8 @@ describe('acceptance 6: Suggest for a premium hiker in August', () => {
   it('marks the night that has no open lodging', async () => {
     await renderPlanner(AUGUST_PLAN);
 
-    await pressByRole('button', 'Suggest');
-    await pressByRole('button', 'Keep');
+    await pressButton('Suggest');
+    await pressButton('Keep');
 
     const markedNight = screen.getByRole('button', { name: 'No open lodging found' });
     expect(within(markedNight).getByText('Hut 60')).toBeOnTheScreen();
@@ -44,7 +45,7 @@ describe('Suggest', () => {
   it('shows each day before and after', async () => {
     await renderPlanner(AUGUST_PLAN);
 
-    await pressByRole('button', 'Suggest');
+    await pressButton('Suggest');
 
     expect(await screen.findByText('Day 1 · 10 km → 19 km')).toBeOnTheScreen();
     expect(screen.getByText('Instead of Hut 10')).toBeOnTheScreen();
@@ -52,9 +53,9 @@ describe('Suggest', () => {
 
   it('can be undone from its sheet', async () => {
     const { getPlan } = await renderPlanner(AUGUST_PLAN);
-    await pressByRole('button', 'Suggest');
+    await pressButton('Suggest');
 
-    await pressByRole('button', 'Undo changes');
+    await pressButton('Undo changes');
 
     expect(getEndKms(getPlan())).toEqual([10, 36, 60, 80]);
   });
@@ -63,8 +64,8 @@ describe('Suggest', () => {
     const booking = buildBooking({ poiId: routeOptions.pois[0].id });
     await renderPlanner({ ...AUGUST_PLAN, stageOverrides: { 0: { booking } } });
 
-    await pressByRole('button', 'Suggest');
-    await pressByRole('button', 'Close');
+    await pressButton('Suggest');
+    await pressButton('Close');
 
     const markedNight = screen.getByRole('button', { name: 'Booking kept' });
     expect(within(markedNight).getByText('Hut 10')).toBeOnTheScreen();
@@ -72,10 +73,10 @@ describe('Suggest', () => {
 
   it('keeps its marks when the planner is opened again', async () => {
     await renderPlanner(AUGUST_PLAN);
-    await pressByRole('button', 'Suggest');
-    await pressByRole('button', 'Keep');
+    await pressButton('Suggest');
+    await pressButton('Keep');
 
-    await pressByRole('button', 'Back');
+    await pressButton('Back');
     act(() => router.push(`/plan/${PLAN_ID}`));
 
     expect(await screen.findByText('No open lodging found')).toBeOnTheScreen();
@@ -83,10 +84,10 @@ describe('Suggest', () => {
 
   it('removes a mark when the date of its night changes', async () => {
     await renderPlanner(AUGUST_PLAN);
-    await pressByRole('button', 'Suggest');
-    await pressByRole('button', 'Keep');
+    await pressButton('Suggest');
+    await pressButton('Keep');
 
-    await pressByRole('button', /^Start date:/);
+    await pressButton(/^Start date:/);
     await enterText('Date picker', '2027-07-05');
 
     expect(screen.queryByText('No open lodging found')).toBeNull();
@@ -95,7 +96,7 @@ describe('Suggest', () => {
   it('asks for a start date and then continues', async () => {
     const { getPlan } = await renderPlanner({ ...AUGUST_PLAN, startDate: null });
 
-    await pressByRole('button', 'Suggest');
+    await pressButton('Suggest');
     await enterText('Date picker', '2027-08-09');
 
     expect(getEndKms(getPlan())).toEqual([19, 41, 60, 80]);
@@ -104,7 +105,7 @@ describe('Suggest', () => {
   it('opens the paywall and changes nothing without premium', async () => {
     const { getPlan } = await renderPlanner({ ...AUGUST_PLAN, isPremium: false });
 
-    await pressByRole('button', 'Suggest');
+    await pressButton('Suggest');
 
     expect(screen).toHavePathname('/paywall');
     expect(getEndKms(getPlan())).toEqual([10, 36, 60, 80]);
@@ -113,8 +114,8 @@ describe('Suggest', () => {
   it('continues after a purchase', async () => {
     await renderPlanner({ ...AUGUST_PLAN, isPremium: false });
 
-    await pressByRole('button', 'Suggest');
-    await pressByRole('button', 'Buy Premium');
+    await pressButton('Suggest');
+    await pressButton('Buy Premium');
 
     expect(await screen.findByText('Suggested nights')).toBeOnTheScreen();
   });

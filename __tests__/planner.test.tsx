@@ -2,18 +2,19 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { getEndKms, PLAN_ID } from '@/__tests__/support/plan-factories';
 import { renderApp } from '@/__tests__/support/render-app';
-import { enterText, pressByRole, renderPlanner } from '@/__tests__/support/render-planner';
+import { renderPlanner } from '@/__tests__/support/render-planner';
 import { buildId, buildPoi } from '@/__tests__/support/route-factories';
+import { enterText, pressButton, pressByRole } from '@/__tests__/support/screen-actions';
 import { DEFAULT_PREFERENCES, PREFERENCES_ID } from '@/lib/preferences';
 
 async function chooseDayAction(name: string) {
-  await pressByRole('button', /^Start →/);
-  await pressByRole('button', name);
+  await pressButton(/^Start →/);
+  await pressButton(name);
 }
 
 async function chooseMenuAction(name: string) {
-  await pressByRole('button', 'Plan options');
-  await pressByRole('button', name);
+  await pressButton('Plan options');
+  await pressButton(name);
 }
 
 describe('acceptance 5: a stage over the daily limit', () => {
@@ -30,7 +31,7 @@ describe('acceptance 5: a stage over the daily limit', () => {
 
     await chooseDayAction('Split into two days');
     await enterText('Stop after', '14');
-    await pressByRole('button', 'Split day');
+    await pressButton('Split day');
 
     expect(getEndKms(getPlan())).toEqual([14, 28, 45]);
     expect(screen.getByText('km 14 → Hut 28')).toBeOnTheScreen();
@@ -45,7 +46,7 @@ describe('stages', () => {
 
     await chooseDayAction('Split into two days');
     await pressByRole('radio', 'Alder Camp');
-    await pressByRole('button', 'Split day');
+    await pressButton('Split day');
 
     expect(getPlan().stages[0]).toMatchObject({ endKm: 6.234, overnightPoiId: poi.id });
   });
@@ -55,7 +56,7 @@ describe('stages', () => {
 
     await chooseDayAction('Split into two days');
     await enterText('Stop after', '14.5');
-    await pressByRole('button', 'Split day');
+    await pressButton('Split day');
 
     expect(screen.getByText('Enter a distance between 1 and 14 km.')).toBeOnTheScreen();
   });
@@ -72,7 +73,7 @@ describe('stages', () => {
     const { getPlan } = await renderPlanner();
     await chooseDayAction('Merge with the next day');
 
-    await pressByRole('button', 'Undo');
+    await pressButton('Undo');
 
     expect(getEndKms(getPlan())).toEqual([15, 30, 45]);
   });
@@ -92,7 +93,7 @@ describe('settings', () => {
   it('dates the days and becomes ready when a start date is picked', async () => {
     await renderPlanner();
 
-    await pressByRole('button', 'Start date: Add a date');
+    await pressButton('Start date: Add a date');
     await enterText('Date picker', '2027-08-09');
 
     expect(screen.getByText('Wed 11 Aug')).toBeOnTheScreen();
@@ -102,9 +103,9 @@ describe('settings', () => {
   it('renames the plan', async () => {
     const { getPlan } = await renderPlanner();
 
-    await pressByRole('button', 'Rename North Ridge Trail');
+    await pressButton('Rename North Ridge Trail');
     await enterText('Plan name', ' August trip ');
-    await pressByRole('button', 'Save');
+    await pressButton('Save');
 
     expect(getPlan().title).toBe('August trip');
   });
@@ -112,9 +113,9 @@ describe('settings', () => {
   it.each(['17,5', ' 17.5 '])('reads "%s" as a daily limit of 17.5 km', async (text) => {
     const { getPlan } = await renderPlanner();
 
-    await pressByRole('button', /^Daily limit:/);
+    await pressButton(/^Daily limit:/);
     await enterText('Longest day you want to walk', text);
-    await pressByRole('button', 'Save');
+    await pressButton('Save');
 
     expect(getPlan().maxDailyKm).toBe(17.5);
   });
@@ -124,9 +125,9 @@ describe('settings', () => {
     const preferences = { ...DEFAULT_PREFERENCES, units: 'imperial' as const };
     await act(() => stores.records.preferences.getState().save(PREFERENCES_ID, preferences));
 
-    await pressByRole('button', /^Daily limit:/);
+    await pressButton(/^Daily limit:/);
     await enterText('Longest day you want to walk', '10');
-    await pressByRole('button', 'Save');
+    await pressButton('Save');
 
     expect(getPlan().maxDailyKm).toBeCloseTo(16.093, 3);
   });
@@ -134,9 +135,9 @@ describe('settings', () => {
   it('changes the number of days', async () => {
     const { getPlan } = await renderPlanner({ routeOptions: { pois: [] } });
 
-    await pressByRole('button', /^Number of days:/);
-    await pressByRole('button', /Decrease/);
-    await pressByRole('button', 'Save');
+    await pressButton(/^Number of days:/);
+    await pressButton(/Decrease/);
+    await pressButton('Save');
 
     expect(getEndKms(getPlan())).toEqual([22.5, 45]);
   });
@@ -144,9 +145,9 @@ describe('settings', () => {
   it('reverses the direction', async () => {
     await renderPlanner();
 
-    await pressByRole('button', /^Direction, start and finish:/);
+    await pressButton(/^Direction, start and finish:/);
     await pressByRole('radio', 'In reverse');
-    await pressByRole('button', 'Save');
+    await pressButton('Save');
 
     expect(screen.getByText('Hut 30 → Hut 15')).toBeOnTheScreen();
   });
@@ -154,10 +155,10 @@ describe('settings', () => {
   it('starts a loop at another stop', async () => {
     const { getPlan } = await renderPlanner({ routeOptions: { isLoop: true } });
 
-    await pressByRole('button', /^Direction, start and finish:/);
-    await pressByRole('button', 'km 0');
+    await pressButton(/^Direction, start and finish:/);
+    await pressButton('km 0');
     await pressByRole('radio', 'Hut 30');
-    await pressByRole('button', 'Save');
+    await pressButton('Save');
 
     expect(getPlan()).toMatchObject({ sectionStartKm: 30, sectionDistanceKm: 45 });
   });
@@ -186,7 +187,7 @@ describe('plan actions', () => {
   it('shares the itinerary as text', async () => {
     const { services } = await renderPlanner();
 
-    await pressByRole('button', 'Share itinerary');
+    await pressButton('Share itinerary');
 
     expect(services.sharing.sharedTexts).toEqual([expect.stringContaining('Hut 15 → Hut 30')]);
   });
@@ -203,7 +204,7 @@ describe('plan actions', () => {
   it('opens Navigate on the first day', async () => {
     await renderPlanner();
 
-    await pressByRole('button', 'Start day 1');
+    await pressButton('Start day 1');
 
     expect(screen).toHavePathnameWithParams(`/navigate?planId=${PLAN_ID}&stageIndex=0`);
   });

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { advanceTime, pressButton, pressByRole } from '@/__tests__/support/screen-actions';
 import { MONTHS } from '@/lib/catalog/route-traits';
 
 import { CUSTOM_ROUTE_FIXTURE } from './support/custom-route-fixture';
@@ -18,11 +19,6 @@ async function renderRoute(options: RouteOptions = {}, preferences = buildPrefer
   const device = await createDevice({ routeDetails: [buildRouteDetail(options)] });
   await device.stores.records.preferences.getState().save('preferences', preferences);
   return renderApp(`/route/${ROUTE_ID}`, device);
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await act(() => jest.advanceTimersByTimeAsync(50));
 }
 
 describe('acceptance 4: "Plan this trek"', () => {
@@ -53,7 +49,7 @@ describe('acceptance 4: "Plan this trek"', () => {
     const button = screen.getByRole('button', { name: 'Plan this trek' });
 
     fireEvent.press(button);
-    await act(() => jest.advanceTimersByTimeAsync(100));
+    await advanceTime(100);
     await act(async () => fireEvent.press(button));
 
     expect(Object.keys(stores.records.plan.getState().items)).toHaveLength(1);
@@ -121,7 +117,7 @@ describe('Route detail', () => {
       pois: [buildPoi(), buildPoi({ type: 'water', name: 'Cold Spring', routeKm: 20 })],
     });
 
-    fireEvent.press(screen.getByRole('radio', { name: 'Water · 1' }));
+    await pressByRole('radio', 'Water · 1');
 
     expect(screen.getByText('Cold Spring')).toBeOnTheScreen();
     expect(screen.queryByText('Hut 10')).toBeNull();
@@ -146,7 +142,7 @@ describe('Route detail', () => {
   it('opens the official website', async () => {
     const { services } = await renderRoute({ officialUrl: 'https://www.example.org/trail' });
 
-    fireEvent.press(screen.getByRole('link', { name: /Official website/ }));
+    await pressByRole('link', /Official website/);
 
     expect(services.links.openedTargets).toEqual(['https://www.example.org/trail']);
   });

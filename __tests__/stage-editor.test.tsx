@@ -11,6 +11,7 @@ import {
 } from '@/__tests__/support/plan-factories';
 import { renderApp } from '@/__tests__/support/render-app';
 import { buildLoadedRoute, buildPoi, buildRouteDetail } from '@/__tests__/support/route-factories';
+import { pressButton, pressByRole } from '@/__tests__/support/screen-actions';
 
 const camp = buildPoi({ routeKm: 26, type: 'camp', name: 'Pine Flat', distanceFromLineM: 300 });
 const pois = [
@@ -33,22 +34,17 @@ function getSavedPlan({ stores }: Device) {
   return stores.records.plan.getState().items[PLAN_ID];
 }
 
-async function pressControl(name: string | RegExp, role: 'button' | 'radio' = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await act(() => jest.advanceTimersByTimeAsync(100));
-}
-
 async function typeEndDistance(text: string) {
-  await pressControl(/^End of the day: /);
+  await pressButton(/^End of the day: /);
   fireEvent.changeText(await screen.findByLabelText('Distance from the start of the trek'), text);
-  await pressControl('Done');
+  await pressButton('Done');
 }
 
 describe('moving the ends of a stage', () => {
   it('updates the stats and the next day before anything is saved', async () => {
     const device = await renderEditor(1);
 
-    await pressControl('Increase: End of the day');
+    await pressButton('Increase: End of the day');
 
     expect(screen.getByLabelText('Distance: 15.5 km')).toBeOnTheScreen();
     expect(screen.getByLabelText('Ascent: 620 m')).toBeOnTheScreen();
@@ -59,9 +55,9 @@ describe('moving the ends of a stage', () => {
   it('saves both ends and closes without a question', async () => {
     const device = await renderEditor(1);
 
-    await pressControl('Decrease: Start of the day');
+    await pressButton('Decrease: Start of the day');
     await typeEndDistance('32,4');
-    await pressControl('Save day');
+    await pressButton('Save day');
 
     expect(getEndKms(getSavedPlan(device))).toEqual([14.5, 32.4, 45]);
     expect(device.services.dialogs.requests).toEqual([]);
@@ -106,8 +102,8 @@ describe('moving the ends of a stage', () => {
     const device = await renderEditor(0, { startDate: '2027-08-09', stageOverrides });
     device.services.dialogs.response = false;
 
-    await pressControl('Increase: End of the day');
-    await pressControl('Save day');
+    await pressButton('Increase: End of the day');
+    await pressButton('Save day');
 
     expect(device.services.dialogs.requests).toMatchObject([{ title: 'Move a booked night?' }]);
     expect(getEndKms(getSavedPlan(device))).toEqual([15, 30, 45]);
@@ -115,11 +111,11 @@ describe('moving the ends of a stage', () => {
 
   it('keeps an edit that synced in while the editor was open', async () => {
     const device = await renderEditor(1);
-    await pressControl('Increase: End of the day');
+    await pressButton('Increase: End of the day');
     const renamedPlan = { ...getSavedPlan(device), title: 'Renamed elsewhere' };
     await act(() => device.stores.records.plan.getState().save(PLAN_ID, renamedPlan));
 
-    await pressControl('Save day');
+    await pressButton('Save day');
 
     expect(getSavedPlan(device).title).toBe('Renamed elsewhere');
     expect(getEndKms(getSavedPlan(device))).toEqual([15, 30.5, 45]);
@@ -148,7 +144,7 @@ describe('nearby POIs', () => {
   it('filters by type', async () => {
     await renderEditor(1);
 
-    await pressControl('Water', 'radio');
+    await pressByRole('radio', 'Water');
 
     expect(screen.getByText('Cold Spring')).toBeOnTheScreen();
     expect(screen.queryByText('Pine Flat')).toBeNull();
@@ -157,8 +153,8 @@ describe('nearby POIs', () => {
   it('ends the day at a picked POI', async () => {
     const device = await renderEditor(1);
 
-    await pressControl(/Pine Flat/, 'radio');
-    await pressControl('Save day');
+    await pressByRole('radio', /Pine Flat/);
+    await pressButton('Save day');
 
     expect(getSavedPlan(device).stages[1]).toMatchObject({ endKm: 26, overnightPoiId: camp.id });
   });
@@ -173,11 +169,11 @@ describe('nearby POIs', () => {
 describe('split and merge', () => {
   it('splits at the chosen distance and keeps the moved end', async () => {
     const device = await renderEditor(1);
-    await pressControl('Increase: End of the day');
+    await pressButton('Increase: End of the day');
 
-    await pressControl('Split');
+    await pressButton('Split');
     fireEvent.changeText(await screen.findByLabelText('Stop after'), '6');
-    await pressControl('Split day');
+    await pressButton('Split day');
 
     expect(getEndKms(getSavedPlan(device))).toEqual([15, 21, 30.5, 45]);
   });
@@ -188,8 +184,8 @@ describe('split and merge', () => {
   ])('merges $action', async ({ action, expectedKms }) => {
     const device = await renderEditor(1);
 
-    await pressControl('Merge');
-    await pressControl(action);
+    await pressButton('Merge');
+    await pressButton(action);
 
     expect(getEndKms(getSavedPlan(device))).toEqual(expectedKms);
     expect(screen).toHavePathname('/');
@@ -199,19 +195,19 @@ describe('split and merge', () => {
 describe('leaving the editor', () => {
   it('asks nothing once a change has been reverted', async () => {
     const { services } = await renderEditor(1);
-    await pressControl('Increase: End of the day');
-    await pressControl('Decrease: End of the day');
+    await pressButton('Increase: End of the day');
+    await pressButton('Decrease: End of the day');
 
-    await pressControl('Close');
+    await pressButton('Close');
 
     expect(services.dialogs.requests).toEqual([]);
   });
 
   it('discards the changes after a confirmation', async () => {
     const device = await renderEditor(1);
-    await pressControl('Increase: End of the day');
+    await pressButton('Increase: End of the day');
 
-    await pressControl('Close');
+    await pressButton('Close');
 
     expect(device.services.dialogs.requests).toMatchObject([{ title: 'Discard your changes?' }]);
     expect(getEndKms(getSavedPlan(device))).toEqual([15, 30, 45]);
@@ -221,7 +217,7 @@ describe('leaving the editor', () => {
   it('keeps the changes when the hiker cancels a system back', async () => {
     const { services } = await renderEditor(1);
     services.dialogs.response = false;
-    await pressControl('Increase: End of the day');
+    await pressButton('Increase: End of the day');
 
     await act(async () => router.back());
 

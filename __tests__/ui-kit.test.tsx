@@ -2,6 +2,7 @@ import { act, fireEventAsync, render, screen } from '@testing-library/react-nati
 import { type ComponentProps, type ReactElement, useState } from 'react';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
+import { advanceTime, enterText, pressButton } from '@/__tests__/support/screen-actions';
 import { AppProviders } from '@/components/shell/app-providers';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -25,11 +26,6 @@ async function renderControl(control: ReactElement) {
     </AppProviders>,
   );
   return services;
-}
-
-async function pressButton(name: string) {
-  await fireEventAsync.press(screen.getByRole('button', { name }));
-  await act(() => jest.advanceTimersByTimeAsync(50));
 }
 
 describe('Button', () => {
@@ -95,7 +91,7 @@ describe('a ModalSheet replaced by another while open', () => {
     await renderControl(<SheetSequence onClose={jest.fn()} />);
 
     await pressButton('Next');
-    await act(() => jest.advanceTimersByTimeAsync(500));
+    await advanceTime(500);
 
     expect(screen.queryByText('First', { includeHiddenElements: true })).toBeNull();
   });

@@ -1,5 +1,3 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
-
 import { createDevice } from '@/__tests__/support/device';
 import { buildPlanData, PLAN_ID, type PlanOptions } from '@/__tests__/support/plan-factories';
 import { renderApp } from '@/__tests__/support/render-app';
@@ -24,15 +22,4 @@ export async function renderPlanner({
   await planRecords.getState().save(PLAN_ID, buildPlanData({ route, ...planOptions }));
   await renderApp(`/plan/${PLAN_ID}`, device);
   return { ...device, getPlan: () => planRecords.getState().items[PLAN_ID] };
-}
-
-/** Presses a control and lets the resulting writes finish. */
-export async function pressByRole(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await act(() => jest.advanceTimersByTimeAsync(50));
-}
-
-export async function enterText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-  await act(() => jest.advanceTimersByTimeAsync(50));
 }

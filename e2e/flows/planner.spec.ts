@@ -1,6 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { createPlan, navigateTo, openApp } from '@/e2e/support/app';
+import { getCenter } from '@/e2e/support/gestures';
 
 const FIRST_DAY_TITLE = 'Marmot Bridge → Gentian Hut';
 const ACTIVATION_DELAY_MS = 300;
@@ -12,15 +13,9 @@ function getStageIds(page: Page) {
   });
 }
 
-async function getHandleCenter(page: Page, stageIndex: number) {
-  const box = await page.getByTestId(`stage-handle-${stageIndex}`).boundingBox();
-  if (!box) throw new Error(`The handle of stageIndex ${stageIndex} is not visible`);
-  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
-}
-
 async function dragFirstDayDown(page: Page) {
   await page.getByTestId('stage-handle-0').hover();
-  const target = await getHandleCenter(page, 1);
+  const target = await getCenter(page.getByTestId('stage-handle-1'));
   await page.mouse.down();
   await page.waitForTimeout(ACTIVATION_DELAY_MS);
   await page.mouse.move(target.x, target.y, { steps: 20 });
@@ -51,7 +46,10 @@ test('a dragged day returns when the hiker declines to move its booking', async 
   await page.getByRole('alertdialog').getByRole('button', { name: 'Cancel' }).click();
 
   await expect(async () => {
-    const [first, second] = [await getHandleCenter(page, 0), await getHandleCenter(page, 1)];
+    const [first, second] = [
+      await getCenter(page.getByTestId('stage-handle-0')),
+      await getCenter(page.getByTestId('stage-handle-1')),
+    ];
     expect(second.y - first.y).toBeGreaterThan(100);
   }).toPass();
 });
