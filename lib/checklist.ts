@@ -9,7 +9,7 @@ export type ChecklistRefusal = 'empty' | 'tooLong' | 'full';
 export function getPlanChecklist(items: readonly ChecklistItem[], planId: string): ChecklistItem[] {
   return items
     .filter((item) => item.planId === planId)
-    .sort((a, b) => a.order - b.order || (a.id < b.id ? -1 : 1));
+    .sort((first, second) => first.order - second.order || (first.id < second.id ? -1 : 1));
 }
 
 export function getAddRefusal(text: string, itemCount: number): ChecklistRefusal | null {

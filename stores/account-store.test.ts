@@ -97,7 +97,7 @@ describe('the session', () => {
   it('outlasts its first 90-day token when used every 60 days', async () => {
     const device = await createSignedInDevice();
 
-    for (let count = 0; count < 3; count += 1) {
+    for (let count = 0; count < 3; count++) {
       vi.setSystemTime(Date.now() + 60 * DAY_MS);
       await syncDevices(device);
     }

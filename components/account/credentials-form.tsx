@@ -22,7 +22,7 @@ export type SignInMode = 'signIn' | 'createAccount';
 interface CredentialsFormProps {
   mode: SignInMode;
   defaultValues: LoginRequest;
-  onChangeMode(mode: SignInMode, values: LoginRequest): void;
+  onChangeMode: (mode: SignInMode, values: LoginRequest) => void;
 }
 
 /** Warns that signing in to a different account hides the data on screen. */

@@ -16,7 +16,7 @@ import { useAccountForm } from './use-account-form';
 
 interface RequestCodeStepProps {
   email: string;
-  onCodeSent(email: string): void;
+  onCodeSent: (email: string) => void;
 }
 
 function RequestCodeStep({ email, onCodeSent }: RequestCodeStepProps): ReactElement {
@@ -51,8 +51,8 @@ function RequestCodeStep({ email, onCodeSent }: RequestCodeStepProps): ReactElem
 
 interface NewPasswordStepProps {
   email: string;
-  onRequestNewCode(): void;
-  onComplete(): void;
+  onRequestNewCode: () => void;
+  onComplete: () => void;
 }
 
 function NewPasswordStep({

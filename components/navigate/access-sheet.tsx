@@ -12,7 +12,7 @@ import { spacing } from '@/constants/theme';
 
 interface AccessSheetProps {
   isOpen: boolean;
-  onClose(): void;
+  onClose: () => void;
 }
 
 /** Explains why tracking cannot start. */

@@ -20,7 +20,7 @@ import { useToday } from '@/stores/use-today';
 interface DayOverviewProps extends GuidedPlan {
   isStarted: boolean;
   onChangeDay?: () => void;
-  onScrub(km: number | null): void;
+  onScrub: (km: number | null) => void;
 }
 
 interface IconLabelProps {

@@ -21,12 +21,12 @@ const DAY_ROW_HEIGHT = 58;
 interface SelectionProps {
   /** Null for recording without a plan. */
   selectedDay: PlanDay | null;
-  onSelect(day: PlanDay | null): void;
+  onSelect: (day: PlanDay | null) => void;
 }
 
 interface DayPickerSheetProps extends SelectionProps {
   isOpen: boolean;
-  onClose(): void;
+  onClose: () => void;
 }
 
 function DayList({ plan, selectedDay, onSelect }: SelectionProps & { plan: Plan }): ReactElement {

@@ -34,8 +34,8 @@ interface NavigationMapProps {
   actions: RecordingActions;
   /** Set when the plan's route failed to load. */
   onRetryRoute?: () => void;
-  onChangeDay(): void;
-  onAccessMissing(): void;
+  onChangeDay: () => void;
+  onAccessMissing: () => void;
 }
 
 /** The hiker's choice lasts until a recording starts or stops. */

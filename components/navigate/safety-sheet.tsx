@@ -7,8 +7,8 @@ import { ModalSheet } from '@/components/ui/modal-sheet';
 
 interface SafetySheetProps {
   isOpen: boolean;
-  onAccept(): void;
-  onClose(): void;
+  onAccept: () => void;
+  onClose: () => void;
 }
 
 export function SafetySheet({ isOpen, onAccept, onClose }: SafetySheetProps): ReactElement {

@@ -23,7 +23,7 @@ const PLAN_END_TOLERANCE_KM = 0.5;
 interface SummarySheetProps {
   /** The sheet is open while this names an activity. */
   activityId: string | null;
-  onClose(): void;
+  onClose: () => void;
 }
 
 function SummaryCard({ activity }: { activity: Activity }): ReactElement {

@@ -16,9 +16,9 @@ export interface RecordingActions {
 
 interface Options {
   planDay: PlanDay | null;
-  onSafetyNoticeRequired(): void;
-  onAccessMissing(): void;
-  onSaved(activityId: string): void;
+  onSafetyNoticeRequired: () => void;
+  onAccessMissing: () => void;
+  onSaved: (activityId: string) => void;
 }
 
 export function useRecordingActions({

@@ -12,7 +12,7 @@ import type { Product } from '@/services/billing';
 interface ProductPickerProps {
   products: Product[];
   selectedProduct: Product;
-  onSelect(product: Product): void;
+  onSelect: (product: Product) => void;
 }
 
 function getSavingPercent(product: Product, products: Product[]): number {

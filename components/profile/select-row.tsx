@@ -7,7 +7,7 @@ interface SelectRowProps<Value> extends Pick<ListRowProps, 'title' | 'icon' | 't
   hint?: string;
   options: { value: Value; label: string; subtitle?: string }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange: (value: Value) => void;
 }
 
 /** A list row that shows a setting and opens a sheet of its options. */

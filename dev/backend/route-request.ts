@@ -46,7 +46,7 @@ function getRoutePage(state: BackendState, updatedSince: string | null): RoutePa
   const sinceMs = updatedSince === null ? -Infinity : Date.parse(updatedSince);
   const changedRoutes = [...state.routeDetails.values()]
     .filter(({ updatedAt }) => Date.parse(updatedAt) > sinceMs)
-    .sort((a, b) => Date.parse(a.updatedAt) - Date.parse(b.updatedAt));
+    .sort((first, second) => Date.parse(first.updatedAt) - Date.parse(second.updatedAt));
   // A page never ends between two routes of the same time, or the cursor would skip the second.
   const nextUpdatedSince = changedRoutes.slice(0, state.pageSize).at(-1)?.updatedAt ?? updatedSince;
   const routes = changedRoutes

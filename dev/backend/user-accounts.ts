@@ -90,7 +90,7 @@ export function createUserAccounts(): UserAccounts {
 
     requestResetCode(body) {
       const user = users.get(parseBody(zResetCodeRequest, normalizeEmail(body)).email);
-      lastResetCode += 1;
+      lastResetCode++;
       if (user) user.resetCode = String(lastResetCode);
     },
 

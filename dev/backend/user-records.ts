@@ -30,9 +30,12 @@ function toRestoredParent({ type, id }: SyncRecord): RestoredParent | null {
 }
 
 /** Parents come first, and the latest of several versions of one record. */
-function compareForWriting(a: SyncRecord, b: SyncRecord): number {
-  const parentOrder = Number(toRestoredParent(b) !== null) - Number(toRestoredParent(a) !== null);
-  return parentOrder || Number(isLaterVersion(b, a)) - Number(isLaterVersion(a, b));
+function compareForWriting(first: SyncRecord, second: SyncRecord): number {
+  const parentOrder =
+    Number(toRestoredParent(second) !== null) - Number(toRestoredParent(first) !== null);
+  return (
+    parentOrder || Number(isLaterVersion(second, first)) - Number(isLaterVersion(first, second))
+  );
 }
 
 export function createUserRecords(userId: string): UserRecords {
@@ -55,7 +58,7 @@ export function createUserRecords(userId: string): UserRecords {
   function storeRecord(record: SyncRecord): void {
     const key = getRowKey(record);
     const parent = toRestoredParent(record);
-    revision += 1;
+    revision++;
     if (parent && !record.deleted && rows.get(key)?.record.deleted) {
       restorations.set(key, { parent, revision });
     }
@@ -94,7 +97,7 @@ export function createUserRecords(userId: string): UserRecords {
         if ('status' in outcome) results[index] = outcome;
         else validRecords.push({ record: outcome, index });
       });
-      validRecords.sort((a, b) => compareForWriting(a.record, b.record));
+      validRecords.sort((first, second) => compareForWriting(first.record, second.record));
       for (const { record, index } of validRecords) results[index] = writeRecord(record);
 
       const hasRestored = [...restorations.values()].some((row) => row.revision > initialRevision);

@@ -6,7 +6,7 @@ import type { ConfirmOptions, Dialogs } from '@/services/dialogs';
 
 interface BrowserDialogProps extends Omit<ConfirmOptions, 'message'> {
   children: ReactNode;
-  onClose(isConfirmed: boolean): void;
+  onClose: (isConfirmed: boolean) => void;
 }
 
 const openDialog = createStore<{ props: BrowserDialogProps | null }>(() => ({ props: null }));

@@ -20,7 +20,7 @@ interface ControlButtonProps {
   label: string;
   /** Set for a toggle or for one of several options. */
   isSelected?: boolean;
-  onPress(): void;
+  onPress: () => void;
 }
 
 export function ControlButton({ label, isSelected, onPress }: ControlButtonProps): ReactElement {

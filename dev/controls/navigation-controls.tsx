@@ -33,7 +33,7 @@ interface NavigationControlsProps {
 interface OptionButtonsProps<Value> {
   options: Record<string, Value>;
   value: Value;
-  onSelect(value: Value): void;
+  onSelect: (value: Value) => void;
 }
 
 function OptionButtons<Value>({

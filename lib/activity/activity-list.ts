@@ -14,7 +14,9 @@ export function sumActivities(activities: readonly Activity[]): ActivityStats {
 
 /** Groups by the local month of `startedAt`. The latest month and activity come first. */
 export function groupActivitiesByMonth(activities: readonly Activity[]): Activity[][] {
-  const sortedActivities = [...activities].sort((a, b) => descending(a.startedAt, b.startedAt));
+  const sortedActivities = [...activities].sort((first, second) =>
+    descending(first.startedAt, second.startedAt),
+  );
   return groups(sortedActivities, ({ startedAt }) => toCalendarDate(startedAt).slice(0, 7)).map(
     ([, monthActivities]) => monthActivities,
   );

@@ -42,14 +42,16 @@ describe('getStageEndsFromDailyLimit', () => {
         fractions,
         (distanceKm, limitKm, poiFractions) => {
           const pois = poiFractions
-            .sort((a, b) => a - b)
+            .sort((first, second) => first - second)
             .map((fraction) => buildPoi({ routeKm: fraction * distanceKm }));
 
           const endKms = getStageEndsFromDailyLimit(distanceKm, limitKm, pois);
 
           expect(endKms.length).toBeLessThanOrEqual(400);
           expect(endKms.at(-1)).toBe(distanceKm);
-          expect(Math.min(...pairs([0, ...endKms], (a, b) => b - a))).toBeGreaterThan(0.999);
+          expect(
+            Math.min(...pairs([0, ...endKms], (first, second) => second - first)),
+          ).toBeGreaterThan(0.999);
         },
       ),
       { seed: 1 },

@@ -37,7 +37,7 @@ function findMonthRanges(months: readonly number[]): [number, number][] {
   if (monthSet.size === 12) return [[1, 12]];
   return [...monthSet]
     .filter((month) => !monthSet.has(month === 1 ? 12 : month - 1))
-    .sort((a, b) => a - b)
+    .sort((first, second) => first - second)
     .map((firstMonth) => {
       let lastMonth = firstMonth;
       while (monthSet.has((lastMonth % 12) + 1)) lastMonth = (lastMonth % 12) + 1;

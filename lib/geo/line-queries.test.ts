@@ -56,7 +56,7 @@ describe('getElevationChange', () => {
     const fractions = fc.array(fc.double({ min: 0, max: 1, noNaN: true }));
     const property = fc.property(altitudes, fractions, (altitudesM, boundaryFractions) => {
       const route = buildProfileLine(altitudesM);
-      const kms = [0, ...boundaryFractions.sort((a, b) => a - b), 1].map(
+      const kms = [0, ...boundaryFractions.sort((first, second) => first - second), 1].map(
         (fraction) => fraction * route.distanceKm,
       );
 

@@ -27,9 +27,9 @@ export function groupPlans(
 ): PlanGroups {
   const groups: PlanGroups = { active: [], upcoming: [], done: [] };
   const sortedPlans = [...plans].sort(
-    (a, b) =>
-      ascending(a.startDate ?? LAST_DATE, b.startDate ?? LAST_DATE) ||
-      descending(a.createdAt, b.createdAt),
+    (first, second) =>
+      ascending(first.startDate ?? LAST_DATE, second.startDate ?? LAST_DATE) ||
+      descending(first.createdAt, second.createdAt),
   );
   for (const plan of sortedPlans) {
     const status = getPlanStatus(plan, statuses[plan.id]);

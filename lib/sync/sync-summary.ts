@@ -34,7 +34,7 @@ export function summarizeSync(tables: RecordTables): SyncSummary {
       const { type, id } = record;
       summary.failedRecords.push({ type, id, name: getRecordName(record), reason: failureReason });
     } else if (status !== 'synced' || nextChunkIndex !== null) {
-      summary.pendingCount += 1;
+      summary.pendingCount++;
     }
   }
   return summary;

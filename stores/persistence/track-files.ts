@@ -115,7 +115,7 @@ export function createTrackFiles(fileStore: FileStore): TrackFiles {
     const chunkIndexes = names
       .filter((name) => name.endsWith(CHUNK_FILE_SUFFIX))
       .map((name) => Number.parseInt(name, 10))
-      .sort((a, b) => a - b);
+      .sort((first, second) => first - second);
     const chunks = await Promise.all(chunkIndexes.map((index) => readChunk(trackId, index)));
     return chunks.flat();
   }

@@ -41,7 +41,7 @@ async function buildTrackBatch(context: SyncContext, track: QueuedTrack): Promis
   const endIndex = Math.min(startIndex + CHUNKS_PER_REQUEST, chunkCount);
 
   const records: SyncRecord[] = [];
-  for (let chunkIndex = startIndex; chunkIndex < endIndex; chunkIndex += 1) {
+  for (let chunkIndex = startIndex; chunkIndex < endIndex; chunkIndex++) {
     const points = await context.readChunk(parent.id, chunkIndex);
     if (points.length > 0) records.push(buildChunkRecord(parent, chunkIndex, points));
   }

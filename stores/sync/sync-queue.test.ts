@@ -81,8 +81,7 @@ describe('the upload queue', () => {
 
   it('sends at most 500 records at a time, parents first', async () => {
     const { backend, phone } = await createDevicePair();
-    for (let index = 0; index < 600; index += 1)
-      await saveItem(phone, 'Item', buildId(100 + index));
+    for (let index = 0; index < 600; index++) await saveItem(phone, 'Item', buildId(100 + index));
     await savePlan(phone);
     const batches = recordBatches(backend);
 
@@ -97,7 +96,7 @@ describe('the upload queue', () => {
   it('sends about 256 KB at a time', async () => {
     const { backend, phone } = await createDevicePair();
     const stages = PLAN_DATA.stages.map((stage) => ({ ...stage, note: 'x'.repeat(1000) }));
-    for (let index = 0; index < 100; index += 1)
+    for (let index = 0; index < 100; index++)
       await savePlan(phone, { stages }, buildId(100 + index));
     const batches = recordBatches(backend);
 
