@@ -2,7 +2,7 @@ import { act, fireEventAsync, render, screen } from '@testing-library/react-nati
 import { type ComponentProps, type ReactElement, useState } from 'react';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
-import { advanceTime, enterText, pressButton } from '@/__tests__/support/screen-actions';
+import { advanceTime, pressButton } from '@/__tests__/support/screen-actions';
 import { AppProviders } from '@/components/shell/app-providers';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -116,7 +116,7 @@ describe('TextPromptSheet', () => {
     );
   }
 
-  async function enterText(text: string, onSubmit = jest.fn()) {
+  async function enterName(text: string, onSubmit = jest.fn()) {
     const { dialogs } = await renderControl(<RenamePrompt onSubmit={onSubmit} />);
     await pressButton('Open');
     await fireEventAsync.changeText(screen.getByLabelText('Name'), text);
@@ -124,7 +124,7 @@ describe('TextPromptSheet', () => {
   }
 
   it('submits trimmed text', async () => {
-    const { onSubmit } = await enterText('  New ');
+    const { onSubmit } = await enterName('  New ');
 
     await pressButton('Save');
 
@@ -132,7 +132,7 @@ describe('TextPromptSheet', () => {
   });
 
   it('rejects blank text', async () => {
-    const { onSubmit } = await enterText('  ');
+    const { onSubmit } = await enterName('  ');
 
     await pressButton('Save');
 
@@ -141,7 +141,7 @@ describe('TextPromptSheet', () => {
   });
 
   it('keeps the text when saving fails', async () => {
-    await enterText('New', jest.fn().mockResolvedValue(false));
+    await enterName('New', jest.fn().mockResolvedValue(false));
 
     await pressButton('Save');
 
@@ -149,7 +149,7 @@ describe('TextPromptSheet', () => {
   });
 
   it('keeps the text when the hiker declines to discard it', async () => {
-    const { dialogs } = await enterText('New');
+    const { dialogs } = await enterName('New');
     dialogs.response = false;
 
     await pressButton('Close');
@@ -158,7 +158,7 @@ describe('TextPromptSheet', () => {
   });
 
   it('starts from initialValue on each opening', async () => {
-    await enterText('New');
+    await enterName('New');
     await pressButton('Close');
 
     await pressButton('Open');
@@ -167,7 +167,7 @@ describe('TextPromptSheet', () => {
   });
 
   it('hides the screen behind it from screen readers', async () => {
-    await enterText('New');
+    await enterName('New');
 
     expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
   });
@@ -175,7 +175,7 @@ describe('TextPromptSheet', () => {
   if (Platform.OS === 'android') {
     it('closes on the back button', async () => {
       const addListener = jest.spyOn(BackHandler, 'addEventListener');
-      await enterText('Old');
+      await enterName('Old');
 
       await act(async () =>
         addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }),

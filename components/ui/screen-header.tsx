@@ -12,10 +12,9 @@ export interface ScreenHeaderProps {
   /** `large` for the root of a tab, `back` for a pushed screen, `close` for a modal one. */
   variant: 'large' | 'back' | 'close';
   actions?: ReactNode;
-  onBack?: () => void;
 }
 
-export function ScreenHeader({ title, variant, actions, onBack }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({ title, variant, actions }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
 
@@ -36,7 +35,7 @@ export function ScreenHeader({ title, variant, actions, onBack }: ScreenHeaderPr
         variant="surface"
         icon={variant === 'back' ? 'chevron-left' : 'close'}
         label={t(`common.${variant}`)}
-        onPress={onBack ?? goBack}
+        onPress={goBack}
       />
       {title ? (
         <AppText
