@@ -1,11 +1,10 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { ACTIVITY_ID, saveOneHourActivity } from '@/__tests__/support/activity-factories';
+import { createDevice } from '@/__tests__/support/device';
+import { renderApp, restartApp } from '@/__tests__/support/render-app';
+import { buildId } from '@/__tests__/support/route-factories';
 import { pressButton } from '@/__tests__/support/screen-actions';
-
-import { ACTIVITY_ID, saveOneHourActivity } from './support/activity-factories';
-import { createDevice } from './support/device';
-import { renderApp, restartApp } from './support/render-app';
-import { buildId } from './support/route-factories';
 
 async function renderWithActivity(url: string, overrides = {}) {
   const device = await createDevice();

@@ -1,11 +1,10 @@
 import { fireEventAsync, screen } from 'expo-router/testing-library';
 
+import { createDevice, type Device } from '@/__tests__/support/device';
+import { buildPlanData, PLAN_ID } from '@/__tests__/support/plan-factories';
+import { renderApp, restartApp } from '@/__tests__/support/render-app';
+import { buildRouteDetail } from '@/__tests__/support/route-factories';
 import { pressButton, pressByRole } from '@/__tests__/support/screen-actions';
-
-import { createDevice, type Device } from './support/device';
-import { buildPlanData, PLAN_ID } from './support/plan-factories';
-import { renderApp, restartApp } from './support/render-app';
-import { buildRouteDetail } from './support/route-factories';
 
 async function renderChecklist(texts: string[]) {
   const device = await createDevice({ routeDetails: [buildRouteDetail()] });

@@ -1,11 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { createDevice } from '@/__tests__/support/device';
+import { buildCatalog, buildPreferences } from '@/__tests__/support/discover-factories';
+import { renderApp, restartApp } from '@/__tests__/support/render-app';
 import { pressButton, pressByRole } from '@/__tests__/support/screen-actions';
 import { getPreferences } from '@/stores/get-preferences';
-
-import { createDevice } from './support/device';
-import { buildCatalog, buildPreferences } from './support/discover-factories';
-import { renderApp, restartApp } from './support/render-app';
 
 const routeDetails = buildCatalog();
 const ROUTE_NAME_PATTERN = new RegExp(`^(${routeDetails.map(({ name }) => name).join('|')})$`);

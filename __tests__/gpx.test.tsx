@@ -1,12 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { createDevice, type Device } from '@/__tests__/support/device';
+import { buildGpxLine, buildGpxText, buildGpxWaypoint } from '@/__tests__/support/gpx-factories';
+import { renderApp } from '@/__tests__/support/render-app';
+import { buildId, buildRouteDetail, ROUTE_ID } from '@/__tests__/support/route-factories';
 import { pressButton, pressByRole } from '@/__tests__/support/screen-actions';
 import { parseGpx } from '@/lib/gpx/parse-gpx';
-
-import { createDevice, type Device } from './support/device';
-import { buildGpxLine, buildGpxText, buildGpxWaypoint } from './support/gpx-factories';
-import { renderApp } from './support/render-app';
-import { buildId, buildRouteDetail, ROUTE_ID } from './support/route-factories';
 
 const OUTLINE = buildRouteDetail({ lineToleranceM: 1000 });
 

@@ -1,12 +1,15 @@
 import { screen } from 'expo-router/testing-library';
 
+import { emitFixes, openNavigate, startNavigation } from '@/__tests__/support/navigate-screen';
+import { buildFix, buildFixes } from '@/__tests__/support/navigation-factories';
+import {
+  createPlanDevice,
+  getActivities,
+  getRecordingState,
+} from '@/__tests__/support/recording-device';
+import { restartApp } from '@/__tests__/support/render-app';
+import { buildPoi } from '@/__tests__/support/route-factories';
 import { advanceTime, pressButton, pressByRole } from '@/__tests__/support/screen-actions';
-
-import { emitFixes, openNavigate, startNavigation } from './support/navigate-screen';
-import { buildFix, buildFixes } from './support/navigation-factories';
-import { createPlanDevice, getActivities, getRecordingState } from './support/recording-device';
-import { restartApp } from './support/render-app';
-import { buildPoi } from './support/route-factories';
 
 describe('Navigate while recording', () => {
   it('shows what is left of the day and the next water', async () => {

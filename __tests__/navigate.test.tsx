@@ -1,19 +1,18 @@
 import { screen, within } from 'expo-router/testing-library';
 
-import { advanceTime, pressButton, pressByRole } from '@/__tests__/support/screen-actions';
-import { addDays, toCalendarDate } from '@/lib/calendar-date';
-
-import { createDevice } from './support/device';
-import { emitFixes, openNavigate, startNavigation } from './support/navigate-screen';
-import { buildFixes, buildOffsetFixes } from './support/navigation-factories';
-import { PLAN_ID } from './support/plan-factories';
+import { createDevice } from '@/__tests__/support/device';
+import { emitFixes, openNavigate, startNavigation } from '@/__tests__/support/navigate-screen';
+import { buildFixes, buildOffsetFixes } from '@/__tests__/support/navigation-factories';
+import { PLAN_ID } from '@/__tests__/support/plan-factories';
 import {
   createPlanDevice,
   getActivities,
   getNotifications,
   getRecordingState,
-} from './support/recording-device';
-import { renderApp } from './support/render-app';
+} from '@/__tests__/support/recording-device';
+import { renderApp } from '@/__tests__/support/render-app';
+import { advanceTime, pressButton, pressByRole } from '@/__tests__/support/screen-actions';
+import { addDays, toCalendarDate } from '@/lib/calendar-date';
 
 describe('acceptance 8: a track 150 m from the route for 3 fixes, on premium', () => {
   it('fires exactly one notification and shows the banner', async () => {

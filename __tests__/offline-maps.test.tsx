@@ -1,18 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, pressButton } from '@/__tests__/support/screen-actions';
-import { TEST_LOGIN } from '@/dev/test-login';
-
-import { createDevice, failRequest } from './support/device';
-import { buildFix } from './support/navigation-factories';
+import { createDevice, failRequest } from '@/__tests__/support/device';
+import { buildFix } from '@/__tests__/support/navigation-factories';
 import {
   createDownloadDevice,
   downloadMap,
   interceptTiles,
   listTilePaths,
-} from './support/offline-device';
-import { renderApp, restartApp } from './support/render-app';
-import { buildRouteDetail, ROUTE_ID } from './support/route-factories';
+} from '@/__tests__/support/offline-device';
+import { renderApp, restartApp } from '@/__tests__/support/render-app';
+import { buildRouteDetail, ROUTE_ID } from '@/__tests__/support/route-factories';
+import { advanceTime, pressButton } from '@/__tests__/support/screen-actions';
+import { TEST_LOGIN } from '@/dev/test-login';
 
 const ROUTE_URL = `/route/${ROUTE_ID}`;
 const routeDetails = [buildRouteDetail({ stageEndKms: [4] })];

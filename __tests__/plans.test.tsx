@@ -1,12 +1,11 @@
 import { screen } from 'expo-router/testing-library';
 
+import { createDevice } from '@/__tests__/support/device';
+import { buildPlanData, PLAN_ID } from '@/__tests__/support/plan-factories';
+import { renderApp } from '@/__tests__/support/render-app';
+import { buildRouteDetail } from '@/__tests__/support/route-factories';
 import { pressButton } from '@/__tests__/support/screen-actions';
 import { addDays, toCalendarDate } from '@/lib/calendar-date';
-
-import { createDevice } from './support/device';
-import { buildPlanData, PLAN_ID } from './support/plan-factories';
-import { renderApp } from './support/render-app';
-import { buildRouteDetail } from './support/route-factories';
 
 async function createDeviceWithPlan(startDayOffset: number) {
   const device = await createDevice({ routeDetails: [buildRouteDetail()] });

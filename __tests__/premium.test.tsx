@@ -1,9 +1,8 @@
 import { screen, waitFor } from 'expo-router/testing-library';
 
+import { createDevice } from '@/__tests__/support/device';
+import { renderApp } from '@/__tests__/support/render-app';
 import { pressButton, pressByRole } from '@/__tests__/support/screen-actions';
-
-import { createDevice } from './support/device';
-import { renderApp } from './support/render-app';
 
 describe('paywall', () => {
   it('states the price and renewal terms of the selected product', async () => {

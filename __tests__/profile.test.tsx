@@ -1,10 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 
+import { saveOneHourActivity } from '@/__tests__/support/activity-factories';
+import { createDevice } from '@/__tests__/support/device';
+import { renderApp, restartApp } from '@/__tests__/support/render-app';
 import { pressButton, pressByRole } from '@/__tests__/support/screen-actions';
-
-import { saveOneHourActivity } from './support/activity-factories';
-import { createDevice } from './support/device';
-import { renderApp, restartApp } from './support/render-app';
 
 async function selectOption(setting: RegExp, option: RegExp) {
   await pressButton(setting);

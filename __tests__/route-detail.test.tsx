@@ -1,19 +1,18 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, pressButton, pressByRole } from '@/__tests__/support/screen-actions';
-import { MONTHS } from '@/lib/catalog/route-traits';
-
-import { CUSTOM_ROUTE_FIXTURE } from './support/custom-route-fixture';
-import { createDevice } from './support/device';
-import { buildPreferences } from './support/discover-factories';
-import { renderApp, restartApp } from './support/render-app';
+import { CUSTOM_ROUTE_FIXTURE } from '@/__tests__/support/custom-route-fixture';
+import { createDevice } from '@/__tests__/support/device';
+import { buildPreferences } from '@/__tests__/support/discover-factories';
+import { renderApp, restartApp } from '@/__tests__/support/render-app';
 import {
   buildId,
   buildPoi,
   buildRouteDetail,
   ROUTE_ID,
   type RouteOptions,
-} from './support/route-factories';
+} from '@/__tests__/support/route-factories';
+import { advanceTime, pressButton, pressByRole } from '@/__tests__/support/screen-actions';
+import { MONTHS } from '@/lib/catalog/route-traits';
 
 async function renderRoute(options: RouteOptions = {}, preferences = buildPreferences()) {
   const device = await createDevice({ routeDetails: [buildRouteDetail(options)] });

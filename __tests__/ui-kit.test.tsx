@@ -2,6 +2,7 @@ import { act, fireEventAsync, render, screen } from '@testing-library/react-nati
 import { type ComponentProps, type ReactElement, useState } from 'react';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
+import { createDevice } from '@/__tests__/support/device';
 import { advanceTime, pressButton } from '@/__tests__/support/screen-actions';
 import { AppProviders } from '@/components/shell/app-providers';
 import { Banner } from '@/components/ui/banner';
@@ -11,8 +12,6 @@ import { ModalSheetProvider } from '@/components/ui/modal-sheet-provider';
 import { Stepper } from '@/components/ui/stepper';
 import { TextField } from '@/components/ui/text-field';
 import { TextPromptSheet } from '@/components/ui/text-prompt-sheet';
-
-import { createDevice } from './support/device';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());

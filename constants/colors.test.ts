@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { DARK_THEME, LIGHT_THEME, TONES } from './colors';
+import { DARK_THEME, LIGHT_THEME, TONES } from '@/constants/colors';
 
 function getRelativeLuminance(hexColor: string) {
   const [red, green, blue] = [1, 3, 5]

@@ -1,23 +1,19 @@
-import type { RouteDetail } from '@/lib/api/generated/types.gen';
-import type { BundledCatalog } from '@/services/bundled-catalog';
-import type { DeviceServices } from '@/services/device-services';
-
-import { createInMemoryBackend, type InMemoryBackend } from './backend/in-memory-backend';
+import { createInMemoryBackend, type InMemoryBackend } from '@/dev/backend/in-memory-backend';
 import {
   createFakeDisk,
   createFakeFileStore,
   createFakeKeyValueStore,
   createFakeTokenStore,
   type FakeDisk,
-} from './fake-disk';
-import { createFakeLocation, type FakeLocation } from './fake-location';
+} from '@/dev/fake-disk';
+import { createFakeLocation, type FakeLocation } from '@/dev/fake-location';
 import {
   createFakeAppStateMonitor,
   createFakeNetworkMonitor,
   type FakeAppStateMonitor,
   type FakeNetworkMonitor,
-} from './fake-monitors';
-import { createFakeNotifier, type FakeNotifier } from './fake-notifier';
+} from '@/dev/fake-monitors';
+import { createFakeNotifier, type FakeNotifier } from '@/dev/fake-notifier';
 import {
   createFakeDialogs,
   createFakeFilePicker,
@@ -27,9 +23,12 @@ import {
   type FakeFilePicker,
   type FakeLinks,
   type FakeSharing,
-} from './fake-system-ui';
-import { createFakeWakeLock, type FakeWakeLock } from './fake-wake-lock';
-import { createFakeBilling, type FakeBilling } from './fakeBilling';
+} from '@/dev/fake-system-ui';
+import { createFakeWakeLock, type FakeWakeLock } from '@/dev/fake-wake-lock';
+import { createFakeBilling, type FakeBilling } from '@/dev/fakeBilling';
+import type { RouteDetail } from '@/lib/api/generated/types.gen';
+import type { BundledCatalog } from '@/services/bundled-catalog';
+import type { DeviceServices } from '@/services/device-services';
 
 export interface FakeServices extends DeviceServices {
   appState: FakeAppStateMonitor;

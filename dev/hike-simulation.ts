@@ -1,5 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { FakeLocation } from '@/dev/fake-location';
+import {
+  createSimulatedHiker,
+  findPointOffLine,
+  FIX_INTERVAL_SEC,
+  type SimulatedHiker,
+} from '@/dev/simulated-hiker';
 import { getPointAtKm } from '@/lib/geo/line-queries';
 import type { RouteLine } from '@/lib/geo/route-line';
 import type { LocationFix } from '@/lib/navigation/location-fix';
@@ -8,14 +15,6 @@ import type { ItineraryDay } from '@/lib/plan/itinerary';
 import type { Stores } from '@/stores/create-stores';
 import type { Recording } from '@/stores/recording/recording';
 import { createTargetLoader } from '@/stores/recording/target-loader';
-
-import type { FakeLocation } from './fake-location';
-import {
-  createSimulatedHiker,
-  findPointOffLine,
-  FIX_INTERVAL_SEC,
-  type SimulatedHiker,
-} from './simulated-hiker';
 
 const TICK_INTERVAL_SEC = 1;
 const WEAK_ACCURACY_M = 85;

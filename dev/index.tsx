@@ -4,6 +4,6 @@ import { Platform } from 'react-native';
 
 // Required lazily: the native modules throw on import in a browser.
 const { startApp }: { startApp(): void } =
-  Platform.OS === 'web' ? require('./browser/start-app') : require('./phone/start-app');
+  Platform.OS === 'web' ? require('@/dev/browser/start-app') : require('@/dev/phone/start-app');
 
 startApp();

@@ -1,7 +1,7 @@
 import { afterEach, expect, it, vi } from 'vitest';
 
-import { addDays, countDaysBetween, toCalendarDate } from './calendar-date';
-import { createDateFormatter } from './format/date-formatter';
+import { addDays, countDaysBetween, toCalendarDate } from '@/lib/calendar-date';
+import { createDateFormatter } from '@/lib/format/date-formatter';
 
 afterEach(() => vi.unstubAllEnvs());
 

@@ -1,20 +1,20 @@
-import type { AppStateMonitor } from './app-state-monitor';
-import type { AppearanceOverride } from './appearance';
-import type { BackendConnection } from './backend';
-import type { Billing } from './billing';
-import type { BundledCatalog } from './bundled-catalog';
-import type { Dialogs } from './dialogs';
-import type { FilePicker } from './file-picker';
-import type { FileStore } from './file-store';
-import type { Haptics } from './haptics';
-import type { KeyValueStore } from './key-value-store';
-import type { Links } from './links';
-import type { LocationService } from './location';
-import type { NetworkMonitor } from './network-monitor';
-import type { Notifier } from './notifier';
-import type { Sharing } from './sharing';
-import type { TokenStore } from './token-store';
-import type { WakeLock } from './wake-lock';
+import type { AppStateMonitor } from '@/services/app-state-monitor';
+import type { AppearanceOverride } from '@/services/appearance';
+import type { BackendConnection } from '@/services/backend';
+import type { Billing } from '@/services/billing';
+import type { BundledCatalog } from '@/services/bundled-catalog';
+import type { Dialogs } from '@/services/dialogs';
+import type { FilePicker } from '@/services/file-picker';
+import type { FileStore } from '@/services/file-store';
+import type { Haptics } from '@/services/haptics';
+import type { KeyValueStore } from '@/services/key-value-store';
+import type { Links } from '@/services/links';
+import type { LocationService } from '@/services/location';
+import type { NetworkMonitor } from '@/services/network-monitor';
+import type { Notifier } from '@/services/notifier';
+import type { Sharing } from '@/services/sharing';
+import type { TokenStore } from '@/services/token-store';
+import type { WakeLock } from '@/services/wake-lock';
 
 /** Everything that differs between a phone, the browser preview and a test. */
 export interface DeviceServices {

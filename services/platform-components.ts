@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 
-import type { DatePickerProps } from './date-picker';
-import type { PlatformMapProps } from './platform-map';
+import type { DatePickerProps } from '@/services/date-picker';
+import type { PlatformMapProps } from '@/services/platform-map';
 
 export interface PlatformComponents {
   /** Null where expo-maps cannot run. */

@@ -13,8 +13,7 @@ import {
 } from '@/__tests__/support/sync-devices';
 import { FIRST_LOGIN, SECOND_LOGIN } from '@/__tests__/support/sync-factories';
 import { createFakeServices } from '@/dev/fake-services';
-
-import { createStores } from './create-stores';
+import { createStores } from '@/stores/create-stores';
 
 const DAY_MS = 86_400_000;
 

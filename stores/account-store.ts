@@ -11,12 +11,11 @@ import type {
 } from '@/lib/api/generated/types.gen';
 import { i18n } from '@/lib/i18n/i18n';
 import type { DeviceServices } from '@/services/device-services';
-
-import { createCredentialCache } from './account/credential-cache';
-import type { NetworkStore } from './network-store';
-import type { VersionedStorage } from './persistence/versioned-storage';
-import type { LocalDataChoice } from './records/record-ownership';
-import type { RecordStores } from './records/record-stores';
+import { createCredentialCache } from '@/stores/account/credential-cache';
+import type { NetworkStore } from '@/stores/network-store';
+import type { VersionedStorage } from '@/stores/persistence/versioned-storage';
+import type { LocalDataChoice } from '@/stores/records/record-ownership';
+import type { RecordStores } from '@/stores/records/record-stores';
 
 const STORAGE_KEY = 'account';
 const DAY_MS = 86_400_000;

@@ -4,10 +4,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { hasErrorCode } from '@/lib/api/api-errors';
 import type { Route, RouteDetail } from '@/lib/api/generated/types.gen';
 import type { DeviceServices } from '@/services/device-services';
-
-import type { AccountStore } from './account-store';
-import { createCatalogFiles, type DownloadedRoutes } from './catalog/catalog-files';
-import type { VersionedStorage } from './persistence/versioned-storage';
+import type { AccountStore } from '@/stores/account-store';
+import { createCatalogFiles, type DownloadedRoutes } from '@/stores/catalog/catalog-files';
+import type { VersionedStorage } from '@/stores/persistence/versioned-storage';
 
 const DETAIL_VERSIONS_KEY = 'catalogDetailVersions';
 const detailVersionsSchema = z.record(z.string(), z.string());

@@ -3,8 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getAddRefusal, getPlanChecklist, type ChecklistRefusal } from '@/lib/checklist';
 import type { ChecklistItem } from '@/lib/records/record-types';
 import type { DeviceServices } from '@/services/device-services';
-
-import type { RecordStores } from './records/record-stores';
+import type { RecordStores } from '@/stores/records/record-stores';
 
 interface ChecklistState {
   /** Returns null if the item was added. */

@@ -1,22 +1,24 @@
 import { i18n, selectLanguage } from '@/lib/i18n/i18n';
 import type { DeviceServices } from '@/services/device-services';
-
-import { createAccountStore, type AccountStore } from './account-store';
-import { createCatalogStore, type CatalogStore } from './catalog-store';
-import { createChecklistStore, type ChecklistStore } from './checklist-store';
-import { createCustomRoutesStore, type CustomRoutesStore } from './custom-routes-store';
-import { createDiscoverStore, type DiscoverStore } from './discover-store';
-import { createEntitlementStore, type EntitlementStore } from './entitlement-store';
-import { createNetworkStore, type NetworkStore } from './network-store';
-import { createOfflineAreasStore, type OfflineAreasStore } from './offline-areas-store';
-import { createTrackFiles, type TrackFiles } from './persistence/track-files';
-import { createVersionedStorage, type VersionedStorage } from './persistence/versioned-storage';
-import { createPlansStore, type PlansStore } from './plans-store';
-import { createRecordingStore, type RecordingStore } from './recording-store';
-import { createRecordStores, type RecordStores } from './records/record-stores';
-import { createRoutesStore, type RoutesStore } from './routes-store';
-import { createSettingsStore, type SettingsStore } from './settings-store';
-import { createSyncStore, type SyncStore } from './sync-store';
+import { createAccountStore, type AccountStore } from '@/stores/account-store';
+import { createCatalogStore, type CatalogStore } from '@/stores/catalog-store';
+import { createChecklistStore, type ChecklistStore } from '@/stores/checklist-store';
+import { createCustomRoutesStore, type CustomRoutesStore } from '@/stores/custom-routes-store';
+import { createDiscoverStore, type DiscoverStore } from '@/stores/discover-store';
+import { createEntitlementStore, type EntitlementStore } from '@/stores/entitlement-store';
+import { createNetworkStore, type NetworkStore } from '@/stores/network-store';
+import { createOfflineAreasStore, type OfflineAreasStore } from '@/stores/offline-areas-store';
+import { createTrackFiles, type TrackFiles } from '@/stores/persistence/track-files';
+import {
+  createVersionedStorage,
+  type VersionedStorage,
+} from '@/stores/persistence/versioned-storage';
+import { createPlansStore, type PlansStore } from '@/stores/plans-store';
+import { createRecordingStore, type RecordingStore } from '@/stores/recording-store';
+import { createRecordStores, type RecordStores } from '@/stores/records/record-stores';
+import { createRoutesStore, type RoutesStore } from '@/stores/routes-store';
+import { createSettingsStore, type SettingsStore } from '@/stores/settings-store';
+import { createSyncStore, type SyncStore } from '@/stores/sync-store';
 
 export interface Stores {
   services: DeviceServices;

@@ -5,9 +5,8 @@ import { buildCustomRouteData, type CustomRouteDraft } from '@/lib/custom-route/
 import type { RouteLine } from '@/lib/geo/route-line';
 import type { DeviceServices } from '@/services/device-services';
 import type { PickedFile } from '@/services/file-picker';
-
-import type { TrackFiles } from './persistence/track-files';
-import type { RecordStores } from './records/record-stores';
+import type { TrackFiles } from '@/stores/persistence/track-files';
+import type { RecordStores } from '@/stores/records/record-stores';
 
 type CustomRouteChanges = Partial<Pick<CustomRouteData, 'name' | 'pois'>>;
 

@@ -3,8 +3,7 @@ import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { createDevice } from '@/__tests__/support/device';
 import { createFakeServices } from '@/dev/fake-services';
 import { unreachableBilling } from '@/services/native/billing';
-
-import { createStores } from './create-stores';
+import { createStores } from '@/stores/create-stores';
 
 const DAY_MS = 86_400_000;
 

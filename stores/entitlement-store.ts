@@ -7,8 +7,7 @@ import {
   type Entitlement,
 } from '@/lib/premium/entitlement';
 import type { DeviceServices } from '@/services/device-services';
-
-import type { VersionedStorage } from './persistence/versioned-storage';
+import type { VersionedStorage } from '@/stores/persistence/versioned-storage';
 
 const STORAGE_KEY = 'entitlement';
 /** A longer delay overflows setTimeout's 32-bit argument and fires at once. */

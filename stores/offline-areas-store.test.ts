@@ -13,8 +13,7 @@ import { HttpError } from '@/dev/backend/http-error';
 import type { RequestInterceptor } from '@/dev/backend/in-memory-backend';
 import { getMapStatus } from '@/lib/offline/map-status';
 import { findRouteAreas } from '@/lib/offline/offline-area';
-
-import { createStores } from './create-stores';
+import { createStores } from '@/stores/create-stores';
 
 const ROUTE_OPTIONS = { stageEndKms: [4] };
 const TILE_COUNT = 97;

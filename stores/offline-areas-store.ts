@@ -10,20 +10,19 @@ import {
   type OfflineArea,
 } from '@/lib/offline/offline-area';
 import type { DeviceServices } from '@/services/device-services';
-
-import type { AccountStore } from './account-store';
-import type { EntitlementStore } from './entitlement-store';
-import { createAreaStorage } from './offline-areas/area-storage';
-import { downloadArea } from './offline-areas/download-area';
-import { DownloadError, getDownloadFailure } from './offline-areas/download-error';
+import type { AccountStore } from '@/stores/account-store';
+import type { EntitlementStore } from '@/stores/entitlement-store';
+import { createAreaStorage } from '@/stores/offline-areas/area-storage';
+import { downloadArea } from '@/stores/offline-areas/download-area';
+import { DownloadError, getDownloadFailure } from '@/stores/offline-areas/download-error';
 import {
   planDownload,
   type DownloadDependencies,
   type DownloadPlan,
-} from './offline-areas/plan-download';
-import { readTileIndex, type TileIndex } from './offline-areas/tile-files';
-import type { VersionedStorage } from './persistence/versioned-storage';
-import type { RecordStores } from './records/record-stores';
+} from '@/stores/offline-areas/plan-download';
+import { readTileIndex, type TileIndex } from '@/stores/offline-areas/tile-files';
+import type { VersionedStorage } from '@/stores/persistence/versioned-storage';
+import type { RecordStores } from '@/stores/records/record-stores';
 
 const INTERRUPTED = { status: 'failed', failure: 'interrupted' } as const;
 

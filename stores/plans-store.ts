@@ -6,8 +6,7 @@ import { createPlanData } from '@/lib/plan/create-plan';
 import type { Suggestion } from '@/lib/plan/suggest-stops';
 import type { Plan } from '@/lib/records/record-types';
 import type { DeviceServices } from '@/services/device-services';
-
-import type { RecordStores } from './records/record-stores';
+import type { RecordStores } from '@/stores/records/record-stores';
 
 const MAX_UNDO_COUNT = 20;
 

@@ -5,17 +5,19 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DeviceServices } from '@/services/device-services';
 import type { LocationAccess } from '@/services/location';
 import type { NotificationAccess } from '@/services/notifier';
-
-import type { EntitlementStore } from './entitlement-store';
-import type { TrackFiles } from './persistence/track-files';
-import type { VersionedStorage } from './persistence/versioned-storage';
-import type { PlansStore } from './plans-store';
-import type { PlanDay, Recording } from './recording/recording';
-import { createRecordingOperations, type StopResult } from './recording/recording-operations';
-import { createRecordingStorage } from './recording/recording-storage';
-import { createTargetLoader } from './recording/target-loader';
-import type { RecordStores } from './records/record-stores';
-import type { RoutesStore } from './routes-store';
+import type { EntitlementStore } from '@/stores/entitlement-store';
+import type { TrackFiles } from '@/stores/persistence/track-files';
+import type { VersionedStorage } from '@/stores/persistence/versioned-storage';
+import type { PlansStore } from '@/stores/plans-store';
+import type { PlanDay, Recording } from '@/stores/recording/recording';
+import {
+  createRecordingOperations,
+  type StopResult,
+} from '@/stores/recording/recording-operations';
+import { createRecordingStorage } from '@/stores/recording/recording-storage';
+import { createTargetLoader } from '@/stores/recording/target-loader';
+import type { RecordStores } from '@/stores/records/record-stores';
+import type { RoutesStore } from '@/stores/routes-store';
 
 const PROGRESS_STORAGE_KEY = 'progressByPlanId';
 const progressSchema = z.record(z.string(), z.number());

@@ -5,10 +5,9 @@ import { buildCustomLoadedRoute } from '@/lib/custom-route/custom-route';
 import { applyExactTrack, findExactTrack } from '@/lib/custom-route/exact-track';
 import { createRouteLine, type RouteLine } from '@/lib/geo/route-line';
 import type { CustomRoute } from '@/lib/records/record-types';
-
-import type { CatalogStore } from './catalog-store';
-import type { TrackFiles } from './persistence/track-files';
-import type { RecordStores } from './records/record-stores';
+import type { CatalogStore } from '@/stores/catalog-store';
+import type { TrackFiles } from '@/stores/persistence/track-files';
+import type { RecordStores } from '@/stores/records/record-stores';
 
 /** Routes that no screen retains are evicted beyond this count, least recently used first. */
 const MAX_IDLE_ROUTE_COUNT = 6;

@@ -2,8 +2,7 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { DeviceServices } from '@/services/device-services';
-
-import type { VersionedStorage } from './persistence/versioned-storage';
+import type { VersionedStorage } from '@/stores/persistence/versioned-storage';
 
 const STORAGE_KEY = 'settings';
 

@@ -2,8 +2,7 @@ import { createContext, useContext } from 'react';
 
 import type { DeviceServices } from '@/services/device-services';
 import type { PlatformComponents } from '@/services/platform-components';
-
-import type { Stores } from './create-stores';
+import type { Stores } from '@/stores/create-stores';
 
 /** What an entry point hands to the app. */
 export interface AppDependencies {

@@ -3,14 +3,13 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { RecordKey } from '@/lib/records/record-relations';
 import type { UnresolvedConflict } from '@/lib/sync/sync-summary';
 import { queueFailedRecord } from '@/lib/sync/upload-queue';
-
-import { getCheckpointKey, readCheckpoint } from './records/sync-checkpoint';
+import { getCheckpointKey, readCheckpoint } from '@/stores/records/sync-checkpoint';
 import {
   startSyncSession,
   type SyncDependencies,
   type SyncProgress,
   type SyncSession,
-} from './sync/sync-session';
+} from '@/stores/sync/sync-session';
 
 interface SyncState extends SyncProgress {
   /** Starts syncing whenever an account is signed in. Does not wait for the network. */

@@ -1,7 +1,6 @@
 import { getPlanChecklist } from '@/lib/checklist';
 import type { ChecklistItem } from '@/lib/records/record-types';
-
-import { useRecords } from './use-records';
+import { useRecords } from '@/stores/use-records';
 
 export function useChecklist(planId: string): ChecklistItem[] {
   return getPlanChecklist(useRecords('checklistItem'), planId);

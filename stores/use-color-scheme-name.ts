@@ -2,8 +2,7 @@ import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { ColorSchemeName } from '@/services/appearance';
-
-import { useStores } from './stores-context';
+import { useStores } from '@/stores/stores-context';
 
 export function useColorSchemeName(): ColorSchemeName {
   const systemScheme = useColorScheme();

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { createFormatter, type Formatter } from '@/lib/format/formatter';
-
-import { usePreferences } from './use-preferences';
+import { usePreferences } from '@/stores/use-preferences';
 
 export function useFormatter(): Formatter {
   const { t } = useTranslation();

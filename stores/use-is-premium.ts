@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { useStores } from './stores-context';
+import { useStores } from '@/stores/stores-context';
 
 export function useIsPremium(): boolean {
   return useStore(useStores().entitlement, (state) => state.isPremium);

@@ -3,9 +3,8 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { getMapStatus, type MapStatus } from '@/lib/offline/map-status';
 import { findRouteAreas, getStoredPercent, type RouteAreas } from '@/lib/offline/offline-area';
-
-import { useStores } from './stores-context';
-import { useRoute } from './use-routes';
+import { useStores } from '@/stores/stores-context';
+import { useRoute } from '@/stores/use-routes';
 
 export interface OfflineMap extends RouteAreas {
   status: MapStatus;

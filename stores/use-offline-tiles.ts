@@ -3,10 +3,9 @@ import { useStore } from 'zustand';
 
 import type { TileSource } from '@/lib/map/visible-tiles';
 import { findRouteAreas } from '@/lib/offline/offline-area';
-
-import { getTilePath, hasTile } from './offline-areas/tile-files';
-import { useStores } from './stores-context';
-import { useIsOffline } from './use-is-offline';
+import { getTilePath, hasTile } from '@/stores/offline-areas/tile-files';
+import { useStores } from '@/stores/stores-context';
+import { useIsOffline } from '@/stores/use-is-offline';
 
 /** Returns the route's ready area or, when offline, what an unfinished download has stored. */
 export function useOfflineTiles(routeId: string | undefined): TileSource | null {

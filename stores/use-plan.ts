@@ -1,10 +1,9 @@
 import { createLoadedPlan, type LoadedPlan } from '@/lib/plan/loaded-plan';
 import { getPlanStatus, type PlanStatus } from '@/lib/plan/plan-status';
 import type { Plan } from '@/lib/records/record-types';
-
-import { usePreferences } from './use-preferences';
-import { useRecord } from './use-records';
-import { useLoadedRoute } from './use-routes';
+import { usePreferences } from '@/stores/use-preferences';
+import { useRecord } from '@/stores/use-records';
+import { useLoadedRoute } from '@/stores/use-routes';
 
 export type LoadedPlanState =
   | { status: 'loading' }

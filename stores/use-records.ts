@@ -2,9 +2,8 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { RecordItem, RecordType } from '@/lib/records/record-types';
-
-import type { RecordStoresByType } from './records/record-stores';
-import { useStores } from './stores-context';
+import type { RecordStoresByType } from '@/stores/records/record-stores';
+import { useStores } from '@/stores/stores-context';
 
 /** Returns the current owner's live records, in no particular order. */
 export function useRecords<T extends RecordType>(type: T): RecordItem<T>[] {

@@ -7,9 +7,8 @@ import type { LoadedRoute } from '@/lib/catalog/loaded-route';
 import { summarizeCustomRoute } from '@/lib/custom-route/custom-route';
 import { findExactTrack, summarizeExactTrack } from '@/lib/custom-route/exact-track';
 import type { CustomRoute } from '@/lib/records/record-types';
+import { useStores } from '@/stores/stores-context';
 import { useRecord } from '@/stores/use-records';
-
-import { useStores } from './stores-context';
 
 export type LoadedRouteState =
   | { status: 'loading' }

@@ -1,8 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
 import { toCalendarDate } from '@/lib/calendar-date';
-
-import { useServices } from './stores-context';
+import { useServices } from '@/stores/stores-context';
 
 const CHECK_INTERVAL_MS = 60_000;
 

@@ -1,7 +1,6 @@
+import type { Device } from '@/__tests__/support/device';
+import { buildId, getRoutePosition } from '@/__tests__/support/route-factories';
 import type { ActivityData, TrackPoint } from '@/lib/api/generated/types.gen';
-
-import type { Device } from './device';
-import { buildId, getRoutePosition } from './route-factories';
 
 export const ACTIVITY_ID = buildId(7);
 

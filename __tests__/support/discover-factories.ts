@@ -1,8 +1,7 @@
+import { buildId, buildRouteDetail, type RouteOptions } from '@/__tests__/support/route-factories';
 import type { PreferencesData, Route } from '@/lib/api/generated/types.gen';
 import { zRoute } from '@/lib/api/generated/zod.gen';
 import { DEFAULT_PREFERENCES } from '@/lib/preferences';
-
-import { buildId, buildRouteDetail, type RouteOptions } from './route-factories';
 
 const BASE_ROUTE = zRoute.parse(buildRouteDetail({ days: 6 }));
 

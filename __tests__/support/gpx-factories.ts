@@ -1,8 +1,7 @@
+import { getRoutePosition } from '@/__tests__/support/route-factories';
 import { createRouteLine } from '@/lib/geo/route-line';
 import type { GpxDocument, GpxLine, GpxWaypoint } from '@/lib/gpx/gpx-types';
 import { writeGpx } from '@/lib/gpx/write-gpx';
-
-import { getRoutePosition } from './route-factories';
 
 /** Kilometres north and east of the start of the factory route. */
 export type Vertex = [northKm: number, eastKm: number];

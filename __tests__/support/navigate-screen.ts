@@ -1,10 +1,9 @@
 import { act } from 'expo-router/testing-library';
 
+import { START_MS } from '@/__tests__/support/navigation-factories';
+import { createPlanDevice } from '@/__tests__/support/recording-device';
+import { renderApp } from '@/__tests__/support/render-app';
 import { pressButton } from '@/__tests__/support/screen-actions';
-
-import { START_MS } from './navigation-factories';
-import { createPlanDevice } from './recording-device';
-import { renderApp } from './render-app';
 
 export async function openNavigate(device) {
   await device.stores.settings.getState().update({ hasAcceptedNavigationNotice: true });

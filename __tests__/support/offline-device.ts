@@ -1,8 +1,7 @@
-import type { RouteDetail } from '@/lib/api/generated/types.gen';
-import { TEST_LOGIN } from '@/dev/test-login';
+import { createDevice, type Device } from '@/__tests__/support/device';
 import type { RequestInterceptor } from '@/dev/backend/in-memory-backend';
-
-import { createDevice, type Device } from './device';
+import { TEST_LOGIN } from '@/dev/test-login';
+import type { RouteDetail } from '@/lib/api/generated/types.gen';
 
 const TILE_PATH_PATTERN = /\/tiles\/\d/;
 

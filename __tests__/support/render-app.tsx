@@ -1,11 +1,10 @@
 import { getMockContext, renderRouter, screen } from 'expo-router/testing-library';
 import { TextInput } from 'react-native';
 
+import { createDevice, restartDevice, type Device } from '@/__tests__/support/device';
 import { advanceTime } from '@/__tests__/support/screen-actions';
 import { AppProviders } from '@/components/shell/app-providers';
 import type { DatePickerProps } from '@/services/date-picker';
-
-import { createDevice, restartDevice, type Device } from './device';
 
 // Loads every screen now, so that transforming them does not count against the first test's timeout.
 const routeContext = getMockContext('./app');

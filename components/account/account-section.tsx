@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { GuestCard } from '@/components/account/guest-card';
+import { SignedInSection } from '@/components/account/signed-in-section';
+import { SignedOutSection } from '@/components/account/signed-out-section';
 import { useStores } from '@/stores/stores-context';
-
-import { GuestCard } from './guest-card';
-import { SignedInSection } from './signed-in-section';
-import { SignedOutSection } from './signed-out-section';
 
 export function AccountSection(): ReactElement {
   const { account } = useStores();

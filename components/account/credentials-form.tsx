@@ -5,6 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { EmailField, FormErrorBanner, PasswordField } from '@/components/account/form-fields';
+import { createAccountSchema, signInSchema } from '@/components/account/form-schemas';
+import { useAccountForm } from '@/components/account/use-account-form';
 import { useOpenTerms } from '@/components/legal/use-open-terms';
 import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
@@ -12,10 +15,6 @@ import { Button } from '@/components/ui/button';
 import { spacing } from '@/constants/theme';
 import type { LoginRequest } from '@/lib/api/generated/types.gen';
 import { useStores } from '@/stores/stores-context';
-
-import { EmailField, FormErrorBanner, PasswordField } from './form-fields';
-import { createAccountSchema, signInSchema } from './form-schemas';
-import { useAccountForm } from './use-account-form';
 
 export type SignInMode = 'signIn' | 'createAccount';
 

@@ -2,6 +2,8 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { FormErrorBanner, PasswordField } from '@/components/account/form-fields';
+import { useAccountForm } from '@/components/account/use-account-form';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ListGroup } from '@/components/ui/list-group';
@@ -12,9 +14,6 @@ import { useToast } from '@/components/ui/use-toast';
 import { zDeleteAccountRequest } from '@/lib/api/generated/zod.gen';
 import type { LocalDataChoice } from '@/stores/records/record-ownership';
 import { useStores } from '@/stores/stores-context';
-
-import { FormErrorBanner, PasswordField } from './form-fields';
-import { useAccountForm } from './use-account-form';
 
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();

@@ -2,12 +2,11 @@ import { useState, type ReactElement } from 'react';
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { MIN_PASSWORD_LENGTH } from '@/components/account/form-schemas';
 import { Banner } from '@/components/ui/banner';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { IconButton } from '@/components/ui/icon-button';
 import type { TextFieldProps } from '@/components/ui/text-field';
-
-import { MIN_PASSWORD_LENGTH } from './form-schemas';
 
 interface FieldProps<Values extends FieldValues> extends Partial<
   Pick<TextFieldProps, 'label' | 'hint' | 'returnKeyType' | 'onSubmitEditing'>

@@ -2,17 +2,16 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AccountPage } from '@/components/account/account-page';
+import { EmailField, FormErrorBanner, PasswordField } from '@/components/account/form-fields';
+import { newPasswordSchema, resetCodeSchema } from '@/components/account/form-schemas';
+import { useAccountForm } from '@/components/account/use-account-form';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { useGoBack } from '@/components/ui/use-go-back';
 import { spacing } from '@/constants/theme';
 import { useStores } from '@/stores/stores-context';
-
-import { AccountPage } from './account-page';
-import { EmailField, FormErrorBanner, PasswordField } from './form-fields';
-import { newPasswordSchema, resetCodeSchema } from './form-schemas';
-import { useAccountForm } from './use-account-form';
 
 interface RequestCodeStepProps {
   email: string;

@@ -3,13 +3,12 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { AccountPage } from '@/components/account/account-page';
+import { CredentialsForm, type SignInMode } from '@/components/account/credentials-form';
+import { signInGate } from '@/components/account/use-sign-in-gate';
 import { useGoBack } from '@/components/ui/use-go-back';
 import { useToast } from '@/components/ui/use-toast';
 import { useStores } from '@/stores/stores-context';
-
-import { AccountPage } from './account-page';
-import { CredentialsForm, type SignInMode } from './credentials-form';
-import { signInGate } from './use-sign-in-gate';
 
 interface SignInScreenProps {
   initialMode: SignInMode;

@@ -3,6 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FailedRecordList } from '@/components/account/failed-record-list';
+import { SyncConflictBanner } from '@/components/account/sync-conflict-banner';
+import { SyncStatusRow } from '@/components/account/sync-status-row';
 import { AppText } from '@/components/ui/app-text';
 import { CoverArt } from '@/components/ui/cover-art';
 import { ListGroup } from '@/components/ui/list-group';
@@ -10,10 +13,6 @@ import { ListRow } from '@/components/ui/list-row';
 import { radii, spacing } from '@/constants/theme';
 import { useStores } from '@/stores/stores-context';
 import { useSyncSummary } from '@/stores/use-sync-summary';
-
-import { FailedRecordList } from './failed-record-list';
-import { SyncConflictBanner } from './sync-conflict-banner';
-import { SyncStatusRow } from './sync-status-row';
 
 export function SignedInSection({ email }: { email: string }): ReactElement {
   const { t } = useTranslation();

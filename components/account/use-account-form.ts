@@ -10,9 +10,8 @@ import {
 import { useTranslation } from 'react-i18next';
 import type { ZodType } from 'zod';
 
+import { describeIssue, describeRequestError } from '@/components/account/describe-errors';
 import { useServices } from '@/stores/stores-context';
-
-import { describeIssue, describeRequestError } from './describe-errors';
 
 interface AccountFormOptions<Values extends FieldValues> {
   schema: ZodType<Values, Values>;

@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ActivityRow } from '@/components/activities/activity-row';
+import { ActivityStatRow } from '@/components/activities/activity-stat-row';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -14,9 +16,6 @@ import { groupActivitiesByMonth, sumActivities } from '@/lib/activity/activity-l
 import type { Activity } from '@/lib/records/record-types';
 import { useFormatter } from '@/stores/use-formatter';
 import { useRecords } from '@/stores/use-records';
-
-import { ActivityRow } from './activity-row';
-import { ActivityStatRow } from './activity-stat-row';
 
 type ListItem =
   { type: 'month'; activities: Activity[] } | { type: 'activity'; activity: Activity };

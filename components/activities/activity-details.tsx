@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ActivityActions } from '@/components/activities/activity-actions';
+import { ActivityStatRow } from '@/components/activities/activity-stat-row';
 import { ActivityChart } from '@/components/charts/activity-chart';
 import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
@@ -10,9 +12,6 @@ import type { TrackPoint } from '@/lib/api/generated/types.gen';
 import type { LatLon } from '@/lib/geo/geo-point';
 import type { Activity } from '@/lib/records/record-types';
 import { useFormatter } from '@/stores/use-formatter';
-
-import { ActivityActions } from './activity-actions';
-import { ActivityStatRow } from './activity-stat-row';
 
 interface ActivityDetailsProps {
   activity: Activity;

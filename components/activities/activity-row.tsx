@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { TrackThumbnail } from '@/components/activities/track-thumbnail';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
@@ -9,8 +10,6 @@ import { spacing } from '@/constants/theme';
 import { joinDetails } from '@/lib/format/join-details';
 import type { Activity } from '@/lib/records/record-types';
 import { useFormatter } from '@/stores/use-formatter';
-
-import { TrackThumbnail } from './track-thumbnail';
 
 export function ActivityRow({ activity }: { activity: Activity }): ReactElement {
   const format = useFormatter();

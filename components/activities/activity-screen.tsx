@@ -1,6 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActivityActions } from '@/components/activities/activity-actions';
+import { ActivityDetails } from '@/components/activities/activity-details';
 import { MapSheetScreen } from '@/components/map/map-sheet-screen';
 import { MapSheetSkeleton } from '@/components/map/map-sheet-skeleton';
 import {
@@ -16,9 +18,6 @@ import { getBbox, type LatLon } from '@/lib/geo/geo-point';
 import type { Activity } from '@/lib/records/record-types';
 import { useActivityTrack } from '@/stores/use-activity-track';
 import { useRecord } from '@/stores/use-records';
-
-import { ActivityActions } from './activity-actions';
-import { ActivityDetails } from './activity-details';
 
 const SHEET_HEIGHT_FRACTION = 0.62;
 

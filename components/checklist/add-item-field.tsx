@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { describeRefusal } from '@/components/checklist/describe-refusal';
 import { IconButton } from '@/components/ui/icon-button';
 import { TextField } from '@/components/ui/text-field';
 import type { ChecklistRefusal } from '@/lib/checklist';
 import { useStores } from '@/stores/stores-context';
-
-import { describeRefusal } from './describe-refusal';
 
 export function AddItemField({ planId }: { planId: string }): ReactElement {
   const { t } = useTranslation();

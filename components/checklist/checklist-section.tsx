@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AddItemField } from '@/components/checklist/add-item-field';
+import { ChecklistItems } from '@/components/checklist/checklist-items';
+import { PackingLists } from '@/components/checklist/packing-lists';
 import { AppText } from '@/components/ui/app-text';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { spacing } from '@/constants/theme';
 import { useChecklist } from '@/stores/use-checklist';
-
-import { AddItemField } from './add-item-field';
-import { ChecklistItems } from './checklist-items';
-import { PackingLists } from './packing-lists';
 
 export function ChecklistSection({ planId }: { planId: string }): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { describeRefusal } from '@/components/checklist/describe-refusal';
 import { Icon } from '@/components/ui/icon';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
@@ -9,8 +10,6 @@ import { useToast } from '@/components/ui/use-toast';
 import { findMissingTexts } from '@/lib/checklist';
 import type { ChecklistItem } from '@/lib/records/record-types';
 import { useStores } from '@/stores/stores-context';
-
-import { describeRefusal } from './describe-refusal';
 
 const PACKING_LISTS = [
   { key: 'huts', style: POI_STYLES.hut },

@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { SafetyNotice } from '@/components/legal/safety-notice';
 import { CoverArt } from '@/components/ui/cover-art';
 import { Screen } from '@/components/ui/screen';
 import { radii } from '@/constants/theme';
-
-import { SafetyNotice } from './safety-notice';
 
 export function SafetyScreen(): ReactElement {
   const { t } = useTranslation();

@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { PlanStatusPill } from '@/components/planner/plan-status-pill';
 import { usePlanLabels } from '@/components/planner/use-plan-labels';
+import { PlanCover } from '@/components/plans/plan-cover';
+import { usePlanSummary } from '@/components/plans/use-plan-summary';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Pill } from '@/components/ui/pill';
@@ -16,9 +18,6 @@ import { getStageIndexOnDate, getTotalDayCount, isRestDay } from '@/lib/plan/pla
 import type { Plan } from '@/lib/records/record-types';
 import { useFormatter } from '@/stores/use-formatter';
 import { useLoadedPlan } from '@/stores/use-plan';
-
-import { PlanCover } from './plan-cover';
-import { usePlanSummary } from './use-plan-summary';
 
 /** Null if `today` is outside the plan, or until its route has loaded. */
 function useTodayDescription(plan: Plan, today: string): string | null {

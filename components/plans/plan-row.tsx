@@ -4,6 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PlanStatusPill } from '@/components/planner/plan-status-pill';
+import { PlanCover } from '@/components/plans/plan-cover';
+import { useDeletePlan } from '@/components/plans/use-delete-plan';
+import { usePlanSummary } from '@/components/plans/use-plan-summary';
 import { ListRow } from '@/components/ui/list-row';
 import { Pill } from '@/components/ui/pill';
 import { getAccessibilityActionProps, SwipeRow, type SwipeAction } from '@/components/ui/swipe-row';
@@ -11,10 +14,6 @@ import { radii, spacing } from '@/constants/theme';
 import { getCountdown } from '@/lib/plan/plan-list';
 import type { Plan } from '@/lib/records/record-types';
 import { usePlanStatus } from '@/stores/use-plan';
-
-import { PlanCover } from './plan-cover';
-import { useDeletePlan } from './use-delete-plan';
-import { usePlanSummary } from './use-plan-summary';
 
 export function PlanRow({ plan, today }: { plan: Plan; today: string }): ReactElement {
   const { t } = useTranslation();

@@ -6,6 +6,8 @@ import { useStore } from 'zustand';
 import { SyncConflictBanner } from '@/components/account/sync-conflict-banner';
 import { CustomRoutesSection } from '@/components/gpx/custom-routes-section';
 import { useImportGpx } from '@/components/gpx/use-import-gpx';
+import { ActivePlanCard } from '@/components/plans/active-plan-card';
+import { PlanRow } from '@/components/plans/plan-row';
 import type { Action } from '@/components/ui/action';
 import { ActionSheet } from '@/components/ui/action-sheet';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -17,9 +19,6 @@ import { groupPlans } from '@/lib/plan/plan-list';
 import { useStores } from '@/stores/stores-context';
 import { useRecords } from '@/stores/use-records';
 import { useToday } from '@/stores/use-today';
-
-import { ActivePlanCard } from './active-plan-card';
-import { PlanRow } from './plan-row';
 
 const LISTED_GROUPS = ['upcoming', 'done'] as const;
 

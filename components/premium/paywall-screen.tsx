@@ -5,6 +5,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOpenTerms } from '@/components/legal/use-open-terms';
+import { FeatureList } from '@/components/premium/feature-list';
+import { ProductPicker } from '@/components/premium/product-picker';
+import { useBillingActions } from '@/components/premium/use-billing-actions';
+import { paywallGate } from '@/components/premium/use-premium-gate';
+import { useProducts } from '@/components/premium/use-products';
 import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -16,12 +21,6 @@ import { radii, spacing, useTheme } from '@/constants/theme';
 import type { PremiumFeature } from '@/lib/premium/entitlement';
 import type { Product } from '@/services/billing';
 import { useIsPremium } from '@/stores/use-is-premium';
-
-import { FeatureList } from './feature-list';
-import { ProductPicker } from './product-picker';
-import { useBillingActions } from './use-billing-actions';
-import { paywallGate } from './use-premium-gate';
-import { useProducts } from './use-products';
 
 export function PaywallScreen({
   requestedFeature,

@@ -3,14 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { useBillingActions } from '@/components/premium/use-billing-actions';
 import { Banner } from '@/components/ui/banner';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Pill } from '@/components/ui/pill';
 import { useStores } from '@/stores/stores-context';
 import { useFormatter } from '@/stores/use-formatter';
-
-import { useBillingActions } from './use-billing-actions';
 
 export function SubscriptionSection(): ReactElement {
   const { t } = useTranslation();

@@ -5,12 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { AccountSection } from '@/components/account/account-section';
 import { useOpenTerms } from '@/components/legal/use-open-terms';
 import { SubscriptionSection } from '@/components/premium/subscription-section';
+import { SettingsSections } from '@/components/profile/settings-sections';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { APP_VERSION } from '@/constants/app-config';
-
-import { SettingsSections } from './settings-sections';
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { SelectRow } from '@/components/profile/select-row';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { zUnits } from '@/lib/api/generated/zod.gen';
@@ -13,8 +14,6 @@ import { useStores } from '@/stores/stores-context';
 import { useFormatter } from '@/stores/use-formatter';
 import { usePreferences } from '@/stores/use-preferences';
 import { useUpdatePreferences } from '@/stores/use-update-preferences';
-
-import { SelectRow } from './select-row';
 
 const APPEARANCE_SETTINGS = ['system', 'light', 'dark'] as const;
 

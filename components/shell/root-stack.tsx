@@ -4,11 +4,10 @@ import type { ReactElement } from 'react';
 import { RootSiblingParent } from 'react-native-root-siblings';
 import { useStore } from 'zustand';
 
+import { StorageBanner } from '@/components/shell/storage-banner';
 import { ModalSheetProvider } from '@/components/ui/modal-sheet-provider';
 import { useTheme } from '@/constants/theme';
 import { useStores } from '@/stores/stores-context';
-
-import { StorageBanner } from './storage-banner';
 
 /** From iOS 26 a swipe anywhere goes back by default, which competes with maps and charts. */
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };

@@ -7,9 +7,8 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 
+import { RecoveryScreen } from '@/components/shell/recovery-screen';
 import { useStores } from '@/stores/stores-context';
-
-import { RecoveryScreen } from './recovery-screen';
 
 const FONTS = {
   Inter_400Regular,

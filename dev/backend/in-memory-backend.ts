@@ -1,16 +1,15 @@
 import type { AxiosResponse, InternalAxiosRequestConfig } from 'axios';
 
-import { SAMPLE_TILE_ATTRIBUTION } from '@/dev/tiles/sample-tiles';
-import type { RouteDetail, SyncRecord, TileMetadata } from '@/lib/api/generated/types.gen';
-import type { BackendConnection } from '@/services/backend';
-
 import {
   routeRequest,
   type BackendRequest,
   type BackendResponse,
   type BackendState,
-} from './route-request';
-import { createUserAccounts } from './user-accounts';
+} from '@/dev/backend/route-request';
+import { createUserAccounts } from '@/dev/backend/user-accounts';
+import { SAMPLE_TILE_ATTRIBUTION } from '@/dev/tiles/sample-tiles';
+import type { RouteDetail, SyncRecord, TileMetadata } from '@/lib/api/generated/types.gen';
+import type { BackendConnection } from '@/services/backend';
 
 /** Throw to simulate a network failure: before `respond` for a lost request, after it for a lost response. */
 export type RequestInterceptor = (

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { HttpError, parseBody } from '@/dev/backend/http-error';
+import type { DeviceSession, UserAccounts } from '@/dev/backend/user-accounts';
 import type {
   PushResponse,
   RouteDetail,
@@ -8,9 +10,6 @@ import type {
 } from '@/lib/api/generated/types.gen';
 import { zPushRequest, zRoute } from '@/lib/api/generated/zod.gen';
 import type { ChangeNotice } from '@/services/backend';
-
-import { HttpError, parseBody } from './http-error';
-import type { DeviceSession, UserAccounts } from './user-accounts';
 
 /** A 1 × 1 PNG. */
 const TILE_BASE64 =

@@ -1,3 +1,5 @@
+import { HttpError, parseBody } from '@/dev/backend/http-error';
+import { createUserRecords, type UserRecords } from '@/dev/backend/user-records';
 import type { TokenResponse } from '@/lib/api/generated/types.gen';
 import {
   zDeleteAccountRequest,
@@ -6,9 +8,6 @@ import {
   zResetCodeRequest,
   zResetPasswordRequest,
 } from '@/lib/api/generated/zod.gen';
-
-import { HttpError, parseBody } from './http-error';
-import { createUserRecords, type UserRecords } from './user-records';
 
 const TOKEN_LIFETIME_MS = 90 * 24 * 60 * 60 * 1000;
 

@@ -1,3 +1,5 @@
+import { HttpError } from '@/dev/backend/http-error';
+import { validateRecord } from '@/dev/backend/validate-record';
 import type {
   PullResponse,
   PushResponse,
@@ -7,9 +9,6 @@ import type {
 } from '@/lib/api/generated/types.gen';
 import { getParentKey } from '@/lib/records/record-relations';
 import { isLaterVersion, isSameVersion } from '@/lib/records/record-version';
-
-import { HttpError } from './http-error';
-import { validateRecord } from './validate-record';
 
 const MAX_PAGE_JSON_LENGTH = 512 * 1024;
 

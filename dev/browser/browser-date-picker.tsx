@@ -2,9 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal } from 'react-native';
 
+import { BrowserDialog } from '@/dev/browser/browser-dialogs';
 import type { DatePickerProps } from '@/services/date-picker';
-
-import { BrowserDialog } from './browser-dialogs';
 
 const INPUT_STYLE = { padding: 10, fontSize: 16, fontFamily: 'Inter_400Regular' };
 

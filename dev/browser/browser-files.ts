@@ -1,11 +1,10 @@
 import { get } from 'idb-keyval';
 
+import { browserDialogs } from '@/dev/browser/browser-dialogs';
 import { createFakeFileStore, type FakeDisk } from '@/dev/fake-disk';
 import type { FilePicker } from '@/services/file-picker';
 import type { FileStore } from '@/services/file-store';
 import type { Sharing } from '@/services/sharing';
-
-import { browserDialogs } from './browser-dialogs';
 
 /** Serves stored images to image views as object URLs. */
 export function createBrowserFileStore(disk: FakeDisk): FileStore {

@@ -1,5 +1,12 @@
 import { AxiosError, getAdapter } from 'axios';
 
+import { browserDialogs } from '@/dev/browser/browser-dialogs';
+import { loadBrowserDisk } from '@/dev/browser/browser-disk';
+import {
+  browserFilePicker,
+  browserSharing,
+  createBrowserFileStore,
+} from '@/dev/browser/browser-files';
 import { devCatalog } from '@/dev/dev-catalog';
 import { createFakeServices, type FakeServices } from '@/dev/fake-services';
 import type { BackendConnection } from '@/services/backend';
@@ -7,10 +14,6 @@ import type { DeviceServices } from '@/services/device-services';
 import type { Links } from '@/services/links';
 import { createHttpBackend } from '@/services/native/backend';
 import type { NetworkMonitor } from '@/services/network-monitor';
-
-import { browserDialogs } from './browser-dialogs';
-import { loadBrowserDisk } from './browser-disk';
-import { browserFilePicker, browserSharing, createBrowserFileStore } from './browser-files';
 
 type BrowserOverride = 'backend' | 'dialogs' | 'filePicker' | 'links' | 'sharing';
 export type BrowserServices = DeviceServices & Omit<FakeServices, BrowserOverride>;

@@ -3,6 +3,10 @@ import { router } from 'expo-router';
 
 import { AppRoot } from '@/app-root';
 import { createBrowserMap } from '@/dev/browser-map';
+import { BrowserDatePicker } from '@/dev/browser/browser-date-picker';
+import { BrowserDialogHost } from '@/dev/browser/browser-dialogs';
+import { createBrowserServices, type BrowserServices } from '@/dev/browser/browser-services';
+import { configureDocument } from '@/dev/browser/configure-document';
 import { AccountControls } from '@/dev/controls/account-controls';
 import { BillingControls } from '@/dev/controls/billing-controls';
 import { DevFrame } from '@/dev/controls/dev-frame';
@@ -11,11 +15,6 @@ import { NavigationControls } from '@/dev/controls/navigation-controls';
 import { getServerUrls } from '@/dev/ports';
 import { i18n } from '@/lib/i18n/i18n';
 import { createStores, type Stores } from '@/stores/create-stores';
-
-import { BrowserDatePicker } from './browser-date-picker';
-import { BrowserDialogHost } from './browser-dialogs';
-import { createBrowserServices, type BrowserServices } from './browser-services';
-import { configureDocument } from './configure-document';
 
 declare global {
   interface Window {

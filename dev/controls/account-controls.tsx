@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { ControlButton, ControlGroup, ControlText } from '@/dev/controls/control-widgets';
 import { TEST_LOGIN } from '@/dev/test-login';
 import type { Stores } from '@/stores/create-stores';
-
-import { ControlButton, ControlGroup, ControlText } from './control-widgets';
 
 export function AccountControls({ stores }: { stores: Stores }): ReactElement {
   const { api, session, signIn } = useStore(stores.account);

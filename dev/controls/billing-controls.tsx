@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { ControlButton, ControlGroup } from '@/dev/controls/control-widgets';
 import type { BillingOutcome, FakeBilling } from '@/dev/fakeBilling';
 import type { Stores } from '@/stores/create-stores';
-
-import { ControlButton, ControlGroup } from './control-widgets';
 
 const OUTCOMES: { outcome: BillingOutcome; label: string }[] = [
   { outcome: 'success', label: 'Succeeds' },

@@ -3,10 +3,9 @@ import { useStore } from 'zustand';
 
 import { resetBrowserDevice } from '@/dev/browser/browser-disk';
 import type { BrowserServices } from '@/dev/browser/browser-services';
+import { ControlButton, ControlGroup } from '@/dev/controls/control-widgets';
 import { DEFAULT_FREE_BYTES } from '@/dev/fake-disk';
 import type { Stores } from '@/stores/create-stores';
-
-import { ControlButton, ControlGroup } from './control-widgets';
 
 const FREE_SPACE_OPTIONS = [
   { label: '24 GB', freeBytes: DEFAULT_FREE_BYTES },

@@ -1,13 +1,12 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { ControlButton, ControlGroup, ControlText } from '@/dev/controls/control-widgets';
 import type { FakeLocation } from '@/dev/fake-location';
 import type { FakeNotifier } from '@/dev/fake-notifier';
 import { createHikeSimulation, type SignalQuality } from '@/dev/hike-simulation';
 import type { LocationAccess } from '@/services/location';
 import type { Stores } from '@/stores/create-stores';
-
-import { ControlButton, ControlGroup, ControlText } from './control-widgets';
 
 const SPEED_OPTIONS = { Stand: 0, 'Walk 1×': 1, 'Walk 30×': 30, 'Walk 300×': 300 };
 const OFFSET_OPTIONS = { 'On the route': 0, 'Leave the route': 150, 'Far from the route': 3000 };

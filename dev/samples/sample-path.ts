@@ -1,10 +1,9 @@
 import { leastIndex, mean, pairs, range } from 'd3-array';
 
+import type { SampleTrek } from '@/dev/samples/sample-treks';
 import { getTerrainAltitudeAt, LAKE_LEVEL_M } from '@/dev/tiles/terrain';
 import type { GeoPoint, LatLon } from '@/lib/geo/geo-point';
 import { interpolateNumber } from '@/lib/math';
-
-import type { SampleTrek } from './sample-treks';
 
 type PositionKm = [east: number, north: number];
 

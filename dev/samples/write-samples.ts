@@ -1,11 +1,10 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { buildSamplePath } from '@/dev/samples/sample-path';
+import { SAMPLE_TREKS, type SampleTrek } from '@/dev/samples/sample-treks';
 import type { PoiType } from '@/lib/api/generated/types.gen';
 import type { GeoPoint } from '@/lib/geo/geo-point';
-
-import { buildSamplePath } from './sample-path';
-import { SAMPLE_TREKS, type SampleTrek } from './sample-treks';
 
 const SHARED_FACTS = `revised_on = 2027-01-08
 is_sample = true

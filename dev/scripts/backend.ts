@@ -4,12 +4,11 @@ import { resolve } from 'node:path';
 
 import type { Ports } from '@/dev/ports';
 import { writeSampleTreks } from '@/dev/samples/write-samples';
+import { createDatabaseIfAbsent, describeDatabaseError } from '@/dev/scripts/database';
+import { createMailSink } from '@/dev/scripts/mail-sink';
 import { TEST_LOGIN } from '@/dev/test-login';
 import { SAMPLE_TILE_ATTRIBUTION } from '@/dev/tiles/sample-tiles';
 import { createTileServer } from '@/dev/tiles/tile-server';
-
-import { createDatabaseIfAbsent, describeDatabaseError } from './database';
-import { createMailSink } from './mail-sink';
 
 export const DEV_CATALOG_DIRECTORY = resolve('dev/generated/catalog');
 const SAMPLES_DIRECTORY = resolve('dev/generated/samples');

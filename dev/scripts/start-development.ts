@@ -3,8 +3,6 @@ import { spawn } from 'node:child_process';
 import { cpSync } from 'node:fs';
 
 import { getPorts } from '@/dev/ports';
-import { TEST_LOGIN } from '@/dev/test-login';
-
 import {
   DEV_CATALOG_DIRECTORY,
   LOOPBACK_HOST,
@@ -12,9 +10,10 @@ import {
   startApiServer,
   startStandInServers,
   type BackendOptions,
-} from './backend';
-import { getDatabaseUrl } from './database';
-import { stopOnExit } from './stop-on-exit';
+} from '@/dev/scripts/backend';
+import { getDatabaseUrl } from '@/dev/scripts/database';
+import { stopOnExit } from '@/dev/scripts/stop-on-exit';
+import { TEST_LOGIN } from '@/dev/test-login';
 
 const DEFAULT_BASE_PORT = 8081;
 

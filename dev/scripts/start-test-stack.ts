@@ -6,10 +6,14 @@ import { resolve } from 'node:path';
 import serveStatic from 'serve-static';
 
 import { getPorts } from '@/dev/ports';
-
-import { LOOPBACK_HOST, prepareDatabase, startApiServer, startStandInServers } from './backend';
-import { dropDatabase, getDatabaseUrl } from './database';
-import { stopOnExit } from './stop-on-exit';
+import {
+  LOOPBACK_HOST,
+  prepareDatabase,
+  startApiServer,
+  startStandInServers,
+} from '@/dev/scripts/backend';
+import { dropDatabase, getDatabaseUrl } from '@/dev/scripts/database';
+import { stopOnExit } from '@/dev/scripts/stop-on-exit';
 
 const EXPORT_DIRECTORY = resolve('dev/dist');
 

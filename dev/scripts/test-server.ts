@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
 
-import { getDatabaseUrl } from './database';
+import { getDatabaseUrl } from '@/dev/scripts/database';
 
 const { status } = spawnSync(
   'poetry',

@@ -1,9 +1,8 @@
 import { scaleLinear } from 'd3-scale';
 import { PNG } from 'pngjs';
 
+import { getTerrainAltitudeM, LAKE_LEVEL_M, WORLD_SIZE_KM } from '@/dev/tiles/terrain';
 import { clamp, interpolateNumber } from '@/lib/math';
-
-import { getTerrainAltitudeM, LAKE_LEVEL_M, WORLD_SIZE_KM } from './terrain';
 
 const TILE_SIZE_PX = 256;
 /** One extra pixel on each side makes slopes, and so shading, seamless across tiles. */

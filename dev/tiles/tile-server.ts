@@ -1,8 +1,7 @@
 import { createServer, type Server } from 'node:http';
 
+import { renderTile } from '@/dev/tiles/render-tile';
 import { SAMPLE_TILE_MAX_ZOOM } from '@/dev/tiles/sample-tiles';
-
-import { renderTile } from './render-tile';
 
 const TILE_PATH_PATTERN = /^\/(\d+)\/(\d+)\/(\d+)\.png$/;
 

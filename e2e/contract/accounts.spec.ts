@@ -1,8 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { buildUniqueLogin } from '@/__tests__/support/sync-factories';
-
-import { BACKENDS, createClient, registerUser } from './backends';
+import { BACKENDS, createClient, registerUser } from '@/e2e/contract/backends';
 
 for (const [name, backend] of BACKENDS) {
   test.describe(`accounts on the ${name}`, () => {

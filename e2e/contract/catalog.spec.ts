@@ -1,8 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { buildId } from '@/__tests__/support/route-factories';
-
-import { BACKENDS, createClient, registerUser } from './backends';
+import { BACKENDS, createClient, registerUser } from '@/e2e/contract/backends';
 
 for (const [name, backend] of BACKENDS) {
   test.describe(`catalogue and tiles on the ${name}`, () => {

@@ -8,11 +8,10 @@ import {
   ITEM_ID,
   PLAN_DATA,
 } from '@/__tests__/support/sync-factories';
+import { BACKENDS, createClient, registerUser } from '@/e2e/contract/backends';
 import type { ApiClient } from '@/lib/api/api-client';
 import type { SyncRecord } from '@/lib/api/generated/types.gen';
 import type { ChangeNotice } from '@/services/backend';
-
-import { BACKENDS, createClient, registerUser } from './backends';
 
 const PLAN = buildSyncRecord('plan', PLAN_ID, PLAN_DATA, 1);
 const PLAN_TOMBSTONE = buildSyncRecord('plan', PLAN_ID, null, 2);

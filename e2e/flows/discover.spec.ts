@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { navigateTo, openApp, waitForApp } from '../support/app';
+import { navigateTo, openApp, waitForApp } from '@/e2e/support/app';
 
 test('a fresh install leads to a Tour du Mont Blanc plan that persists across a reload', async ({
   page,

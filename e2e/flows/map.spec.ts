@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { getRouteId, navigateTo, openApp } from '../support/app';
-import { getSettledCenter, pinchAt, startDrag } from '../support/gestures';
+import { getRouteId, navigateTo, openApp } from '@/e2e/support/app';
+import { getSettledCenter, pinchAt, startDrag } from '@/e2e/support/gestures';
 
 const MAP_CENTER = { x: 195, y: 220 };
 

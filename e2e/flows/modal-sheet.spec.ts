@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { createPlan, navigateTo, openApp } from '../support/app';
+import { createPlan, navigateTo, openApp } from '@/e2e/support/app';
 
 test('a sheet that replaces another stays usable and then leaves the screen', async ({ page }) => {
   await openApp(page);

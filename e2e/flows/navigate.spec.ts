@@ -1,13 +1,13 @@
 import { expect, test } from '@playwright/test';
 
-import { createPlan, grantPremium, openApp, pressControl, waitForApp } from '../support/app';
+import { createPlan, grantPremium, openApp, pressControl, waitForApp } from '@/e2e/support/app';
 import {
   expectAppText,
   getAppButton,
   startFirstRecording,
   stopRecording,
   waitForFirstFix,
-} from '../support/navigation';
+} from '@/e2e/support/navigation';
 
 test.beforeEach(async ({ page }) => {
   await openApp(page);

@@ -1,8 +1,8 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { createPlan, navigateTo, openApp, pressControl, setOnline } from '../support/app';
-import { expectAppText, startFirstRecording, stopRecording } from '../support/navigation';
-import { enableMapDownloads } from '../support/offline-maps';
+import { createPlan, navigateTo, openApp, pressControl, setOnline } from '@/e2e/support/app';
+import { expectAppText, startFirstRecording, stopRecording } from '@/e2e/support/navigation';
+import { enableMapDownloads } from '@/e2e/support/offline-maps';
 
 const ROUTE_NAME = 'Cinder Peak and Back';
 

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { createPlan, openApp } from '../support/app';
+import { createPlan, openApp } from '@/e2e/support/app';
 
 test('swiping a plan deletes it after confirmation', async ({ page }) => {
   await openApp(page);

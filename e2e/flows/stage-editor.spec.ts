@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { createPlan, navigateTo, openApp } from '../support/app';
-import { getSettledCenter, startDrag } from '../support/gestures';
+import { createPlan, navigateTo, openApp } from '@/e2e/support/app';
+import { getSettledCenter, startDrag } from '@/e2e/support/gestures';
 
 async function openSecondDay(page: Page) {
   await openApp(page);

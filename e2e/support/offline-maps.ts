@@ -3,8 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { TEST_LOGIN } from '@/dev/test-login';
-
-import { grantPremium } from './app';
+import { grantPremium } from '@/e2e/support/app';
 
 /** A download needs premium and an account. */
 export async function enableMapDownloads(page: Page) {

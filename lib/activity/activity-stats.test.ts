@@ -1,8 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { buildFixes } from '@/__tests__/support/navigation-factories';
-
-import { computeActivityStats } from './activity-stats';
+import { computeActivityStats } from '@/lib/activity/activity-stats';
 
 /** By default the points are 20 m and 15 s apart. */
 function buildPoints(count, getOptions = () => ({}), segmentIndex = 0) {

@@ -1,16 +1,15 @@
 import { describe, expect, it } from 'vitest';
 
 import { buildFix, buildFixes } from '@/__tests__/support/navigation-factories';
-
-import { computeActivityStats, getActivityStats } from './activity-stats';
+import { computeActivityStats, getActivityStats } from '@/lib/activity/activity-stats';
 import {
   closeSegment,
   countSharedPoints,
   createLiveTrack,
   getTrackPoints,
   sampleFix,
-} from './live-track';
-import { splitTrackSegments } from './track-segments';
+} from '@/lib/activity/live-track';
+import { splitTrackSegments } from '@/lib/activity/track-segments';
 
 function sampleFixes(fixes, track = createLiveTrack([])) {
   return fixes.reduce(sampleFix, track);

@@ -1,7 +1,7 @@
 import type { AxiosResponse } from 'axios';
 import { z } from 'zod';
 
-import { hasErrorCode } from './api-errors';
+import { hasErrorCode } from '@/lib/api/api-errors';
 import type {
   DeleteAccountRequest,
   LoginRequest,
@@ -15,7 +15,7 @@ import type {
   RoutePage,
   TileMetadata,
   TokenResponse,
-} from './generated/types.gen';
+} from '@/lib/api/generated/types.gen';
 import {
   zPullResponse,
   zPushResponse,
@@ -24,8 +24,8 @@ import {
   zRoutePage,
   zTileMetadata,
   zTokenResponse,
-} from './generated/zod.gen';
-import { createHttpClient, type HttpClientOptions, type HttpRequest } from './http-client';
+} from '@/lib/api/generated/zod.gen';
+import { createHttpClient, type HttpClientOptions, type HttpRequest } from '@/lib/api/http-client';
 
 /** Each call rejects with `ApiError`, `UnreachableError` or `SignedOutError`. */
 export interface ApiClient {

@@ -1,4 +1,4 @@
-import type { ErrorCode, ErrorResponse } from './generated/types.gen';
+import type { ErrorCode, ErrorResponse } from '@/lib/api/generated/types.gen';
 
 /** The backend itself refused the request. */
 export class ApiError extends Error {

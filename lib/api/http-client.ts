@@ -1,7 +1,7 @@
 import axios, { type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
-import { ApiError, UnreachableError } from './api-errors';
-import { zErrorResponse } from './generated/zod.gen';
+import { ApiError, UnreachableError } from '@/lib/api/api-errors';
+import { zErrorResponse } from '@/lib/api/generated/zod.gen';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 

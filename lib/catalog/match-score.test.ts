@@ -1,9 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
 import { buildPreferences, buildRoute } from '@/__tests__/support/discover-factories';
-
-import { computeMatchScore, getMatchReasons } from './match-score';
-import { getDifficultiesUpTo, getTopDifficulty } from './route-traits';
+import { computeMatchScore, getMatchReasons } from '@/lib/catalog/match-score';
+import { getDifficultiesUpTo, getTopDifficulty } from '@/lib/catalog/route-traits';
 
 describe('computeMatchScore', () => {
   it.each([

@@ -1,7 +1,6 @@
 import type { PreferencesData, Route } from '@/lib/api/generated/types.gen';
+import { DIFFICULTIES } from '@/lib/catalog/route-traits';
 import { clamp } from '@/lib/math';
-
-import { DIFFICULTIES } from './route-traits';
 
 const MAX_POINTS = { days: 30, season: 25, landscapes: 15, difficulty: 15, remoteness: 15 };
 const PENALTY_PER_DAY = 5;

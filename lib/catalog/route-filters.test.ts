@@ -2,7 +2,6 @@ import { describe, expect, it } from 'vitest';
 
 import { buildRoute } from '@/__tests__/support/discover-factories';
 import type { Route } from '@/lib/api/generated/types.gen';
-
 import {
   clearFilters,
   EMPTY_FILTERS,
@@ -11,7 +10,7 @@ import {
   matchesFilters,
   matchesFitness,
   type RouteFilters,
-} from './route-filters';
+} from '@/lib/catalog/route-filters';
 
 const ACTIVE_FILTERS: RouteFilters = {
   minDays: 5,

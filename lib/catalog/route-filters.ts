@@ -1,6 +1,5 @@
 import type { Fitness, Landscape, Route } from '@/lib/api/generated/types.gen';
-
-import { type DayRange, MAX_DAYS, MIN_DAYS } from './route-traits';
+import { type DayRange, MAX_DAYS, MIN_DAYS } from '@/lib/catalog/route-traits';
 
 export const LOW_FITNESS_MAX_STAGE_KM = 15;
 const MIN_POPULAR_SCORE = 70;

@@ -1,11 +1,10 @@
 import { describe, expect, it } from 'vitest';
 
 import { buildRoute } from '@/__tests__/support/discover-factories';
+import { formatElevationChange, formatDayRange, formatSeason } from '@/lib/catalog/route-labels';
+import { MONTHS } from '@/lib/catalog/route-traits';
 import { createFormatter } from '@/lib/format/formatter';
 import { i18n } from '@/lib/i18n/i18n';
-
-import { formatElevationChange, formatDayRange, formatSeason } from './route-labels';
-import { MONTHS } from './route-traits';
 
 const t = i18n.getFixedT('en');
 const format = createFormatter(t, 'metric');

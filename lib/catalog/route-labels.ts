@@ -1,11 +1,10 @@
 import type { TFunction } from 'i18next';
 
 import type { Route } from '@/lib/api/generated/types.gen';
+import { type DayRange, MONTHS, REMOTENESS_LEVELS } from '@/lib/catalog/route-traits';
 import type { Formatter } from '@/lib/format/formatter';
 import { joinDetails } from '@/lib/format/join-details';
 import { UNKNOWN_MEASURE, type Measure } from '@/lib/format/measure-formatter';
-
-import { type DayRange, MONTHS, REMOTENESS_LEVELS } from './route-traits';
 
 export function formatDayRange(t: TFunction, { minDays, maxDays }: DayRange): string {
   if (minDays === maxDays) return t('common.dayCount', { count: minDays });

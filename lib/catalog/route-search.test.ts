@@ -2,9 +2,8 @@ import { describe, expect, it } from 'vitest';
 
 import { buildPreferences, buildRoute } from '@/__tests__/support/discover-factories';
 import type { Route } from '@/lib/api/generated/types.gen';
-
-import { EMPTY_FILTERS } from './route-filters';
-import { rankRoutes, type RouteSearch, searchRoutes } from './route-search';
+import { EMPTY_FILTERS } from '@/lib/catalog/route-filters';
+import { rankRoutes, type RouteSearch, searchRoutes } from '@/lib/catalog/route-search';
 
 function findNames(routes: Route[], search: Partial<RouteSearch> = {}) {
   const rankedRoutes = rankRoutes(routes, buildPreferences(), (code) =>

@@ -1,8 +1,7 @@
 import type { PreferencesData, Route } from '@/lib/api/generated/types.gen';
-
-import { computeMatchScore } from './match-score';
-import { matchesFilters, type RouteFilters } from './route-filters';
-import { createSearchText, parseSearchTerms } from './search-text';
+import { computeMatchScore } from '@/lib/catalog/match-score';
+import { matchesFilters, type RouteFilters } from '@/lib/catalog/route-filters';
+import { createSearchText, parseSearchTerms } from '@/lib/catalog/search-text';
 
 export interface RankedRoute {
   route: Route;

@@ -1,8 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { buildPoi, buildRouteDetail } from '@/__tests__/support/route-factories';
-
-import { listTransportStops } from './transport-stops';
+import { listTransportStops } from '@/lib/catalog/transport-stops';
 
 function listStops(stopKms: number[], isLoop: boolean) {
   const pois = stopKms.map((routeKm) => buildPoi({ type: 'transport', routeKm }));

@@ -1,5 +1,5 @@
-import type { CoverPalette } from './palettes';
-import type { Random } from './random';
+import type { CoverPalette } from '@/lib/cover-art/palettes';
+import type { Random } from '@/lib/cover-art/random';
 import {
   createBandPath,
   createEllipsePath,
@@ -7,7 +7,7 @@ import {
   type Point,
   SCENE_HEIGHT,
   type Shape,
-} from './shapes';
+} from '@/lib/cover-art/shapes';
 
 // prettier-ignore
 const BIRD: Point[] = [[-4, -1.2], [-1.8, -1.6], [0, -0.2], [1.8, -1.9], [4, -1.8], [1.9, -1], [0, 0.9], [-1.9, -0.7]];

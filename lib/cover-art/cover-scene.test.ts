@@ -1,8 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { LANDSCAPES } from '@/lib/catalog/route-traits';
-
-import { buildCoverScene } from './cover-scene';
+import { buildCoverScene } from '@/lib/cover-art/cover-scene';
 
 const PROFILE_M = [1000, 2400, 1300, 2100, 900];
 

@@ -1,11 +1,10 @@
 import type { Landscape } from '@/lib/api/generated/types.gen';
-
-import { createSky } from './atmosphere';
-import { LANDSCAPE_SCENES } from './landscape-scenes';
-import { COVER_PALETTES } from './palettes';
-import { createRandom } from './random';
-import { createRidges } from './ridges';
-import type { Point, Shape } from './shapes';
+import { createSky } from '@/lib/cover-art/atmosphere';
+import { LANDSCAPE_SCENES } from '@/lib/cover-art/landscape-scenes';
+import { COVER_PALETTES } from '@/lib/cover-art/palettes';
+import { createRandom } from '@/lib/cover-art/random';
+import { createRidges } from '@/lib/cover-art/ridges';
+import type { Point, Shape } from '@/lib/cover-art/shapes';
 
 /** The shapes of a cover, in paint order. Equal arguments give an equal picture. */
 export function buildCoverScene(profileM: number[], landscape: Landscape, seed: string): Shape[] {

@@ -1,12 +1,17 @@
 import type { Landscape } from '@/lib/api/generated/types.gen';
+import { createBirds, createGlints, createPlume } from '@/lib/cover-art/atmosphere';
+import type { CoverPalette } from '@/lib/cover-art/palettes';
+import type { Random } from '@/lib/cover-art/random';
+import { getSummit, scaleRidge, type Terrain } from '@/lib/cover-art/ridges';
+import {
+  createAreaPath,
+  createBandPath,
+  type Point,
+  SCENE_HEIGHT,
+  type Shape,
+} from '@/lib/cover-art/shapes';
+import { createConifersPath, createShadows, createSnow } from '@/lib/cover-art/terrain-details';
 import { clamp } from '@/lib/math';
-
-import { createBirds, createGlints, createPlume } from './atmosphere';
-import type { CoverPalette } from './palettes';
-import type { Random } from './random';
-import { getSummit, scaleRidge, type Terrain } from './ridges';
-import { createAreaPath, createBandPath, type Point, SCENE_HEIGHT, type Shape } from './shapes';
-import { createConifersPath, createShadows, createSnow } from './terrain-details';
 
 const LAKE_HORIZON_Y = 114;
 const SEA_HORIZON_Y = 88;

@@ -1,9 +1,8 @@
 import { maxIndex, pairs, sum } from 'd3-array';
 
+import { createRandomValues, type Random } from '@/lib/cover-art/random';
+import { type Point, SCENE_WIDTH } from '@/lib/cover-art/shapes';
 import { clamp, interpolateNumber } from '@/lib/math';
-
-import { createRandomValues, type Random } from './random';
-import { type Point, SCENE_WIDTH } from './shapes';
 
 const OUTLINE_POINT_COUNT = 101;
 const GENERATED_PROFILE_LENGTH = 48;

@@ -1,8 +1,8 @@
 import { maxIndex } from 'd3-array';
 
-import { createRandomValues, type Random } from './random';
-import { getSummit, sampleValues } from './ridges';
-import { createPolygonPath, type Point, SCENE_WIDTH, type Shape } from './shapes';
+import { createRandomValues, type Random } from '@/lib/cover-art/random';
+import { getSummit, sampleValues } from '@/lib/cover-art/ridges';
+import { createPolygonPath, type Point, SCENE_WIDTH, type Shape } from '@/lib/cover-art/shapes';
 
 const PEAK_RADIUS_POINT_COUNT = 6;
 const SHADOW_COLOR = '#241f45';

@@ -9,11 +9,10 @@ import {
   getRoutePosition,
 } from '@/__tests__/support/route-factories';
 import type { LoadedRoute } from '@/lib/catalog/loaded-route';
+import { alignTrack } from '@/lib/custom-route/align-track';
+import { applyExactTrack } from '@/lib/custom-route/exact-track';
 import { createRouteLine } from '@/lib/geo/route-line';
 import { resolvePlan } from '@/lib/plan/resolve-plan';
-
-import { alignTrack } from './align-track';
-import { applyExactTrack } from './exact-track';
 
 /** 45 km due north, with huts at km 15 and 30. */
 const OUTLINE = buildLoadedRoute({ lineToleranceM: 2500 });

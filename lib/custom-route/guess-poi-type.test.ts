@@ -2,8 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { buildGpxWaypoint } from '@/__tests__/support/gpx-factories';
 import { zPoiType } from '@/lib/api/generated/zod.gen';
-
-import { guessPoiType } from './guess-poi-type';
+import { guessPoiType } from '@/lib/custom-route/guess-poi-type';
 
 describe('guessPoiType', () => {
   it.each([

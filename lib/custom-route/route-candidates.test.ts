@@ -2,9 +2,8 @@ import { range } from 'd3-array';
 import { describe, expect, it } from 'vitest';
 
 import { buildGpxDocument, buildGpxLine, buildPolyline } from '@/__tests__/support/gpx-factories';
+import { findRouteCandidates } from '@/lib/custom-route/route-candidates';
 import type { GpxLine } from '@/lib/gpx/gpx-types';
-
-import { findRouteCandidates } from './route-candidates';
 
 const DAY_1 = buildGpxLine('Day 1', [0, 0], [10, 0]);
 const DAY_2 = buildGpxLine('Day 2', [10, 0], [20, 0]);

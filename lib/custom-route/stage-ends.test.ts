@@ -3,8 +3,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { buildPoi } from '@/__tests__/support/route-factories';
-
-import { getStageEndsFromDailyLimit, getStageEndsFromTracks } from './stage-ends';
+import { getStageEndsFromDailyLimit, getStageEndsFromTracks } from '@/lib/custom-route/stage-ends';
 
 describe('getStageEndsFromTracks', () => {
   it('joins a track under 1 km to its neighbour', () => {

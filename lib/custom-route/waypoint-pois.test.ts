@@ -2,9 +2,8 @@ import { describe, expect, it } from 'vitest';
 
 import { buildGpxWaypoint, buildRouteLine } from '@/__tests__/support/gpx-factories';
 import { ROUTE_ID } from '@/__tests__/support/route-factories';
+import { changePoiType, createWaypointPois } from '@/lib/custom-route/waypoint-pois';
 import type { GpxWaypoint } from '@/lib/gpx/gpx-types';
-
-import { changePoiType, createWaypointPois } from './waypoint-pois';
 
 const OUT_AND_BACK = buildRouteLine([0, 0], [10, 0], [0, 0]);
 

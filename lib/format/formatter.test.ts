@@ -1,8 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
+import { createFormatter } from '@/lib/format/formatter';
 import { i18n } from '@/lib/i18n/i18n';
-
-import { createFormatter } from './formatter';
 
 const metric = createFormatter(i18n.getFixedT('en'), 'metric');
 const imperial = createFormatter(i18n.getFixedT('en'), 'imperial');

@@ -4,11 +4,10 @@ import frenchCountries from 'i18n-iso-countries/langs/fr.json';
 import type { TFunction } from 'i18next';
 
 import type { Units } from '@/lib/api/generated/types.gen';
+import { createDateFormatter, type DateFormatter } from '@/lib/format/date-formatter';
+import { createMeasureFormatter, type MeasureFormatter } from '@/lib/format/measure-formatter';
+import { UNIT_SYSTEMS, type UnitSystem } from '@/lib/format/units';
 import { selectLanguage, type Language } from '@/lib/i18n/i18n';
-
-import { createDateFormatter, type DateFormatter } from './date-formatter';
-import { createMeasureFormatter, type MeasureFormatter } from './measure-formatter';
-import { UNIT_SYSTEMS, type UnitSystem } from './units';
 
 // Hermes has no Intl.DisplayNames.
 registerLocale(englishCountries);

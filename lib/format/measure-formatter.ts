@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { BYTES_PER_MB, type UnitSystem } from './units';
+import { BYTES_PER_MB, type UnitSystem } from '@/lib/format/units';
 
 const BYTES_PER_GB = 1_000_000_000;
 

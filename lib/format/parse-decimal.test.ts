@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { parseDecimal } from './parse-decimal';
+import { parseDecimal } from '@/lib/format/parse-decimal';
 
 it.each(['17,5', ' 17.5 ', '17.50'])('parses "%s" as 17.5', (text) => {
   expect(parseDecimal(text)).toBe(17.5);

@@ -4,10 +4,9 @@ import { buildLoadedPlan } from '@/__tests__/support/plan-factories';
 import { buildLoadedRoute, buildPoi, type RouteOptions } from '@/__tests__/support/route-factories';
 import { guessPoiType } from '@/lib/custom-route/guess-poi-type';
 import { findRouteCandidates } from '@/lib/custom-route/route-candidates';
-
-import { buildPlanGpx } from './export-documents';
-import { parseGpx } from './parse-gpx';
-import { writeGpx } from './write-gpx';
+import { buildPlanGpx } from '@/lib/gpx/export-documents';
+import { parseGpx } from '@/lib/gpx/parse-gpx';
+import { writeGpx } from '@/lib/gpx/write-gpx';
 
 const LABELS = {
   getDayLabel: (dayNumber: number) => `Day ${dayNumber}`,

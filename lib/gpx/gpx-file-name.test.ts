@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { buildGpxFileName, getTitleFromFileName } from './gpx-file-name';
+import { buildGpxFileName, getTitleFromFileName } from '@/lib/gpx/gpx-file-name';
 
 describe('buildGpxFileName', () => {
   it.each([

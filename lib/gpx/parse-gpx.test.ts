@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { parseGpx } from './parse-gpx';
+import { parseGpx } from '@/lib/gpx/parse-gpx';
 
 const CLEAN_GPX = `<?xml version="1.0" encoding="UTF-8"?>
 <gpx version="1.1" creator="Test" xmlns="http://www.topografix.com/GPX/1/1">

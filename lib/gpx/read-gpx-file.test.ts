@@ -1,8 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 
 import { buildGpxText } from '@/__tests__/support/gpx-factories';
-
-import { readGpxFile } from './read-gpx-file';
+import { readGpxFile } from '@/lib/gpx/read-gpx-file';
 
 function buildFile(encoding: BufferEncoding) {
   const bytes = Buffer.from(buildGpxText({ name: 'La Flégère' }), encoding);

@@ -1,8 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { buildGpxText } from '@/__tests__/support/gpx-factories';
-
-import { parseGpx } from './parse-gpx';
+import { parseGpx } from '@/lib/gpx/parse-gpx';
 
 describe('writeGpx', () => {
   it('round-trips positions, altitudes, times and segments', () => {

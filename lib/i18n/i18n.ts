@@ -2,8 +2,8 @@ import 'intl-pluralrules';
 
 import { createInstance } from 'i18next';
 
-import { en } from './en';
-import { fr } from './fr';
+import { en } from '@/lib/i18n/en';
+import { fr } from '@/lib/i18n/fr';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

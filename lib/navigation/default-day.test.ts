@@ -1,8 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { buildPlan } from '@/__tests__/support/plan-factories';
-
-import { selectDefaultPlan, selectDefaultStageIndex } from './default-day';
+import { selectDefaultPlan, selectDefaultStageIndex } from '@/lib/navigation/default-day';
 
 const TODAY = '2027-08-10';
 

@@ -1,8 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { buildFix, buildFixes } from '@/__tests__/support/navigation-factories';
-
-import { filterFix, INITIAL_FILTER_STATE } from './fix-filter';
+import { filterFix, INITIAL_FILTER_STATE } from '@/lib/navigation/fix-filter';
 
 const HOUR_MS = 3_600_000;
 

@@ -9,8 +9,7 @@ import {
   replayFixes,
 } from '@/__tests__/support/navigation-factories';
 import { getTrackPoints } from '@/lib/activity/live-track';
-
-import { insertFixes } from './fix-sequence';
+import { insertFixes } from '@/lib/navigation/fix-sequence';
 
 const FIXES = buildFixes(60);
 const BATCHES = range(10).map((index) => FIXES.slice(index * 6, index * 6 + 6));

@@ -2,8 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { buildLineThrough, buildTarget, START_MS } from '@/__tests__/support/navigation-factories';
 import { buildLoadedRoute, buildPoi, getRoutePosition } from '@/__tests__/support/route-factories';
-
-import { computeGuidance } from './guidance';
+import { computeGuidance } from '@/lib/navigation/guidance';
 
 function getGuidance(routeKm, { target = buildTarget(), offsetM = 0, nowMs = START_MS } = {}) {
   const position = getRoutePosition(routeKm, offsetM);

@@ -2,8 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { buildLineThrough } from '@/__tests__/support/navigation-factories';
 import { getRoutePosition } from '@/__tests__/support/route-factories';
-
-import { matchPosition } from './match-position';
+import { matchPosition } from '@/lib/navigation/match-position';
 
 describe('matchPosition', () => {
   it('matches the start of a loop when the first fix is nearer its end', () => {

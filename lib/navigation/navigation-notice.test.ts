@@ -8,9 +8,8 @@ import {
   START_MS,
 } from '@/__tests__/support/navigation-factories';
 import { buildLoadedRoute, buildPoi, getRoutePosition } from '@/__tests__/support/route-factories';
-
-import { computeGuidance } from './guidance';
-import { getNoticeBeforeStart, getNoticeWhileRecording } from './navigation-notice';
+import { computeGuidance } from '@/lib/navigation/guidance';
+import { getNoticeBeforeStart, getNoticeWhileRecording } from '@/lib/navigation/navigation-notice';
 
 const route = buildLoadedRoute({ pois: [buildPoi({ routeKm: 15, distanceFromLineM: 600 })] });
 

@@ -2,8 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { buildTarget } from '@/__tests__/support/navigation-factories';
 import { i18n } from '@/lib/i18n/i18n';
-
-import { formatFreeActivityName, formatPlanActivityName } from './navigation-text';
+import { formatFreeActivityName, formatPlanActivityName } from '@/lib/navigation/navigation-text';
 
 describe('activity names', () => {
   const [day] = buildTarget().days;

@@ -9,8 +9,7 @@ import {
   replayFixes,
 } from '@/__tests__/support/navigation-factories';
 import { buildLoadedRoute, buildPoi } from '@/__tests__/support/route-factories';
-
-import { resumeOffRoute } from './off-route';
+import { resumeOffRoute } from '@/lib/navigation/off-route';
 
 function getOffRoute(fixes, target = buildTarget()) {
   return replayFixes(fixes, target).state.offRoute;

@@ -7,8 +7,7 @@ import {
   replayFixes,
 } from '@/__tests__/support/navigation-factories';
 import { buildLoadedRoute } from '@/__tests__/support/route-factories';
-
-import { locateOnChangedPlan } from './plan-change';
+import { locateOnChangedPlan } from '@/lib/navigation/plan-change';
 
 const previous = buildTarget({ stageIndex: 1 });
 

@@ -4,8 +4,7 @@ import { describe, expect, it } from 'vitest';
 
 import { buildLineThrough, buildTarget } from '@/__tests__/support/navigation-factories';
 import { buildLoadedRoute, getRoutePosition } from '@/__tests__/support/route-factories';
-
-import { advanceProgress, createProgress } from './route-progress';
+import { advanceProgress, createProgress } from '@/lib/navigation/route-progress';
 
 const OUT_AND_BACK = buildLineThrough([[0], [5], [0]]);
 const LOOP = buildLineThrough([[0], [2.5], [2.5, 2500], [0, 2500], [0, 10]]);

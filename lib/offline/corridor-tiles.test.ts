@@ -4,8 +4,7 @@ import { describe, expect, it } from 'vitest';
 
 import { buildGpxPoint, buildPolyline } from '@/__tests__/support/gpx-factories';
 import type { GeoPoint, LatLon } from '@/lib/geo/geo-point';
-
-import { listCorridorTiles } from './corridor-tiles';
+import { listCorridorTiles } from '@/lib/offline/corridor-tiles';
 
 function listTileKeys(points: GeoPoint[]) {
   return listCorridorTiles(points, 2000, { minZoom: 8, maxZoom: 15 }).map(({ x, y, z }) =>

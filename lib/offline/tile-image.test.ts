@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { isCompleteImage } from './tile-image';
+import { isCompleteImage } from '@/lib/offline/tile-image';
 
 const IMAGES = Object.entries({
   PNG: '\x89PNG\r\n\x1a\n-pixels-IEND\xae\x42\x60\x82',

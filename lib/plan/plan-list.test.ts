@@ -1,8 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { buildPlan } from '@/__tests__/support/plan-factories';
-
-import { getCountdown, groupPlans } from './plan-list';
+import { getCountdown, groupPlans } from '@/lib/plan/plan-list';
 
 describe('groupPlans', () => {
   it('sorts upcoming plans by start date, with undated ones last', () => {

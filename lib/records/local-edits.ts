@@ -1,7 +1,7 @@
-import { createRecordEntry, localRecordSchema } from './record-entry';
-import { getParentKey, hasTrack, isParent, type RecordKey } from './record-relations';
-import type { RecordTransaction } from './record-tables';
-import { getNextUpdatedAt } from './record-version';
+import { createRecordEntry, localRecordSchema } from '@/lib/records/record-entry';
+import { getParentKey, hasTrack, isParent, type RecordKey } from '@/lib/records/record-relations';
+import type { RecordTransaction } from '@/lib/records/record-tables';
+import { getNextUpdatedAt } from '@/lib/records/record-version';
 
 export interface EditContext {
   nowMs: number;

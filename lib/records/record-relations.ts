@@ -1,6 +1,5 @@
 import type { SyncRecord } from '@/lib/api/generated/types.gen';
-
-import type { RecordType } from './record-types';
+import type { RecordType } from '@/lib/records/record-types';
 
 export interface RecordKey {
   type: RecordType;

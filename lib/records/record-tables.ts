@@ -1,6 +1,6 @@
-import type { RecordEntry } from './record-entry';
-import { getParentKey, type RecordKey } from './record-relations';
-import { RECORD_TYPES, type RecordType } from './record-types';
+import type { RecordEntry } from '@/lib/records/record-entry';
+import { getParentKey, type RecordKey } from '@/lib/records/record-relations';
+import { RECORD_TYPES, type RecordType } from '@/lib/records/record-types';
 
 /** One owner's entries by type and id, tombstones included. */
 export type RecordTables = Record<RecordType, ReadonlyMap<string, RecordEntry>>;

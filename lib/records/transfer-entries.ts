@@ -1,7 +1,7 @@
-import { createRecordEntry, type RecordEntry } from './record-entry';
-import { hasTrack } from './record-relations';
-import type { RecordTransaction } from './record-tables';
-import { isLaterVersion } from './record-version';
+import { createRecordEntry, type RecordEntry } from '@/lib/records/record-entry';
+import { hasTrack } from '@/lib/records/record-relations';
+import type { RecordTransaction } from '@/lib/records/record-tables';
+import { isLaterVersion } from '@/lib/records/record-version';
 
 /** Adds another owner's entries as not yet uploaded. Repeating a transfer changes nothing. */
 export function transferEntries(transaction: RecordTransaction, entries: RecordEntry[]): void {

@@ -1,7 +1,6 @@
 import type { PushResult, SyncRecord, TrackPoint } from '@/lib/api/generated/types.gen';
 import type { RecordTables, RecordTransaction } from '@/lib/records/record-tables';
-
-import { mergeRemoteRecord } from './merge-remote-record';
+import { mergeRemoteRecord } from '@/lib/sync/merge-remote-record';
 
 type TrackParent = Extract<SyncRecord, { type: 'activity' | 'customRoute' }>;
 

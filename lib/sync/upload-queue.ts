@@ -7,8 +7,7 @@ import {
   type RecordTransaction,
 } from '@/lib/records/record-tables';
 import { isSameVersion } from '@/lib/records/record-version';
-
-import { mergeRemoteRecord } from './merge-remote-record';
+import { mergeRemoteRecord } from '@/lib/sync/merge-remote-record';
 
 const MAX_BATCH_RECORD_COUNT = 500;
 /** Small enough to upload within the request timeout on a weak connection. */

@@ -4,22 +4,21 @@ import { getLocales } from 'expo-localization';
 import { Appearance } from 'react-native';
 
 import type { DeviceServices } from '@/services/device-services';
+import { nativeAppStateMonitor } from '@/services/native/app-state-monitor';
+import { NativeDatePicker } from '@/services/native/date-picker';
+import { nativeDialogs } from '@/services/native/dialogs';
+import { nativeFilePicker } from '@/services/native/file-picker';
+import { nativeFileStore } from '@/services/native/file-store';
+import { nativeHaptics } from '@/services/native/haptics';
+import { nativeLinks } from '@/services/native/links';
+import { nativeLocation } from '@/services/native/location';
+import { nativeNetworkMonitor } from '@/services/native/network-monitor';
+import { nativeNotifier } from '@/services/native/notifier';
+import { isNativeMapSupported, NativePlatformMap } from '@/services/native/platform-map';
+import { nativeSharing } from '@/services/native/sharing';
+import { nativeTokenStore } from '@/services/native/token-store';
+import { nativeWakeLock } from '@/services/native/wake-lock';
 import type { PlatformComponents } from '@/services/platform-components';
-
-import { nativeAppStateMonitor } from './app-state-monitor';
-import { NativeDatePicker } from './date-picker';
-import { nativeDialogs } from './dialogs';
-import { nativeFilePicker } from './file-picker';
-import { nativeFileStore } from './file-store';
-import { nativeHaptics } from './haptics';
-import { nativeLinks } from './links';
-import { nativeLocation } from './location';
-import { nativeNetworkMonitor } from './network-monitor';
-import { nativeNotifier } from './notifier';
-import { isNativeMapSupported, NativePlatformMap } from './platform-map';
-import { nativeSharing } from './sharing';
-import { nativeTokenStore } from './token-store';
-import { nativeWakeLock } from './wake-lock';
 
 /** The services that both entry points use on a phone. Each entry supplies the other three. */
 export const nativeServices: Omit<DeviceServices, 'backend' | 'billing' | 'bundledCatalog'> = {

@@ -4,11 +4,10 @@ import { Platform, StyleSheet, View, type GestureResponderEvent } from 'react-na
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { Point } from '@/lib/map/viewport';
+import { AppleMap } from '@/services/native/map/apple-map';
+import { GoogleMap } from '@/services/native/map/google-map';
+import { useMarkerImages } from '@/services/native/map/use-marker-images';
 import type { PlatformMapProps } from '@/services/platform-map';
-
-import { AppleMap } from './map/apple-map';
-import { GoogleMap } from './map/google-map';
-import { useMarkerImages } from './map/use-marker-images';
 
 /** expo-maps draws nothing on earlier versions. */
 const MIN_IOS_VERSION = 17;

@@ -2,9 +2,8 @@ import { z } from 'zod';
 
 import { offlineAreaSchema, type OfflineArea } from '@/lib/offline/offline-area';
 import type { FileStore } from '@/services/file-store';
+import { getAreaDirectory } from '@/stores/offline-areas/tile-files';
 import type { VersionedStorage } from '@/stores/persistence/versioned-storage';
-
-import { getAreaDirectory } from './tile-files';
 
 const KEY_PREFIX = 'offlineArea/';
 

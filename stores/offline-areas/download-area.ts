@@ -1,10 +1,9 @@
 import type { LoadedRoute } from '@/lib/catalog/loaded-route';
 import { BYTES_PER_MB } from '@/lib/format/units';
 import { getStoredPercent, type OfflineArea } from '@/lib/offline/offline-area';
-
-import { DownloadError } from './download-error';
-import { downloadTiles } from './download-tiles';
-import { planDownload, type DownloadDependencies } from './plan-download';
+import { DownloadError } from '@/stores/offline-areas/download-error';
+import { downloadTiles } from '@/stores/offline-areas/download-tiles';
+import { planDownload, type DownloadDependencies } from '@/stores/offline-areas/plan-download';
 
 interface AreaDownload {
   areaId: string;

@@ -3,10 +3,9 @@ import pLimit from 'p-limit';
 import type { TileCoordinate } from '@/lib/map/visible-tiles';
 import { getShortfallBytes } from '@/lib/offline/offline-area';
 import { isCompleteImage } from '@/lib/offline/tile-image';
-
-import { DownloadError } from './download-error';
-import type { DownloadDependencies } from './plan-download';
-import { getTileFileName, writeTile } from './tile-files';
+import { DownloadError } from '@/stores/offline-areas/download-error';
+import type { DownloadDependencies } from '@/stores/offline-areas/plan-download';
+import { getTileFileName, writeTile } from '@/stores/offline-areas/tile-files';
 
 const CONCURRENCY = 6;
 /** This many failures in a row mean that the connection or the disk is the cause. */

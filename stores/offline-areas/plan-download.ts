@@ -8,9 +8,8 @@ import {
   listRouteTiles,
 } from '@/lib/offline/offline-area';
 import type { FileStore } from '@/services/file-store';
-
-import { DownloadError } from './download-error';
-import { hasTile, readTileIndex } from './tile-files';
+import { DownloadError } from '@/stores/offline-areas/download-error';
+import { hasTile, readTileIndex } from '@/stores/offline-areas/tile-files';
 
 export interface DownloadDependencies {
   api: Pick<ApiClient, 'getTile' | 'getTileMetadata'>;

@@ -2,8 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { buildFixes } from '@/__tests__/support/navigation-factories';
 import { createFakeDisk, createFakeFileStore } from '@/dev/fake-disk';
-
-import { createTrackFiles } from './track-files';
+import { createTrackFiles } from '@/stores/persistence/track-files';
 
 const FIRST_CHUNK_PATH = 'tracks/hike/0.v1.jsonl';
 

@@ -2,8 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { z } from 'zod';
 
 import { createFakeDisk, createFakeKeyValueStore } from '@/dev/fake-disk';
-
-import { createVersionedStorage } from './versioned-storage';
+import { createVersionedStorage } from '@/stores/persistence/versioned-storage';
 
 const schema = z.object({ title: z.string() });
 

@@ -3,8 +3,7 @@ import { getCurrentDay } from '@/lib/navigation/current-day';
 import { replaceProgress } from '@/lib/navigation/fix-sequence';
 import { locateOnChangedPlan } from '@/lib/navigation/plan-change';
 import type { NavigationTarget } from '@/lib/navigation/recorder';
-
-import type { Recording } from './recording';
+import type { Recording } from '@/stores/recording/recording';
 
 /** A night spent this close to the end of a day completes that day. */
 const DAY_END_TOLERANCE_KM = 0.5;

@@ -14,14 +14,18 @@ import type { DeviceServices } from '@/services/device-services';
 import type { EntitlementStore } from '@/stores/entitlement-store';
 import { getPreferences } from '@/stores/get-preferences';
 import type { PlansStore } from '@/stores/plans-store';
+import {
+  createRecording,
+  type PlanDay,
+  type Recording,
+  type StoredRecording,
+} from '@/stores/recording/recording';
+import { advanceDayAfterNight, applyTarget } from '@/stores/recording/recording-day';
+import { createRecordingNotifications } from '@/stores/recording/recording-notifications';
+import type { RecordingStorage } from '@/stores/recording/recording-storage';
+import { saveActivity } from '@/stores/recording/save-activity';
+import type { TargetLoader } from '@/stores/recording/target-loader';
 import type { RecordStores } from '@/stores/records/record-stores';
-
-import { createRecording, type PlanDay, type Recording, type StoredRecording } from './recording';
-import { advanceDayAfterNight, applyTarget } from './recording-day';
-import { createRecordingNotifications } from './recording-notifications';
-import type { RecordingStorage } from './recording-storage';
-import { saveActivity } from './save-activity';
-import type { TargetLoader } from './target-loader';
 
 /** The last saved point may be 15 s older than its save, and a crash must lose under 60 s. */
 const SAVE_INTERVAL_MS = 30_000;

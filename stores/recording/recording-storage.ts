@@ -1,14 +1,13 @@
 import { countSharedPoints, createLiveTrack, getTrackPoints } from '@/lib/activity/live-track';
 import type { TrackFiles } from '@/stores/persistence/track-files';
 import type { VersionedStorage } from '@/stores/persistence/versioned-storage';
-
 import {
   belongsToOwner,
   createRecording,
   storedRecordingSchema,
   type Recording,
   type StoredRecording,
-} from './recording';
+} from '@/stores/recording/recording';
 
 const KEY_PREFIX = 'recording/';
 

@@ -9,9 +9,8 @@ import { getTrackedKm } from '@/lib/navigation/default-day';
 import { formatPlanActivityName } from '@/lib/navigation/navigation-text';
 import { isPlanCompleted } from '@/lib/plan/plan-status';
 import type { PlansStore } from '@/stores/plans-store';
+import { belongsToOwner, type Recording } from '@/stores/recording/recording';
 import type { RecordStores } from '@/stores/records/record-stores';
-
-import { belongsToOwner, type Recording } from './recording';
 
 interface Dependencies {
   records: RecordStores;

@@ -3,10 +3,9 @@ import type { NavigationTarget } from '@/lib/navigation/recorder';
 import { createLoadedPlan, type LoadedPlan } from '@/lib/plan/loaded-plan';
 import type { Plan } from '@/lib/records/record-types';
 import { getPreferences } from '@/stores/get-preferences';
+import type { PlanDay } from '@/stores/recording/recording';
 import type { RecordStores } from '@/stores/records/record-stores';
 import type { RoutesStore } from '@/stores/routes-store';
-
-import type { PlanDay } from './recording';
 
 /** Resolves to null without a plan, or if its plan or route is gone: recording goes on unguided. */
 export type TargetLoader = (planDay: PlanDay | null) => Promise<NavigationTarget | null>;

@@ -3,9 +3,12 @@ import { z } from 'zod';
 import { listEntries } from '@/lib/records/record-tables';
 import { transferEntries } from '@/lib/records/transfer-entries';
 import type { VersionedStorage } from '@/stores/persistence/versioned-storage';
-
-import { getRecordStorageKey, readOwnerRecords, type RecordDatabase } from './record-database';
-import { getCheckpointKey } from './sync-checkpoint';
+import {
+  getRecordStorageKey,
+  readOwnerRecords,
+  type RecordDatabase,
+} from '@/stores/records/record-database';
+import { getCheckpointKey } from '@/stores/records/sync-checkpoint';
 
 const STORAGE_KEY = 'owner';
 

@@ -10,8 +10,7 @@ import {
 import type { LocalRecord } from '@/lib/records/record-entry';
 import type { RecordTransaction } from '@/lib/records/record-tables';
 import type { RecordDataByType, RecordItem, RecordType } from '@/lib/records/record-types';
-
-import type { RecordDatabase } from './record-database';
+import type { RecordDatabase } from '@/stores/records/record-database';
 
 interface RecordState<T extends RecordType> {
   /** The current owner's live records by id. An item keeps its identity until it is edited. */

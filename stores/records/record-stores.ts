@@ -4,10 +4,9 @@ import type { RecordType } from '@/lib/records/record-types';
 import type { DeviceServices } from '@/services/device-services';
 import type { TrackFiles } from '@/stores/persistence/track-files';
 import type { VersionedStorage } from '@/stores/persistence/versioned-storage';
-
-import { createRecordDatabase, type RecordDatabase } from './record-database';
-import { createRecordOwnership, type RecordOwnership } from './record-ownership';
-import { createRecordStore, type RecordStore } from './record-store';
+import { createRecordDatabase, type RecordDatabase } from '@/stores/records/record-database';
+import { createRecordOwnership, type RecordOwnership } from '@/stores/records/record-ownership';
+import { createRecordStore, type RecordStore } from '@/stores/records/record-store';
 
 interface OwnerState {
   /**

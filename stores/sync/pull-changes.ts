@@ -3,8 +3,7 @@ import type { PullResponse } from '@/lib/api/generated/types.gen';
 import { listEntries } from '@/lib/records/record-tables';
 import { isParentBeingDeleted, mergeRemoteRecord } from '@/lib/sync/merge-remote-record';
 import { queueChildren, queueEntries } from '@/lib/sync/upload-queue';
-
-import type { SyncContext } from './sync-context';
+import type { SyncContext } from '@/stores/sync/sync-context';
 
 export function needsChildDownload(context: SyncContext): boolean {
   return listEntries(context.getTables()).some((entry) => entry.needsChildDownload);

@@ -10,8 +10,7 @@ import {
 } from '@/lib/sync/track-upload';
 import { applyPushResult, listQueuedRecords, takeBatch } from '@/lib/sync/upload-queue';
 import { TRACK_CHUNK_SIZE } from '@/stores/persistence/track-files';
-
-import type { SyncContext } from './sync-context';
+import type { SyncContext } from '@/stores/sync/sync-context';
 
 /** Two full chunks are about 256 KB of JSON. */
 const CHUNKS_PER_REQUEST = 2;

@@ -7,11 +7,10 @@ import type { NetworkStore } from '@/stores/network-store';
 import type { TrackFiles } from '@/stores/persistence/track-files';
 import type { VersionedStorage } from '@/stores/persistence/versioned-storage';
 import type { RecordStores } from '@/stores/records/record-stores';
-
-import { createChangeNoticeConnection } from './change-notices';
-import { needsChildDownload, pullChanges } from './pull-changes';
-import { pushChanges } from './push-changes';
-import { createSyncContext, type SyncContext } from './sync-context';
+import { createChangeNoticeConnection } from '@/stores/sync/change-notices';
+import { needsChildDownload, pullChanges } from '@/stores/sync/pull-changes';
+import { pushChanges } from '@/stores/sync/push-changes';
+import { createSyncContext, type SyncContext } from '@/stores/sync/sync-context';
 
 /** Edits within this time share one upload. */
 const EDIT_DELAY_MS = 500;

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { convertFromAppleCamera, convertToAppleCamera } from '@/lib/map/native-camera';
-
 import {
   buildCircles,
   buildPolylines,
@@ -12,8 +11,8 @@ import {
   parseCameraEvent,
   pressMarker,
   type NativeMapProps,
-} from './native-map-props';
-import { useNativeCamera } from './use-native-camera';
+} from '@/services/native/map/native-map-props';
+import { useNativeCamera } from '@/services/native/map/use-native-camera';
 
 const UI_SETTINGS: AppleMaps.MapUISettings = {
   compassEnabled: false,

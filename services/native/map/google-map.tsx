@@ -4,8 +4,6 @@ import { PixelRatio, StyleSheet } from 'react-native';
 
 import { convertToGoogleCamera } from '@/lib/map/native-camera';
 import { centerViewport, MAX_ZOOM, MIN_ZOOM } from '@/lib/map/viewport';
-import { CAMERA_ANIMATION_MS } from '@/services/platform-map';
-
 import {
   buildCircles,
   buildPolylines,
@@ -13,8 +11,9 @@ import {
   parseCameraEvent,
   pressMarker,
   type NativeMapProps,
-} from './native-map-props';
-import { useNativeCamera } from './use-native-camera';
+} from '@/services/native/map/native-map-props';
+import { useNativeCamera } from '@/services/native/map/use-native-camera';
+import { CAMERA_ANIMATION_MS } from '@/services/platform-map';
 
 /** The view reports every frame of a move and never its end; this pause marks the end. */
 const CAMERA_IDLE_MS = 120;

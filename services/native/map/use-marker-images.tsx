@@ -1,10 +1,9 @@
 import type { ImageRef } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 
+import { MarkerCanvas } from '@/services/native/map/marker-canvas';
+import type { ImageMarker } from '@/services/native/map/native-map-props';
 import type { MarkerAppearance, StyledMarker } from '@/services/platform-map';
-
-import { MarkerCanvas } from './marker-canvas';
-import type { ImageMarker } from './native-map-props';
 
 interface MarkerImages {
   /** The markers whose export has finished. */

@@ -3,8 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { NativeCamera } from '@/lib/map/native-camera';
 import type { Viewport } from '@/lib/map/viewport';
-
-import { convertToCameraPosition } from './native-map-props';
+import { convertToCameraPosition } from '@/services/native/map/native-map-props';
 
 /** A native view rejects camera commands until it has been laid out and drawn. */
 const STARTUP_DURATION_MS = 1000;
