@@ -2,8 +2,9 @@ import { test } from '@playwright/test';
 
 import { addDays, toCalendarDate } from '@/lib/calendar-date';
 
-import { createPlan, navigateTo, openApp } from '../support/app';
-import { captureScreen } from '../support/capture-screen';
+import { createPlan, navigateTo, openApp } from '@/e2e/support/app';
+import { captureScreen } from '@/e2e/support/capture-screen';
+import { getSettledCenter, startDrag } from '@/e2e/support/gestures';
 
 const getDate = (dayOffset: number) => addDays(toCalendarDate(Date.now()), dayOffset);
 
@@ -26,6 +27,11 @@ test('plans list', async ({ page }) => {
     { activeId, doneId },
   );
   await captureScreen(page, 'plans', { isMain: true });
+
+  const row = await getSettledCenter(page.getByRole('button', { name: /^Fern Valley/ }));
+  await startDrag(page, row, { x: row.x - 120, y: row.y });
+  await page.mouse.up();
+  await captureScreen(page, 'plans-swipe');
 });
 
 test('checklist', async ({ page }) => {

@@ -1,7 +1,7 @@
 import { test } from '@playwright/test';
 
-import { navigateTo, openApp, pressControl } from '../support/app';
-import { captureScreen } from '../support/capture-screen';
+import { grantPremium, navigateTo, openApp, pressControl } from '@/e2e/support/app';
+import { captureScreen } from '@/e2e/support/capture-screen';
 
 test.beforeEach(({ page }) => openApp(page));
 
@@ -14,6 +14,18 @@ test('profile', async ({ page }) => {
   await page.getByRole('radio', { name: /^High/ }).click();
   await page.getByText('Terms of use').scrollIntoViewIfNeeded();
   await captureScreen(page, 'profile-write-failed');
+});
+
+test('subscription', async ({ page }) => {
+  await grantPremium(page);
+  await navigateTo(page, '/profile');
+  await page.getByText('Terms of use').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'profile-premium-active', { isMain: true });
+  await page.evaluate(async () => {
+    await window.hutline.services.billing.expirePurchase();
+    await window.hutline.stores.entitlement.getState().refresh();
+  });
+  await captureScreen(page, 'profile-premium-expired');
 });
 
 test('documents', async ({ page }) => {
