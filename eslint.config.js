@@ -53,6 +53,13 @@ module.exports = defineConfig([
   restrictImports(['stores/**'], [...ENTRY_ONLY_IMPORTS, '@/app/*', '@/components/*']),
   restrictImports(
     ['lib/**'],
-    [...DEV_IMPORTS, ...PLATFORM_PACKAGES, '@/app/*', '@/components/*', '@/stores/*', '@/services/*'],
+    [
+      ...DEV_IMPORTS,
+      ...PLATFORM_PACKAGES,
+      '@/app/*',
+      '@/components/*',
+      '@/stores/*',
+      '@/services/*',
+    ],
   ),
 ]);
