@@ -20,8 +20,12 @@ const EXPORT_DIRECTORY = resolve('dev/dist');
 function exportApp(): void {
   execFileSync(
     process.execPath,
-    [require.resolve('expo/bin/cli'), 'export', '--no-minify', '--platform', 'web', 'dev'],
-    { env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env }, stdio: 'inherit' },
+    [require.resolve('expo/bin/cli'), 'export', '--no-minify', '--platform', 'web'],
+    {
+      cwd: 'dev',
+      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env },
+      stdio: 'inherit',
+    },
   );
 }
 
