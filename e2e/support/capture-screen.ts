@@ -7,16 +7,34 @@ import { DEFAULT_PREFERENCES, PREFERENCES_ID } from '@/lib/preferences';
 const ANIMATION_DURATION_MS = 700;
 const DEFAULT_VIEWPORT = { width: 390, height: 844 };
 const NARROW_VIEWPORT = { width: 320, height: 680 };
+const SCREENSHOT_STYLE = `
+  [data-testid="dev-controls-toggle"], .__expo_fast_refresh { display: none !important }
+  * { outline: none !important }`;
+
+/** A browser can scroll a view with `overflow: hidden` on focus or resize, which a phone cannot. */
+function resetClippedViews(page: Page) {
+  return page.evaluate(() => {
+    for (const view of document.querySelectorAll('div')) {
+      const isClipped = view.scrollTop > 0 && getComputedStyle(view).overflowY === 'hidden';
+      if (isClipped && view.querySelector('[role="slider"]')) view.scrollTop = 0;
+    }
+  });
+}
 
 async function writeScreenshot(page: Page, fileName: string) {
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   await page.waitForFunction(() =>
     [...document.images].every((image) => image.complete || !image.checkVisibility()),
   );
+  await resetClippedViews(page);
   await page.screenshot({
     path: `screenshots/${fileName}.png`,
-    style: '[data-testid="dev-controls-toggle"] { display: none } * { outline: none !important }',
+    style: SCREENSHOT_STYLE,
   });
+}
+
+function setAppearance(page: Page, appearance: 'dark' | 'system') {
+  return page.evaluate((state) => window.hutline.stores.settings.setState(state), { appearance });
 }
 
 function setLocale(page: Page, language: string, units: Units) {
@@ -50,9 +68,9 @@ async function scanAccessibility(page: Page, name: string) {
 export async function captureScreen(page: Page, name: string, { isMain = false } = {}) {
   await writeScreenshot(page, `${name}-light`);
   await scanAccessibility(page, name);
-  await page.emulateMedia({ colorScheme: 'dark' });
+  await setAppearance(page, 'dark');
   await writeScreenshot(page, `${name}-dark`);
-  await page.emulateMedia({ colorScheme: 'light' });
+  await setAppearance(page, 'system');
   if (!isMain) return;
 
   await page.setViewportSize(NARROW_VIEWPORT);
