@@ -185,7 +185,7 @@ describe('off-route notification with no screen mounted', () => {
     await device.services.location.emitFixes(offRouteFixes);
 
     expect(getNotifications(device)).toMatchObject([
-      { title: 'You are off the route', body: 'The path is 150 m to the west' },
+      { title: 'You are off the route', body: 'The path is 150\u00a0m to the west' },
     ]);
   });
 

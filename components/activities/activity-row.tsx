@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { spacing } from '@/constants/theme';
-import { joinDetails } from '@/lib/format/join-details';
+import { joinUnbreakableDetails } from '@/lib/format/join-details';
 import type { Activity } from '@/lib/records/record-types';
 import { useFormatter } from '@/stores/use-formatter';
 
@@ -24,7 +24,7 @@ export function ActivityRow({ activity }: { activity: Activity }): ReactElement 
         onPress={() => router.push(`/activity/${activity.id}`)}
       >
         <AppText variant="secondaryStrong">
-          {joinDetails([
+          {joinUnbreakableDetails([
             format.formatDistance(activity.distanceKm),
             `↑ ${format.formatElevation(activity.ascentM)}`,
             format.formatDuration(activity.movingSec),

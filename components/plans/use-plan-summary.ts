@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { usePlanLabels } from '@/components/planner/use-plan-labels';
-import { joinDetails } from '@/lib/format/join-details';
+import { joinUnbreakableDetails } from '@/lib/format/join-details';
 import { getTotalDayCount } from '@/lib/plan/plan-dates';
 import type { Plan } from '@/lib/records/record-types';
 import { useFormatter } from '@/stores/use-formatter';
@@ -14,7 +14,7 @@ export function usePlanSummary(plan: Plan): string {
   const labels = usePlanLabels();
   // A catalogue update or an exact track can have changed the route's length since the last edit.
   const routeDistanceKm = useRoute(plan.routeId)?.distanceKm ?? plan.routeDistanceKm;
-  return joinDetails([
+  return joinUnbreakableDetails([
     labels.formatPlanDates(plan) ?? t('plans.noDate'),
     t('common.dayCount', { count: getTotalDayCount(plan) }),
     format.formatDistance((plan.sectionDistanceKm * routeDistanceKm) / plan.routeDistanceKm),

@@ -53,8 +53,9 @@ function getNumberFormat(language: string, fractionDigits: number): Intl.NumberF
   return numberFormat;
 }
 
+/** Joins with a no-break space, so that the unit never wraps away from its value. */
 function joinMeasure({ value, unit }: Measure): string {
-  return `${value} ${unit}`;
+  return `${value}\u00a0${unit}`;
 }
 
 function splitDuration(seconds: number): { hours: number; minutes: number } {
@@ -110,13 +111,13 @@ export function createMeasureFormatter(t: TFunction, units: UnitSystem): Measure
     formatShortDistance(metres) {
       if (Math.round(metres / 10) >= 100) return joinMeasure(getDistanceMeasure(metres / 1000));
       const roundedLength = Math.round(units.convertFromM(metres) / 10) * 10;
-      return `${formatNumber(roundedLength)} ${units.elevationUnit}`;
+      return joinMeasure({ value: formatNumber(roundedLength), unit: units.elevationUnit });
     },
 
     formatDuration(seconds) {
       const { hours, minutes } = splitDuration(seconds);
-      if (hours === 0) return `${minutes} min`;
-      return minutes === 0 ? `${hours} h` : `${hours} h ${padMinutes(minutes)}`;
+      if (hours === 0) return `${minutes}\u00a0min`;
+      return minutes === 0 ? `${hours}\u00a0h` : `${hours}\u00a0h\u00a0${padMinutes(minutes)}`;
     },
 
     getDurationMeasure(seconds) {
@@ -126,10 +127,16 @@ export function createMeasureFormatter(t: TFunction, units: UnitSystem): Measure
 
     formatFileSize(bytes) {
       if (bytes >= BYTES_PER_GB) {
-        return `${formatNumber(bytes / BYTES_PER_GB, 1)} ${t('format.gigabytes')}`;
+        return joinMeasure({
+          value: formatNumber(bytes / BYTES_PER_GB, 1),
+          unit: t('format.gigabytes'),
+        });
       }
       const sizeMb = bytes / BYTES_PER_MB;
-      return `${formatNumber(sizeMb, sizeMb < 10 ? 1 : 0)} ${t('format.megabytes')}`;
+      return joinMeasure({
+        value: formatNumber(sizeMb, sizeMb < 10 ? 1 : 0),
+        unit: t('format.megabytes'),
+      });
     },
   };
 }

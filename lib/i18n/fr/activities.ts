@@ -11,7 +11,7 @@ export const activities: typeof english = {
   renameTitle: 'Renommer l’activité',
   openPlan: 'Ouvrir le projet',
   exportGpx: 'Exporter en GPX',
-  deleteTitle: 'Supprimer « {{name}} » ?',
+  deleteTitle: 'Supprimer « {{name}} » ?',
   deleteMessage: 'Sa trace et ses chiffres seront définitivement supprimés.',
   missingTitle: 'Cette activité n’existe plus',
   missingMessage: 'Elle a été supprimée ici ou sur un autre appareil.',

@@ -37,7 +37,7 @@ export const legal: typeof english = {
       },
       {
         title: 'Ni publicité ni mesure d’audience',
-        text: 'Hutline n’en contient pas et vos données ne sont jamais vendues. Les paiements passent par la boutique d’applications ; nous ne voyons jamais votre carte.',
+        text: 'Hutline n’en contient pas et vos données ne sont jamais vendues. Les paiements passent par la boutique d’applications ; nous ne voyons jamais votre carte.',
       },
       {
         title: 'Supprimer vos données',
@@ -58,7 +58,7 @@ export const legal: typeof english = {
       },
       {
         title: 'Paiement et renouvellement',
-        text: 'Le prix affiché est débité de votre compte de la boutique à la confirmation. L’abonnement se renouvelle pour la même durée et au même prix, sauf résiliation au moins 24 heures avant son terme.',
+        text: 'Le prix affiché est débité de votre compte de la boutique à la confirmation. L’abonnement se renouvelle pour la même durée et au même prix, sauf résiliation au moins 24 heures avant son terme.',
       },
       {
         title: 'Résiliation',

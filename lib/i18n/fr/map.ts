@@ -26,6 +26,6 @@ export const map: typeof english = {
     speedLegend: 'Vitesse, {{speed}} en moyenne',
     activity: 'Vitesse et altitude le long de la trace',
     noActivityData: 'Cette trace est trop courte pour un graphique.',
-    comparison: 'Profils altimétriques : {{names}}',
+    comparison: 'Profils altimétriques : {{names}}',
   },
 };

@@ -116,7 +116,7 @@ export const planner: typeof english = {
     reference: 'Référence de réservation',
     referenceValue: 'Réf. {{reference}}',
     note: 'Note',
-    notePlaceholder: 'Demi-pension, espèces, arriver avant 18 h…',
+    notePlaceholder: 'Demi-pension, espèces, arriver avant 18 h…',
     restDays: 'Jours de repos ici',
     changeStop: 'Dormir ailleurs',
     ownStop: 'Ma propre halte',

@@ -17,10 +17,10 @@ export const plans: typeof english = {
     months: 'Dans {{value}} mois',
   },
   dayOfTotal: 'Jour {{dayNumber}} sur {{dayCount}}',
-  today: 'Aujourd’hui : {{description}}',
+  today: 'Aujourd’hui : {{description}}',
   restDay: 'jour de repos',
   deleteWhileRecording: 'Arrêtez l’enregistrement avant de supprimer son projet.',
-  deleteTitle: 'Supprimer « {{title}} » ?',
+  deleteTitle: 'Supprimer « {{title}} » ?',
   deleteMessage:
     'Ses étapes, ses réservations et sa liste seront supprimées. Les activités restent.',
 };

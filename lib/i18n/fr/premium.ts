@@ -10,9 +10,9 @@ export const premium: typeof english = {
   },
   period: { month: 'Mensuel', year: 'Annuel' },
   pricePerPeriod: { month: '{{price}} par mois', year: '{{price}} par an' },
-  saving: '−{{percent}} %',
+  saving: '−{{percent}} %',
   renewalTerms:
-    '{{pricePerPeriod}}, renouvelé automatiquement sauf résiliation dans la boutique au moins 24 heures avant.',
+    '{{pricePerPeriod}}, renouvelé automatiquement sauf résiliation dans la boutique au moins 24 heures avant.',
   buy: 'Acheter Premium',
   restore: 'Restaurer',
   restorePurchases: 'Restaurer les achats',
