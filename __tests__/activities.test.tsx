@@ -15,7 +15,7 @@ async function renderWithActivity(url: string, overrides = {}) {
 describe('activities list', () => {
   it('leads to Navigate when it is empty', async () => {
     await renderApp('/activities');
-    await pressButton('Record a walk');
+    await pressButton('Record a hike');
     expect(await screen.findByRole('tab', { name: 'Navigate', selected: true })).toBeOnTheScreen();
   });
 

@@ -132,6 +132,6 @@ describe('Navigate before Start', () => {
   it('says how far from an outline an alert starts', async () => {
     await openNavigate(await createPlanDevice({ lineToleranceM: 1100 }));
 
-    expect(await screen.findByText('Alert from 1.2 km off the line')).toBeOnTheScreen();
+    expect(await screen.findByText('Alerts only beyond 1.2 km')).toBeOnTheScreen();
   });
 });

@@ -48,7 +48,7 @@ describe('moving the ends of a stage', () => {
 
     expect(screen.getByLabelText('Distance: 15.5 km')).toBeOnTheScreen();
     expect(screen.getByLabelText('Ascent: 620 m')).toBeOnTheScreen();
-    expect(screen.getByText('Day 3: 14.5 km')).toBeOnTheScreen();
+    expect(screen.getByText('then day 3 (14.5 km)')).toBeOnTheScreen();
     expect(getEndKms(getSavedPlan(device))).toEqual([15, 30, 45]);
   });
 

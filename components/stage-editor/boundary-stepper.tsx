@@ -49,7 +49,7 @@ export function BoundaryStepper({ draft, boundary }: BoundaryStepperProps): Reac
         </AppText>
         {isNeighbourOverLimit && <Icon name="alert-outline" size={13} color="warning" />}
         <AppText variant="caption" color={isNeighbourOverLimit ? 'warning' : 'textMuted'}>
-          {t('stageEditor.neighbour', {
+          {t(`stageEditor.${boundary}.neighbour`, {
             number: neighbour.dayNumber,
             distance: format.formatDistance(neighbour.distanceKm),
           })}

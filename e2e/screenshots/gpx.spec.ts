@@ -99,7 +99,7 @@ test('GPX import', async ({ page }) => {
   await page.getByText('Fern Valley high route').waitFor();
   await captureScreen(page, 'gpx-import', { isMain: true });
 
-  await page.getByRole('button', { name: /lines in this file/ }).click();
+  await page.getByRole('button', { name: /tracks in this file/ }).click();
   await captureScreen(page, 'gpx-import-tracks');
 
   await page.getByRole('radio', { name: /Main route/ }).click();

@@ -3,6 +3,6 @@ export function joinDetails(details: (string | null | undefined | false)[]): str
 }
 
 /** Joins short details so that a line can break only between them. */
-export function joinUnbreakableDetails(details: string[]): string {
-  return joinDetails(details.map((detail) => detail.replaceAll(' ', '\u00a0')));
+export function joinUnbreakableDetails(details: (string | null)[]): string {
+  return joinDetails(details.map((detail) => detail?.replaceAll(' ', '\u00a0')));
 }

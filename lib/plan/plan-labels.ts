@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { MONTHS } from '@/lib/catalog/route-traits';
 import type { Booking, PlanData, Poi } from '@/lib/api/generated/types.gen';
 import { addDays } from '@/lib/calendar-date';
 import type { Formatter } from '@/lib/format/formatter';
@@ -29,9 +30,9 @@ export interface PlanLabels {
   formatAscent(ascentM: number, quality: LineQuality): string;
   /** "16.4 km · ↑ 1,120 m · ↓ 240 m · 6 h 15" */
   formatStageStats(stats: StageStats, quality: LineQuality): string;
-  /** "on the route", "300 m off the route" */
-  formatDetour(detourM: number): string;
-  /** "open Jun–Sep", "opening not listed" */
+  /** "300 m off the route"; null when the detour is negligible. */
+  formatDetour(detourM: number): string | null;
+  /** "open Jun–Sep", "open all year", "opening not listed" */
   formatSeason(poi: Poi): string;
   /** "4.2 km shorter"; null when the difference is negligible. */
   formatDistanceChange(changeKm: number): string | null;
@@ -108,12 +109,13 @@ export function createPlanLabels(t: TFunction, format: Formatter): PlanLabels {
     },
 
     formatDetour(detourM) {
-      if (detourM < NEGLIGIBLE_DISTANCE_M) return t('planner.onRoute');
+      if (detourM < NEGLIGIBLE_DISTANCE_M) return null;
       return t('planner.offRoute', { distance: format.formatShortDistance(detourM) });
     },
 
     formatSeason({ seasonOpen }) {
       if (seasonOpen.length === 0) return t('planner.unknownOpening');
+      if (seasonOpen.length === MONTHS.length) return t('planner.openAllYear');
       return t('planner.openMonths', { months: format.formatMonthRanges(seasonOpen) });
     },
 

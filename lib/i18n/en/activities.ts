@@ -1,7 +1,7 @@
 export const activities = {
   emptyTitle: 'No activities yet',
-  emptyMessage: 'Each walk you record appears here.',
-  record: 'Record a walk',
+  emptyMessage: 'Each hike you record appears here.',
+  record: 'Record a hike',
   count_one: '{{count}} activity',
   count_other: '{{count}} activities',
   movingTime: 'Moving time',

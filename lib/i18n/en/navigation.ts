@@ -29,7 +29,7 @@ export const navigation = {
     noPlanTitle: 'No plan to follow yet',
     noPlanMessage: 'Plan a trek to see the way ahead, day by day.',
     start: 'Start without a plan',
-    findTrek: 'Find a trek',
+    findTrek: 'Discover treks',
   },
   picker: {
     title: 'What are you walking?',
@@ -52,8 +52,8 @@ export const navigation = {
   alerts: {
     title: 'Off-route alert',
     enabledMessage: 'Sounds when you are over {{distance}} from the path',
-    outline: 'Alert from {{distance}} off the line',
-    outlineMessage: 'On this outline it sounds only from {{distance}} off the line',
+    outline: 'Alerts only beyond {{distance}}',
+    outlineMessage: 'This line is an outline, so it sounds only beyond {{distance}}',
     locked: 'Unlock off-route alert',
     lockedMessage: 'With Premium, a sound warns you when you leave the path',
     muted: 'Alerts cannot sound',

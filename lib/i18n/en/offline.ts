@@ -56,7 +56,7 @@ export const offline = {
   },
   failure: {
     interrupted: 'The download is paused.',
-    connection: 'No internet connection. On Wi-Fi, check whether it asks you to log in.',
+    connection: 'No internet connection. On Wi-Fi, check whether it asks you to sign in.',
     server: 'The map service isn’t responding. Try again in a few minutes.',
     signedOut: 'You’ve been signed out. Sign in again to download maps.',
     storage: 'This phone is short of space. Free some up, then try again.',
@@ -67,7 +67,7 @@ export const offline = {
     'The map service lacks {{percent}}% of this area. There the map is blurred or blank, but your route and position still show.',
   outdatedNote: 'The trek’s line has changed since this download. Refresh to cover all of it.',
   expiredNote: 'Your maps still work without Premium. You need it to refresh them or add more.',
-  offlineNote: 'You’re offline. Downloaded maps still work.',
+  offlineNote: 'You are offline. Downloaded maps still work.',
   cancel: {
     title: 'Cancel this download?',
     message: 'The part downloaded so far will be deleted.',
@@ -83,6 +83,6 @@ export const offline = {
   empty: {
     title: 'No offline maps yet',
     message: 'Open a trek and tap “Download map” to see it with no signal.',
-    action: 'Find a trek',
+    action: 'Discover treks',
   },
 };

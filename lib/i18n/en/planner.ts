@@ -1,7 +1,7 @@
 export const planner = {
   title: 'Plan',
   missingTitle: 'This plan is gone',
-  missingMessage: 'It was deleted, here or on another of your devices.',
+  missingMessage: 'It was deleted here or on another device.',
   showPlans: 'See my plans',
   loadErrorTitle: 'The trek could not be loaded',
   loadErrorMessage: 'Your plan is safe, but its route is not on this phone yet.',
@@ -18,9 +18,9 @@ export const planner = {
   dayRange: 'Days {{first}}–{{last}}',
   restDay_one: 'Rest day',
   restDay_other: '{{count}} rest days',
-  onRoute: 'on the route',
   offRoute: '{{distance}} off the route',
   openMonths: 'open {{months}}',
+  openAllYear: 'open all year',
   unknownOpening: 'opening not listed',
   header: {
     rename: 'Rename {{title}}',

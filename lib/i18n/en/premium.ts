@@ -4,7 +4,7 @@ export const premium = {
   feature: {
     offlineMaps: { title: 'Offline maps', text: 'The whole trek on your phone' },
     alerts: { title: 'Off-route alert', text: 'A sound when you leave the path' },
-    suggest: { title: 'Suggested nights', text: 'Even days that end at open huts' },
+    suggest: { title: 'Suggested nights', text: 'Balanced days that end at open huts' },
   },
   period: { month: 'Monthly', year: 'Yearly' },
   pricePerPeriod: { month: '{{price}} a month', year: '{{price}} a year' },

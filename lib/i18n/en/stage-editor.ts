@@ -6,7 +6,6 @@ export const stageEditor = {
   mergeTitle: 'Merge day {{number}}',
   mergeWith: 'With day {{number}}',
   showWholeDay: 'Show the whole day',
-  neighbour: 'Day {{number}}: {{distance}}',
   distanceLabel: 'Distance from the start of the trek',
   distanceHint: 'From {{min}} to {{max}}.',
   alongRoute: 'Along the way',
@@ -16,12 +15,14 @@ export const stageEditor = {
   start: {
     label: 'Start',
     name: 'Start of the day',
+    neighbour: 'after day {{number}} ({{distance}})',
     nearby: 'Near the start of the day',
     show: 'Show start',
   },
   end: {
     label: 'End',
     name: 'End of the day',
+    neighbour: 'then day {{number}} ({{distance}})',
     nearby: 'Near the end of the day',
     show: 'Show end',
   },

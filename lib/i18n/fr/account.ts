@@ -56,7 +56,7 @@ export const account: typeof english = {
   guest: {
     title: 'Emportez vos treks partout',
     message:
-      'Avec un compte gratuit, vos projets et vos activités sont sauvegardés et sur tous vos appareils.',
+      'Avec un compte gratuit, vos projets et vos activités sont sauvegardés et vous suivent sur tous vos appareils.',
   },
   signedOut: {
     title: 'Session fermée',

@@ -2,8 +2,8 @@ import type { activities as english } from '@/lib/i18n/en/activities';
 
 export const activities: typeof english = {
   emptyTitle: 'Aucune activité',
-  emptyMessage: 'Chaque marche enregistrée apparaît ici.',
-  record: 'Enregistrer une marche',
+  emptyMessage: 'Chaque randonnée enregistrée apparaît ici.',
+  record: 'Enregistrer une randonnée',
   count_one: '{{count}} activité',
   count_other: '{{count}} activités',
   movingTime: 'En mouvement',

@@ -11,7 +11,7 @@ export const checklist: typeof english = {
   refusal: {
     empty: 'Saisissez ce que vous voulez ajouter.',
     tooLong: 'Limitez-vous à {{maxLength}} caractères.',
-    full: 'Une liste contient {{maxCount}} éléments. Supprimez-en un pour en ajouter.',
+    full: 'Une liste contient au plus {{maxCount}} éléments. Supprimez-en un pour en ajouter.',
   },
   packingLists: 'Partir d’une liste type',
   itemCount_one: '{{count}} élément',

@@ -15,7 +15,7 @@ export const common: typeof english = {
   distance: 'Distance',
   ascent: 'Montée',
   descent: 'Descente',
-  walkingTime: 'Temps de marche',
+  walkingTime: 'Durée',
   dayNumber: 'Jour {{number}}',
   dayCount_one: '{{count}} jour',
   dayCount_other: '{{count}} jours',

@@ -9,7 +9,7 @@ export const discover: typeof english = {
   match: 'Affinité {{score}} %',
   offline: 'Vous êtes hors ligne. Ces treks sont enregistrés sur votre téléphone.',
   noMatch: 'Aucun trek ne correspond — élargissez les filtres',
-  noMatchHint: 'Essayez moins de mots, plus de jours ou un autre mois.',
+  noMatchHint: 'Essayez moins de mots ou un autre mois.',
   resetFilters: 'Réinitialiser les filtres',
   saved: 'Favoris',
   noSaved: 'Aucun favori pour l’instant',

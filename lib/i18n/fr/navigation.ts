@@ -33,10 +33,10 @@ export const navigation: typeof english = {
     noPlanTitle: 'Aucun projet à suivre',
     noPlanMessage: 'Préparez un trek pour voir la suite du chemin, jour après jour.',
     start: 'Démarrer sans projet',
-    findTrek: 'Trouver un trek',
+    findTrek: 'Découvrir des treks',
   },
   picker: {
-    title: 'Que parcourez-vous ?',
+    title: 'Quelle étape suivre ?',
     noPlan: 'Enregistrer sans projet',
   },
   ahead: {
@@ -56,7 +56,7 @@ export const navigation: typeof english = {
   alerts: {
     title: 'Alerte hors itinéraire',
     enabledMessage: 'Sonne à plus de {{distance}} du sentier',
-    outline: 'Alerte à {{distance}} du tracé',
+    outline: 'Alerte au-delà de {{distance}}',
     outlineMessage: 'Sur ce tracé approximatif, elle ne sonne qu’à partir de {{distance}} d’écart',
     locked: 'Débloquer l’alerte hors itinéraire',
     lockedMessage: 'Avec Premium, un son vous prévient si vous quittez le sentier',
@@ -76,7 +76,7 @@ export const navigation: typeof english = {
     weakGpsMessage: 'Votre position est incertaine.',
     dayFinished: 'Jour {{number}} terminé',
     trekFinished: 'Vous avez terminé le trek',
-    finishedMessage: 'Appuyez sur Arrêter pour garder votre randonnée.',
+    finishedMessage: 'Appuyez sur Arrêter pour enregistrer votre randonnée.',
     paused: 'En pause',
     pausedMessage: 'Rien n’est enregistré jusqu’à la reprise.',
     interrupted: 'En pause après un redémarrage',

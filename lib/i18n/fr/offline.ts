@@ -70,7 +70,7 @@ export const offline: typeof english = {
   outdatedNote:
     'L’itinéraire a changé depuis ce téléchargement. Actualisez la carte pour le couvrir en entier.',
   expiredNote:
-    'Vos cartes fonctionnent toujours sans Premium. Il est nécessaire pour les actualiser ou en ajouter.',
+    'Vos cartes fonctionnent toujours sans Premium. L’abonnement est nécessaire pour les actualiser ou en ajouter.',
   offlineNote: 'Vous êtes hors ligne. Les cartes téléchargées fonctionnent.',
   cancel: {
     title: 'Annuler ce téléchargement ?',
@@ -87,6 +87,6 @@ export const offline: typeof english = {
   empty: {
     title: 'Aucune carte hors ligne',
     message: 'Ouvrez un trek et touchez « Télécharger la carte » pour la consulter sans réseau.',
-    action: 'Trouver un trek',
+    action: 'Découvrir des treks',
   },
 };

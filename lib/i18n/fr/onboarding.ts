@@ -6,10 +6,10 @@ export const onboarding: typeof english = {
   steps: {
     time: {
       title: 'Quand partez-vous ?',
-      subtitle: 'Trois étapes pour trouver votre trek.',
+      subtitle: 'Trois questions pour trouver votre trek.',
     },
     landscapes: {
-      title: 'Quels paysages voulez-vous traverser ?',
+      title: 'Quels paysages vous attirent ?',
       subtitle: 'Choisissez-en autant que vous voulez.',
     },
     effort: {

@@ -8,7 +8,6 @@ export const stageEditor: typeof english = {
   mergeTitle: 'Fusionner le jour {{number}}',
   mergeWith: 'Avec le jour {{number}}',
   showWholeDay: 'Afficher toute l’étape',
-  neighbour: 'Jour {{number}} : {{distance}}',
   distanceLabel: 'Distance depuis le départ du trek',
   distanceHint: 'Entre {{min}} et {{max}}.',
   alongRoute: 'En chemin',
@@ -18,12 +17,14 @@ export const stageEditor: typeof english = {
   start: {
     label: 'Début',
     name: 'Début de l’étape',
+    neighbour: 'après J{{number}} ({{distance}})',
     nearby: 'En début d’étape',
     show: 'Voir le début',
   },
   end: {
     label: 'Fin',
     name: 'Fin de l’étape',
+    neighbour: 'puis J{{number}} ({{distance}})',
     nearby: 'En fin d’étape',
     show: 'Voir la fin',
   },
