@@ -56,6 +56,13 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
+const MAX_TITLE_LENGTH = 32;
+
+/** A long name gets a smaller heading, which leaves room in the sheet for the content. */
+export function getTitleVariant(name: string): TextVariant {
+  return name.length > MAX_TITLE_LENGTH ? 'sheetTitle' : 'title';
+}
+
 export function useTheme(): Theme {
   return useColorSchemeName() === 'dark' ? DARK_THEME : LIGHT_THEME;
 }

@@ -55,7 +55,7 @@ export function SignedInSection({ email }: { email: string }): ReactElement {
         />
         <ListRow
           icon="account-remove-outline"
-          tone="danger"
+          isDestructive
           title={t('account.deletion.title')}
           hasChevron
           onPress={() => router.navigate('/account/delete')}

@@ -77,7 +77,7 @@ export function ActivitiesScreen(): ReactElement {
           contentContainerStyle={styles.list}
           ListHeaderComponent={
             <Card style={styles.totals}>
-              <AppText variant="secondaryStrong" color="primary">
+              <AppText variant="bodyStrong" color="textMuted">
                 {t('activities.count', { count: activities.length })}
               </AppText>
               <ActivityStatRow stats={sumActivities(activities)} />

@@ -25,7 +25,7 @@ export function ActivityDetails({ activity, points, onScrub }: ActivityDetailsPr
   return (
     <>
       <View>
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant={getTitleVariant(activity.name)}>
           {activity.name}
         </AppText>
         <AppText color="textMuted">

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { PillRow } from '@/components/ui/pill-row';
 import { RouteCover } from '@/components/route/route-cover';
 import { RoutePills } from '@/components/route/route-pills';
 import { SaveRouteButton } from '@/components/route/save-route-button';
@@ -60,11 +61,12 @@ export function RouteCard({ route, score, isChecked, onPress }: RouteCardProps):
           </View>
           <RoutePills route={route} />
         </View>
-        <Pill
-          variant="glass"
-          label={t('discover.match', { score: Math.round(score) })}
-          style={styles.match}
-        />
+        <View style={styles.coverPills}>
+          <PillRow>
+            <Pill variant="glass" label={t('discover.match', { score: Math.round(score) })} />
+            {route.isSample && <Pill variant="glass" label={t('route.sample')} />}
+          </PillRow>
+        </View>
         {isSelectable && (
           <View style={[styles.corner, styles.check, { backgroundColor: colors.glass }]}>
             <CheckMark isChecked={isChecked} />
@@ -108,7 +110,12 @@ const styles = StyleSheet.create({
   body: { gap: 10, padding: spacing.lg, paddingTop: spacing.md },
   stats: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },
   stat: { flexDirection: 'row', alignItems: 'center', gap: 5 },
-  match: { position: 'absolute', top: spacing.md, left: spacing.md },
+  coverPills: {
+    position: 'absolute',
+    top: spacing.md,
+    left: spacing.md,
+    right: TOUCH_TARGET_SIZE + spacing.lg,
+  },
   corner: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   check: {
     width: TOUCH_TARGET_SIZE,

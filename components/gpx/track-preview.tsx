@@ -19,7 +19,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { StatRow } from '@/components/ui/stat-row';
-import { spacing } from '@/constants/theme';
+import { getTitleVariant, spacing } from '@/constants/theme';
 import type { CustomRouteDraft } from '@/lib/custom-route/route-draft';
 import { isOvernightPoi } from '@/lib/plan/plan-pois';
 import { useServices } from '@/stores/stores-context';
@@ -107,7 +107,7 @@ export function TrackPreview({
     >
       <View style={styles.header}>
         <View style={styles.titles}>
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant={getTitleVariant(name)}>
             {name}
           </AppText>
           <AppText color="textMuted" numberOfLines={1} ellipsizeMode="middle">
@@ -118,7 +118,11 @@ export function TrackPreview({
       </View>
       <StatRow
         stats={[
-          { label: t('gpx.import.daysTitle'), value: format.formatNumber(stageEndKms.length) },
+          {
+            label: t('route.duration'),
+            value: format.formatNumber(stageEndKms.length),
+            unit: t('route.dayUnit', { count: stageEndKms.length }),
+          },
           { label: t('common.distance'), ...format.getDistanceMeasure(line.distanceKm) },
           { label: t('common.ascent'), ...ascent },
         ]}

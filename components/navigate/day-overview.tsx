@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { POI_STYLES } from '@/components/ui/poi-style';
 import { ElevationProfile } from '@/components/charts/elevation-profile';
 import { OverviewTitle } from '@/components/navigate/overview-title';
 import { useDateLabel } from '@/components/navigate/use-date-label';
@@ -133,7 +134,7 @@ export function DayOverview({
         )}
         {nextPoi && (
           <IconLabel
-            icon={nextWater ? 'water' : 'home-roof'}
+            icon={POI_STYLES[nextWater ? 'water' : 'hut'].icon}
             iconTone="info"
             label={t(nextWater ? 'navigation.waterIn' : 'navigation.hutIn', {
               distance: format.formatShortDistance(nextPoi.distanceKm * 1000),

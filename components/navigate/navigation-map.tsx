@@ -135,7 +135,13 @@ export function NavigationMap({
           />
         </>
       }
-      footer={<RecordingControls status={recording?.status} actions={actions} />}
+      footer={
+        <RecordingControls
+          status={recording?.status}
+          isDayFinished={guidedPlan?.guidance.isDayFinished ?? false}
+          actions={actions}
+        />
+      }
     >
       <View style={styles.overview} onLayout={handleOverviewLayout}>
         {guidedPlan ? (

@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { spacing } from '@/constants/theme';
+
+/** With less room than this at the default text size, the pill or button wraps under the title. */
+const MIN_TITLE_WIDTH = 140;
 
 interface OverviewTitleProps {
   title: string;
@@ -21,9 +24,10 @@ export function OverviewTitle({
   onChangeDay,
 }: OverviewTitleProps): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      <View style={styles.texts}>
+      <View style={[styles.texts, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
         <AppText role="heading" variant="heading" numberOfLines={2}>
           {title}
         </AppText>
@@ -49,5 +53,5 @@ export function OverviewTitle({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

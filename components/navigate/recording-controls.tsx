@@ -8,10 +8,16 @@ import type { Recording } from '@/stores/recording/recording';
 
 interface RecordingControlsProps {
   status: Recording['status'] | undefined;
+  /** Makes Stop the main action. */
+  isDayFinished: boolean;
   actions: RecordingActions;
 }
 
-export function RecordingControls({ status, actions }: RecordingControlsProps): ReactElement {
+export function RecordingControls({
+  status,
+  isDayFinished,
+  actions,
+}: RecordingControlsProps): ReactElement {
   const { t } = useTranslation();
   const { isBusy, start, pause, resume, stop } = actions;
 
@@ -25,12 +31,20 @@ export function RecordingControls({ status, actions }: RecordingControlsProps): 
       />
     );
   }
+  const toggleVariant = isDayFinished ? 'secondary' : 'primary';
   return (
     <ButtonRow>
       {status === 'recording' ? (
-        <Button icon="pause" label={t('navigation.pause')} isDisabled={isBusy} onPress={pause} />
+        <Button
+          variant={toggleVariant}
+          icon="pause"
+          label={t('navigation.pause')}
+          isDisabled={isBusy}
+          onPress={pause}
+        />
       ) : (
         <Button
+          variant={toggleVariant}
           icon="play"
           label={t('navigation.resume')}
           isDisabled={isBusy || status === 'stopped'}
@@ -38,7 +52,7 @@ export function RecordingControls({ status, actions }: RecordingControlsProps): 
         />
       )}
       <Button
-        variant="secondary"
+        variant={isDayFinished ? 'primary' : 'secondary'}
         icon="stop"
         label={t('navigation.stop')}
         isDisabled={isBusy}

@@ -15,6 +15,9 @@ import type { Recording } from '@/stores/recording/recording';
 import { useStores } from '@/stores/stores-context';
 import { useFormatter } from '@/stores/use-formatter';
 
+/** The status and the stats share one line. */
+const MAX_FONT_SCALE = 1.3;
+
 const STATUS_STYLES = {
   recording: { icon: 'record-circle-outline', tone: 'primary' },
   offRoute: { icon: 'alert-outline', tone: 'danger' },
@@ -56,10 +59,16 @@ export function RecordingIndicator(): ReactElement | null {
       onPress={() => router.navigate('/navigate')}
     >
       <Icon name={icon} color="onPrimary" />
-      <AppText variant="label" color="onPrimary" numberOfLines={1} style={styles.status}>
+      <AppText
+        variant="label"
+        color="onPrimary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.status}
+      >
         {statusLabel}
       </AppText>
-      <AppText variant="label" color="onPrimary" maxFontSizeMultiplier={1.3}>
+      <AppText variant="label" color="onPrimary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {stats}
       </AppText>
       <Icon name="chevron-right" color="onPrimary" />

@@ -14,12 +14,14 @@ export function DownloadMapButton({ route }: { route: Route }): ReactElement {
   const download = useMapDownload(route.id);
   const { icon, tone } = MAP_STATUS_STYLES[status];
   const hasMap = status !== 'none';
+  const statusLabel = t(`offline.status.${status}`, { percent });
 
   return (
     <>
       <Button
         variant="secondary"
-        label={hasMap ? t(`offline.status.${status}`, { percent }) : t('offline.downloadMap')}
+        label={hasMap ? statusLabel : t('offline.downloadMapShort')}
+        aria-label={hasMap ? statusLabel : t('offline.downloadMap')}
         icon={icon}
         tone={hasMap ? tone : 'primary'}
         onPress={download.openSheet}

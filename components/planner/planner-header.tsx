@@ -6,7 +6,7 @@ import { PlanStatusPill } from '@/components/planner/plan-status-pill';
 import { usePlanLabels } from '@/components/planner/use-plan-labels';
 import { AppText } from '@/components/ui/app-text';
 import { Touchable } from '@/components/ui/touchable';
-import { spacing } from '@/constants/theme';
+import { getTitleVariant, spacing } from '@/constants/theme';
 import { joinDetails, joinUnbreakableDetails } from '@/lib/format/join-details';
 import type { LoadedPlan } from '@/lib/plan/loaded-plan';
 import { isWholeRoute } from '@/lib/plan/plan-section';
@@ -39,7 +39,7 @@ export function PlannerHeader({ loadedPlan, onRename }: PlannerHeaderProps): Rea
           onPress={onRename}
           style={styles.title}
         >
-          <AppText variant="title">{plan.title}</AppText>
+          <AppText variant={getTitleVariant(plan.title)}>{plan.title}</AppText>
         </Touchable>
         <PlanStatusPill status={status} />
       </View>
@@ -54,10 +54,9 @@ const styles = StyleSheet.create({
   header: { gap: spacing.xxs },
   titleRow: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.xs,
+    gap: spacing.sm,
   },
   // The padding extends the touch target to 44 pt without moving the text.
   title: { flexShrink: 1, paddingVertical: 6, marginVertical: -6 },

@@ -1,4 +1,5 @@
-import { useRouter } from 'expo-router';
+import { useIsFocused, useRouter } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -15,7 +16,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { CoverArt } from '@/components/ui/cover-art';
 import { IconButton } from '@/components/ui/icon-button';
-import { Skeleton } from '@/components/ui/skeleton';
+import { ProductsSkeleton } from '@/components/premium/products-skeleton';
 import { useGoBack } from '@/components/ui/use-go-back';
 import { radii, spacing, useTheme } from '@/constants/theme';
 import type { PremiumFeature } from '@/lib/premium/entitlement';
@@ -31,6 +32,7 @@ export function PaywallScreen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const router = useRouter();
+  const isFocused = useIsFocused();
   const goBack = useGoBack();
   const openTerms = useOpenTerms();
   const isPremium = useIsPremium();
@@ -47,6 +49,7 @@ export function PaywallScreen({
 
   return (
     <View style={styles.screen}>
+      {isFocused && <StatusBar style="dark" />}
       <ScrollView
         bounces={false}
         contentContainerStyle={[styles.scrollContent, { paddingBottom: insets.bottom }]}
@@ -64,11 +67,7 @@ export function PaywallScreen({
             <AppText color="textMuted">{t('premium.tagline')}</AppText>
           </View>
           <FeatureList firstFeature={requestedFeature} />
-          {products === null && (
-            <View accessible role="progressbar" aria-label={t('premium.loadingPrices')}>
-              <Skeleton height={210} radius={radii.card} />
-            </View>
-          )}
+          {products === null && <ProductsSkeleton />}
           {products?.length === 0 && (
             <Banner
               role="alert"

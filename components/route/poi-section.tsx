@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { usePlanLabels } from '@/components/planner/use-plan-labels';
 import { Chip } from '@/components/ui/chip';
+import { ChipRow } from '@/components/ui/chip-row';
 import { ListRow } from '@/components/ui/list-row';
 import { PagedListGroup } from '@/components/ui/paged-list-group';
 import { POI_STYLES } from '@/components/ui/poi-style';
@@ -38,17 +39,18 @@ export function PoiSection({ route, onPoiPress }: PoiSectionProps): ReactElement
   return (
     <View style={styles.section}>
       <SectionHeader title={t('route.pois.title')} />
-      <View role="radiogroup" aria-label={t('route.pois.title')} style={styles.chips}>
+      <ChipRow role="radiogroup" aria-label={t('route.pois.title')}>
         {types.map((type) => (
           <Chip
             key={type}
             role="radio"
+            icon={POI_STYLES[type].icon}
             label={joinDetails([t(`common.poiType.${type}`), String(poisByType.get(type)?.length)])}
             isSelected={type === selectedType}
             onPress={() => setChosenType(type)}
           />
         ))}
-      </View>
+      </ChipRow>
       <PagedListGroup
         key={selectedType}
         items={poisByType.get(selectedType) ?? []}
@@ -73,5 +75,4 @@ export function PoiSection({ route, onPoiPress }: PoiSectionProps): ReactElement
 
 const styles = StyleSheet.create({
   section: { gap: spacing.xs },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DIFFICULTY_TONES } from '@/components/route/route-style';
@@ -8,7 +8,13 @@ import type { Route } from '@/lib/api/generated/types.gen';
 import { formatSeason } from '@/lib/catalog/route-labels';
 import { useFormatter } from '@/stores/use-formatter';
 
-export function RoutePills({ route }: { route: Route }): ReactElement {
+interface RoutePillsProps {
+  route: Route;
+  /** Further pills for the same row. */
+  children?: ReactNode;
+}
+
+export function RoutePills({ route, children }: RoutePillsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormatter();
   return (
@@ -26,7 +32,7 @@ export function RoutePills({ route }: { route: Route }): ReactElement {
         />
       )}
       {route.transportAccess && <Pill icon="train" tone="info" label={t('route.carFree')} />}
-      {route.isSample && <Pill tone="neutral" label={t('route.sample')} />}
+      {children}
     </PillRow>
   );
 }

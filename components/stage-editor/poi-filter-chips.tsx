@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
 
 import { Chip } from '@/components/ui/chip';
+import { ChipRow } from '@/components/ui/chip-row';
 import { POI_STYLES } from '@/components/ui/poi-style';
-import { spacing } from '@/constants/theme';
 import type { PoiFilter } from '@/lib/stage-editor/poi-filters';
 
 interface PoiFilterChipsProps {
@@ -21,14 +19,7 @@ export function PoiFilterChips({
 }: PoiFilterChipsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label={t('stageEditor.filters')}
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipRow role="radiogroup" aria-label={t('stageEditor.filters')}>
       {filters.map((filter) => (
         <Chip
           key={filter}
@@ -39,11 +30,6 @@ export function PoiFilterChips({
           onPress={() => onSelect(filter)}
         />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  scrollView: { marginHorizontal: -spacing.lg },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-});

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowScreen } from '@/components/ui/use-is-narrow-screen';
 import { LimitWarningPills } from '@/components/planner/limit-warning-pills';
 import { usePlanLabels } from '@/components/planner/use-plan-labels';
 import { AppText } from '@/components/ui/app-text';
@@ -12,9 +13,6 @@ import { getElevationChangeMeasure } from '@/lib/catalog/route-labels';
 import type { LoadedPlan } from '@/lib/plan/loaded-plan';
 import { canSplitStage } from '@/lib/plan/stage-edits';
 import { useFormatter } from '@/stores/use-formatter';
-
-/** On a narrower screen, the icons would push the buttons under the title. */
-const MIN_WIDTH_FOR_ICONS = 360;
 
 interface StageSummaryProps {
   loadedPlan: LoadedPlan;
@@ -32,7 +30,8 @@ export function StageSummary({
   const { t } = useTranslation();
   const format = useFormatter();
   const labels = usePlanLabels();
-  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
+  // On a narrow screen, the icons would push the buttons under the title.
+  const hasIcons = !useIsNarrowScreen();
   const day = days[stageIndex];
 
   return (

@@ -10,6 +10,9 @@ import { IconButton } from '@/components/ui/icon-button';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { radii, shadows, spacing, type Tone, useTheme } from '@/constants/theme';
 
+/** Larger text in a solid banner would cover the map and its buttons. */
+const MAX_SOLID_FONT_SCALE = 1.4;
+
 interface BannerProps {
   title?: string;
   message?: string;
@@ -28,7 +31,7 @@ export function Banner({
   title,
   message,
   tone = 'info',
-  icon = 'information-outline',
+  icon = tone === 'danger' ? 'alert-circle-outline' : 'information-outline',
   variant = 'tinted',
   role,
   action,
@@ -42,6 +45,7 @@ export function Banner({
   const fillStyle = isSolid
     ? { backgroundColor: colors[tone], boxShadow: shadows.floating }
     : { backgroundColor: tints[tone] };
+  const textProps = isSolid ? { maxFontSizeMultiplier: MAX_SOLID_FONT_SCALE } : {};
   const defaultRole = tone === 'danger' ? 'alert' : 'status';
   useAnnouncement(role === 'note' ? undefined : (title ?? message));
 
@@ -51,7 +55,11 @@ export function Banner({
       <View style={styles.body}>
         <View accessible role={role ?? defaultRole}>
           {title ? (
-            <AppText variant={isSolid ? 'heading' : 'bodyStrong'} color={accentColor}>
+            <AppText
+              variant={isSolid ? 'heading' : 'bodyStrong'}
+              color={accentColor}
+              {...textProps}
+            >
               {title}
             </AppText>
           ) : null}
@@ -59,6 +67,7 @@ export function Banner({
             <AppText
               variant={isSolid ? 'body' : 'secondary'}
               color={isSolid ? 'onPrimary' : 'text'}
+              {...textProps}
             >
               {message}
             </AppText>

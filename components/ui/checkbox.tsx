@@ -33,7 +33,11 @@ export function Checkbox({
       {...touchableProps}
     >
       <CheckMark isChecked={isChecked} />
-      {!isLabelHidden && <AppText style={styles.label}>{label}</AppText>}
+      {!isLabelHidden && (
+        <AppText color={isChecked ? 'textMuted' : 'text'} style={styles.label}>
+          {label}
+        </AppText>
+      )}
     </Touchable>
   );
 }

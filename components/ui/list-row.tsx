@@ -58,7 +58,7 @@ export function ListRow({
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />)}
       <View style={styles.columns}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, value && !subtitle ? styles.titleBeforeValue : null]}>
           <AppText variant="bodyStrong" color={isDestructive ? 'danger' : 'text'}>
             {title}
           </AppText>
@@ -128,6 +128,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  titleBeforeValue: { flexBasis: 'auto' },
   value: { flexShrink: 1 },
   action: { flexDirection: 'row', alignItems: 'center', maxWidth: '50%', paddingRight: spacing.sm },
 });

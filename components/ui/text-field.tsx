@@ -48,7 +48,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   // A bottom sheet moves above the keyboard only while an input is registered as its target.
   const sheetKeyboardState = useBottomSheetInternal(true)?.animatedKeyboardState;
-  const validBorderColor = isFocused ? colors.primary : colors.border;
+  const validBorderColor = isFocused ? colors.text : colors.border;
   useAnnouncement(error);
 
   function handleFocus(event: FocusEvent): void {

@@ -141,5 +141,5 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, gap: spacing.xxs },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
 });

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
 
 import { usePlanSettings } from '@/components/planner/settings/use-plan-settings';
 import type { OpenSheet } from '@/components/planner/use-planner-sheet';
 import { Chip } from '@/components/ui/chip';
+import { ChipRow } from '@/components/ui/chip-row';
 import { spacing } from '@/constants/theme';
 import type { LoadedPlan } from '@/lib/plan/loaded-plan';
 
@@ -18,12 +18,7 @@ export function SettingChips({ loadedPlan, onOpenSheet }: SettingChipsProps): Re
   const { t } = useTranslation();
   const settings = usePlanSettings(loadedPlan);
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipRow style={styles.row}>
       {settings.map(({ kind, icon, label, value }) => (
         <Chip
           key={kind}
@@ -33,11 +28,8 @@ export function SettingChips({ loadedPlan, onOpenSheet }: SettingChipsProps): Re
           onPress={() => onOpenSheet({ kind })}
         />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
 
-const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-});
+const styles = StyleSheet.create({ row: { marginVertical: -spacing.xs } });

@@ -13,7 +13,10 @@ import { usePlanLabels } from '@/components/planner/use-plan-labels';
 import type { OpenSheet, PlannerSheetProps } from '@/components/planner/use-planner-sheet';
 import { useStartDay } from '@/components/planner/use-start-day';
 import type { Action } from '@/components/ui/action';
-import { AppText } from '@/components/ui/app-text';
+import { type Stat, StatRow } from '@/components/ui/stat-row';
+import { getElevationChangeMeasure } from '@/lib/catalog/route-labels';
+import { useFormatter } from '@/stores/use-formatter';
+import { useIsNarrowScreen } from '@/components/ui/use-is-narrow-screen';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ListGroup } from '@/components/ui/list-group';
@@ -38,13 +41,26 @@ export function DaySheet({
 }: DaySheetProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
+  const format = useFormatter();
+  const isNarrowScreen = useIsNarrowScreen();
   const labels = usePlanLabels();
-  const { plan, planRoute } = loadedPlan;
+  const { plan, route, planRoute } = loadedPlan;
   const { applyEdit } = usePlanEditor(plan);
   const moveStage = useMoveStage(loadedPlan);
   const startDay = useStartDay(plan.id);
   const { stage, stageIndex, isLastDay } = day;
   const heading = labels.getDayHeading(day);
+
+  const descentStat = {
+    label: t('common.descent'),
+    ...getElevationChangeMeasure(format, route, day.descentM),
+  };
+  const stats: Stat[] = [
+    { label: t('common.distance'), ...format.getDistanceMeasure(day.distanceKm) },
+    { label: t('common.ascent'), ...getElevationChangeMeasure(format, route, day.ascentM) },
+    ...(isNarrowScreen ? [] : [descentStat]),
+    { label: t('route.duration'), ...format.getDurationMeasure(day.walkingSec) },
+  ];
 
   const editAction: Action = {
     label: t(isLastDay ? 'planner.stage.editStart' : 'planner.stage.editEnd'),
@@ -86,7 +102,7 @@ export function DaySheet({
       onClose={onClose}
     >
       <Card style={styles.summary}>
-        <AppText variant="label">{labels.formatStageStats(day, planRoute)}</AppText>
+        <StatRow stats={stats} />
         <LimitWarningPills warnings={day.limitWarnings} />
         {planRoute.line.hasElevation && (
           <ElevationProfile
@@ -108,5 +124,5 @@ export function DaySheet({
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.sm },
+  summary: { gap: spacing.md },
 });

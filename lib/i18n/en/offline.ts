@@ -2,6 +2,7 @@ export const offline = {
   title: 'Offline maps',
   map: 'Offline map',
   downloadMap: 'Download map',
+  downloadMapShort: 'Download map',
   refreshMap: 'Refresh map',
   download: 'Download',
   pause: 'Pause',

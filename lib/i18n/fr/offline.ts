@@ -4,6 +4,7 @@ export const offline: typeof english = {
   title: 'Cartes hors ligne',
   map: 'Carte hors ligne',
   downloadMap: 'Télécharger la carte',
+  downloadMapShort: 'Carte',
   refreshMap: 'Actualiser la carte',
   download: 'Télécharger',
   pause: 'Pause',
