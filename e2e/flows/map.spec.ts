@@ -1,5 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 
+import { getSheetHandle } from '@/e2e/support/screen-actions';
 import { getRouteId, navigateTo, openApp } from '@/e2e/support/app';
 import { getSettledCenter, pinchAt, startDrag } from '@/e2e/support/gestures';
 
@@ -68,7 +69,7 @@ test('a vertical drag on the profile moves the sheet', async ({ page }) => {
   await startDrag(page, center, { x: center.x, y: center.y - 220 });
   await page.mouse.up();
 
-  const sheetHandle = page.getByRole('slider', { name: 'Panel height' });
+  const sheetHandle = getSheetHandle(page);
   await expect(sheetHandle).toHaveAttribute('aria-valuetext', 'Expanded');
 });
 
@@ -77,7 +78,7 @@ for (const { position, tapCount } of [
   { position: 'expanded', tapCount: 1 },
 ]) {
   test(`the ${position} sheet keeps its height under another screen`, async ({ page }) => {
-    const sheetHandle = page.getByRole('slider', { name: 'Panel height' });
+    const sheetHandle = getSheetHandle(page);
     await getSettledCenter(sheetHandle);
     for (let tap = 0; tap < tapCount; tap++) await sheetHandle.click();
     const expectedCenter = await getSettledCenter(sheetHandle);

@@ -3,10 +3,15 @@ import { expect, test, type Page } from '@playwright/test';
 import { buildUniqueLogin } from '@/__tests__/support/sync-factories';
 import type { LoginRequest } from '@/lib/api/generated/types.gen';
 
-import { submitCredentials } from '../support/account';
-import { openApp, pressControl, setOnline, waitForApp } from '../support/app';
-import { API_URL } from '../support/environment';
-import { expectAppText, getAppButton, stopRecording, waitForFirstFix } from '../support/navigation';
+import { submitCredentials } from '@/e2e/support/account';
+import { openApp, pressControl, setOnline, waitForApp } from '@/e2e/support/app';
+import { API_URL } from '@/e2e/support/environment';
+import {
+  expectAppText,
+  getAppButton,
+  stopRecording,
+  waitForFirstFix,
+} from '@/e2e/support/navigation';
 
 const TREK_NAME = 'Cinder Peak and Back';
 const DOWNLOAD_TIMEOUT_MS = 180_000;

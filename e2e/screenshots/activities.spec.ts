@@ -3,8 +3,8 @@ import { test, type Page } from '@playwright/test';
 import { computeActivityStats } from '@/lib/activity/activity-stats';
 import { getDistanceM } from '@/lib/geo/geo-point';
 
-import { getRouteId, openApp } from '../support/app';
-import { captureScreen } from '../support/capture-screen';
+import { getRouteId, openApp } from '@/e2e/support/app';
+import { captureScreen } from '@/e2e/support/capture-screen';
 
 const POINTS_PER_DAY = 260;
 

@@ -1,15 +1,12 @@
 import { type Page, test } from '@playwright/test';
 
+import { expandSheet, pressButton } from '@/e2e/support/screen-actions';
 import { CUSTOM_ROUTE_FIXTURE } from '@/__tests__/support/custom-route-fixture';
 
-import { createPlan, getRouteId, navigateTo, openApp, setOnline } from '../support/app';
-import { captureScreen } from '../support/capture-screen';
+import { createPlan, getRouteId, navigateTo, openApp, setOnline } from '@/e2e/support/app';
+import { captureScreen } from '@/e2e/support/capture-screen';
 
 const TREK_NAME = 'Tour du Mont Blanc';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function scrollToHeading(page: Page, name: string) {
   return page.getByRole('heading', { name, exact: true }).evaluate((heading) => {
@@ -88,7 +85,7 @@ test('route detail', async ({ page }) => {
   await page.mouse.move(260, 610, { steps: 8 });
   await captureScreen(page, 'route-scrub');
   await page.mouse.up();
-  await page.getByRole('slider', { name: 'Panel height' }).click();
+  await expandSheet(page);
   await captureScreen(page, 'route-expanded', { isMain: true });
   await createPlan(page, TREK_NAME);
   for (const [name, heading] of [

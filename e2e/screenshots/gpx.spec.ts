@@ -1,16 +1,15 @@
 import { test, type Page } from '@playwright/test';
 import { range } from 'd3-array';
 
+import { expandSheet } from '@/e2e/support/screen-actions';
 import type { RouteDetail } from '@/lib/api/generated/types.gen';
 import { getPointAtKm } from '@/lib/geo/line-queries';
 import { createRouteLine } from '@/lib/geo/route-line';
 import type { GpxDocument } from '@/lib/gpx/gpx-types';
 import { writeGpx } from '@/lib/gpx/write-gpx';
 
-import { getRouteId, navigateTo, openApp } from '../support/app';
-import { captureScreen } from '../support/capture-screen';
-
-const SHEET_ANIMATION_MS = 1500;
+import { getRouteId, navigateTo, openApp } from '@/e2e/support/app';
+import { captureScreen } from '@/e2e/support/capture-screen';
 
 async function getRouteDetail(page: Page, routeName: string) {
   const routeId = await getRouteId(page, routeName);
@@ -38,11 +37,6 @@ async function chooseFile(page: Page, buttonName: string, name: string, text: st
   await (
     await fileChooser
   ).setFiles({ name, mimeType: 'application/gpx+xml', buffer: Buffer.from(text) });
-}
-
-async function expandSheet(page: Page) {
-  await page.getByRole('slider', { name: 'Panel height' }).click();
-  await page.waitForTimeout(SHEET_ANIMATION_MS);
 }
 
 async function scrollToEnd(page: Page) {

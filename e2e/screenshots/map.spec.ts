@@ -1,8 +1,9 @@
 import { test } from '@playwright/test';
 
-import { getRouteId, navigateTo, openApp } from '../support/app';
-import { captureScreen } from '../support/capture-screen';
-import { getSettledCenter, startDrag } from '../support/gestures';
+import { getSheetHandle } from '@/e2e/support/screen-actions';
+import { getRouteId, navigateTo, openApp } from '@/e2e/support/app';
+import { captureScreen } from '@/e2e/support/capture-screen';
+import { getSettledCenter, startDrag } from '@/e2e/support/gestures';
 
 test('map and profile', async ({ page }) => {
   await openApp(page);
@@ -12,7 +13,7 @@ test('map and profile', async ({ page }) => {
   await captureScreen(page, 'map-scrubbing');
   await page.mouse.up();
 
-  const handle = await getSettledCenter(page.getByRole('slider', { name: 'Panel height' }));
+  const handle = await getSettledCenter(getSheetHandle(page));
   await startDrag(page, handle, { x: handle.x, y: handle.y + 300 });
   await page.mouse.up();
   await captureScreen(page, 'map-collapsed-sheet', { isMain: true });

@@ -1,5 +1,6 @@
-import { expect, test, type Page } from '@playwright/test';
+import { test, type Page } from '@playwright/test';
 
+import { expandSheet } from '@/e2e/support/screen-actions';
 import {
   createPlan,
   grantPremium,
@@ -7,15 +8,15 @@ import {
   openApp,
   pressControl,
   waitForApp,
-} from '../support/app';
-import { captureScreen } from '../support/capture-screen';
+} from '@/e2e/support/app';
+import { captureScreen } from '@/e2e/support/capture-screen';
 import {
   expectAppText,
   getAppButton,
   startFirstRecording,
   stopRecording,
   waitForFirstFix,
-} from '../support/navigation';
+} from '@/e2e/support/navigation';
 
 async function openThirdDay(page: Page, routeName = 'Marmot Circuit') {
   await createPlan(page, routeName, { startDate: '2027-08-09' });
@@ -26,12 +27,6 @@ async function openThirdDay(page: Page, routeName = 'Marmot Circuit') {
 async function captureWithText(page: Page, text: string | RegExp, name: string, isMain = false) {
   await expectAppText(page, text);
   await captureScreen(page, `navigate-${name}`, { isMain });
-}
-
-async function expandSheet(page: Page) {
-  const handle = page.getByRole('slider', { name: 'Panel height' });
-  await handle.click();
-  await expect.poll(async () => (await handle.boundingBox()).y).toBeLessThan(120);
 }
 
 test.beforeEach(async ({ page }) => {

@@ -2,10 +2,10 @@ import { test, type Page } from '@playwright/test';
 
 import type { OfflineArea } from '@/lib/offline/offline-area';
 
-import { getRouteId, navigateTo, openApp, setOnline } from '../support/app';
-import { captureScreen } from '../support/capture-screen';
-import { API_URL } from '../support/environment';
-import { enableMapDownloads } from '../support/offline-maps';
+import { getRouteId, navigateTo, openApp, setOnline } from '@/e2e/support/app';
+import { captureScreen } from '@/e2e/support/capture-screen';
+import { API_URL } from '@/e2e/support/environment';
+import { enableMapDownloads } from '@/e2e/support/offline-maps';
 
 function setFreeBytes(page: Page, freeBytes: number) {
   return page.evaluate((value) => (window.hutline.services.disk.freeBytes = value), freeBytes);

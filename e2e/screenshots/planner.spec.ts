@@ -1,5 +1,6 @@
 import { test, type Page } from '@playwright/test';
 
+import { expandSheet, pressButton } from '@/e2e/support/screen-actions';
 import { createPlan, grantPremium, navigateTo, openApp } from '@/e2e/support/app';
 import { captureScreen } from '@/e2e/support/capture-screen';
 import type { PlanData } from '@/lib/api/generated/types.gen';
@@ -11,21 +12,13 @@ async function openPlanner(page: Page, overrides: Partial<PlanData>, routeName =
   await navigateTo(page, `/plan/${await createPlan(page, routeName, overrides)}`);
 }
 
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).last().click();
-}
-
-function expandSheet(page: Page) {
-  return page.getByRole('slider', { name: 'Panel height' }).click();
-}
-
 async function openSetting(page: Page, name: string) {
   await pressButton(page, 'Plan options');
   await page.getByRole('dialog').getByRole('button', { name }).click();
 }
 
 async function bookNight(page: Page, stopName: string, status: string) {
-  await pressButton(page, `${stopName} To book`);
+  await pressButton(page, new RegExp(`${stopName} To book`));
   await page.getByRole('radio', { name: status }).click();
   await page.getByLabel('Booking reference').fill('MC-2041');
 }
@@ -37,7 +30,7 @@ test('stages', async ({ page }) => {
   await captureScreen(page, 'planner', { isMain: true });
   await expandSheet(page);
   await captureScreen(page, 'planner-expanded', { isMain: true });
-  await pressButton(page, 'Gentian Hut → Slate Tarn Refuge');
+  await pressButton(page, /Gentian Hut → Slate Tarn Refuge/);
   await captureScreen(page, 'planner-day', { isMain: true });
   await pressButton(page, 'Split into two days');
   await page.getByRole('radio', { name: 'Chamois Hut' }).click();
@@ -65,14 +58,14 @@ test('nights', async ({ page }) => {
   await pressButton(page, 'Save');
   await captureScreen(page, 'planner-nights', { isMain: true });
 
-  await pressButton(page, 'Start date:');
+  await pressButton(page, /Start date:/);
   await page.getByRole('textbox', { name: 'Start date' }).fill('2027-10-30');
   await pressButton(page, 'Done');
   await captureScreen(page, 'planner-move-booking');
   await pressButton(page, 'Change anyway');
   await page.getByRole('tab', { name: 'Stages' }).click();
   await captureScreen(page, 'planner-warnings', { isMain: true });
-  await pressButton(page, 'Gentian Hut To book');
+  await pressButton(page, /Gentian Hut To book/);
   await captureScreen(page, 'planner-night-mismatch');
 });
 
@@ -88,7 +81,7 @@ test('settings', async ({ page }) => {
   await captureScreen(page, 'planner-day-count', { isMain: true });
   await pressButton(page, 'Close');
   await openSetting(page, 'Direction, start and finish');
-  await pressButton(page, 'Start Marmot Bridge');
+  await pressButton(page, /Start Marmot Bridge/);
   await captureScreen(page, 'planner-start-picker');
   await page.getByRole('radio', { name: 'Old Mill Inn' }).click();
   await captureScreen(page, 'planner-section', { isMain: true });

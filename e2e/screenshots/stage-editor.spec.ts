@@ -1,8 +1,9 @@
 import { test, type Page } from '@playwright/test';
 
-import { createPlan, navigateTo, openApp, setOnline } from '../support/app';
-import { captureScreen } from '../support/capture-screen';
-import { getSettledCenter, startDrag } from '../support/gestures';
+import { expandSheet } from '@/e2e/support/screen-actions';
+import { createPlan, navigateTo, openApp, setOnline } from '@/e2e/support/app';
+import { captureScreen } from '@/e2e/support/capture-screen';
+import { getSettledCenter, startDrag } from '@/e2e/support/gestures';
 
 async function openStageEditor(page: Page, routeName: string, stageIndex: number) {
   await openApp(page);
@@ -27,7 +28,7 @@ test('stage editor', async ({ page }) => {
   await page.getByRole('button', { name: 'Zoom in' }).click();
   await captureScreen(page, 'stage-editor-zoomed');
 
-  await page.getByRole('slider', { name: 'Panel height' }).click();
+  await expandSheet(page);
   await captureScreen(page, 'stage-editor-expanded');
 });
 

@@ -1,5 +1,6 @@
 import { test } from '@playwright/test';
 
+import { getSheetHandle } from '@/e2e/support/screen-actions';
 import { createPlan, getRouteId, navigateTo, openApp, setOnline } from '@/e2e/support/app';
 import { captureScreen } from '@/e2e/support/capture-screen';
 
@@ -12,7 +13,7 @@ test('screens that wait for a route', async ({ page }) => {
   const paths = { route: `/route/${await getRouteId(page, ROUTE_NAME)}`, navigate: '/navigate' };
   for (const [name, path] of Object.entries(paths)) {
     await navigateTo(page, path);
-    await page.getByRole('slider', { name: 'Panel height' }).waitFor();
+    await getSheetHandle(page).waitFor();
     await page.evaluate(() => window.hutline.stores.routes.setState({ results: {} }));
     await captureScreen(page, `${name}-loading`);
     await page.goto('/');

@@ -11,7 +11,7 @@ const SCREENSHOT_STYLE = `
   [data-testid="dev-controls-toggle"], .__expo_fast_refresh { display: none !important }
   * { outline: none !important }`;
 
-/** A browser can scroll a view with `overflow: hidden` on focus or resize, which a phone cannot. */
+/** A browser scrolls `overflow: hidden` views to reveal a control; a phone does not. */
 function resetClippedViews(page: Page) {
   return page.evaluate(() => {
     for (const view of document.querySelectorAll('div')) {
@@ -21,8 +21,22 @@ function resetClippedViews(page: Page) {
   });
 }
 
+function getSheetTops(page: Page) {
+  return page
+    .locator('[role="slider"], [role="dialog"]')
+    .evaluateAll((views) => views.map((view) => Math.round(view.getBoundingClientRect().top)));
+}
+
+function waitForSettledSheets(page: Page) {
+  return expect(async () => {
+    const previousTops = await getSheetTops(page);
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    expect(await getSheetTops(page)).toEqual(previousTops);
+  }).toPass({ intervals: [0] });
+}
+
 async function writeScreenshot(page: Page, fileName: string) {
-  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await waitForSettledSheets(page);
   await page.waitForFunction(() =>
     [...document.images].every((image) => image.complete || !image.checkVisibility()),
   );
