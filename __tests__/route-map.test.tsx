@@ -73,6 +73,15 @@ describe('choosing a renderer', () => {
     expect(queryDrawn('map-line-route')).toHaveLength(2);
   });
 
+  it('explains the missing terrain offline', async () => {
+    const device = await createDevice();
+    device.services.network.setOnline(false);
+
+    await renderOnDevice(buildMap(), device, TextPlatformMap);
+
+    expect(screen.getByText('Offline: route only')).toBeOnTheScreen();
+  });
+
   it('draws the grid where there is no platform map', async () => {
     await renderOnDevice(buildMap(), await createDevice());
 

@@ -121,6 +121,14 @@ export function RouteMap({
           style={[styles.outlineLabel, { bottom: insets.bottom + OUTLINE_LABEL_OFFSET }]}
         />
       )}
+      {isOffline && !offlineTiles && (
+        <Pill
+          variant="glass"
+          icon="cloud-off-outline"
+          label={t('map.offline')}
+          style={[styles.offlineLabel, { bottom: insets.bottom + spacing.xs }]}
+        />
+      )}
       {handles ? (
         <DraggableHandles handles={handles} viewport={viewport} />
       ) : (
@@ -149,5 +157,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   locked: { pointerEvents: 'box-only' },
+  offlineLabel: { position: 'absolute', right: spacing.lg, maxWidth: '55%', pointerEvents: 'none' },
   outlineLabel: { position: 'absolute', left: spacing.lg, pointerEvents: 'none' },
 });

@@ -1,6 +1,7 @@
 export const map = {
   label: 'Map',
   outline: 'Outline',
+  offline: 'Offline: route only',
   position: 'Your position',
   start: 'Start',
   finish: 'Finish',

@@ -3,6 +3,7 @@ import type { map as english } from '@/lib/i18n/en/map';
 export const map: typeof english = {
   label: 'Carte',
   outline: 'Tracé approximatif',
+  offline: 'Hors ligne : tracé seul',
   position: 'Votre position',
   start: 'Départ',
   finish: 'Arrivée',
