@@ -41,7 +41,7 @@ describe('importing a GPX file', () => {
     const lines = [buildGpxLine('Main', [0, 0], [30, 0]), buildGpxLine('Coast', [90, 0], [98, 0])];
     const device = await previewFile(buildGpxText({ lines }));
 
-    await pressButton(/1 of 2 lines/);
+    await pressButton(/1 of 2 tracks/);
     await pressByRole('radio', /Coast/);
     await pressButton('Save trek');
 

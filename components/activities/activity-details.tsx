@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getTitleVariant } from '@/constants/theme';
 import { ActivityActions } from '@/components/activities/activity-actions';
 import { ActivityStatRow } from '@/components/activities/activity-stat-row';
 import { ActivityChart } from '@/components/charts/activity-chart';
