@@ -7,7 +7,7 @@ test('swiping a plan deletes it after confirmation', async ({ page }) => {
   await createPlan(page, 'Marmot Circuit');
   await page.getByRole('tab', { name: 'Plans' }).click();
 
-  const { y } = (await page.getByText(/No date yet/).boundingBox())!;
+  const { y } = (await page.getByText('No date yet').boundingBox())!;
   await page.mouse.move(330, y);
   await page.mouse.down();
   await page.mouse.move(150, y, { steps: 12 });

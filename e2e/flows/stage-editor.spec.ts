@@ -44,7 +44,7 @@ test('a dragged start is saved, and the day before ends there', async ({ page })
 
 test('a handle dropped near where it started keeps its overnight stop', async ({ page }) => {
   const { start, end } = await openSecondDay(page);
-  const selectedStop = page.getByRole('radio', { name: /the route/, checked: true });
+  const selectedStop = page.getByRole('radio', { name: 'Slate Tarn Refuge', checked: true });
 
   await startDrag(page, end, start);
   await expect(selectedStop).toBeHidden();
