@@ -49,10 +49,15 @@ function getCumulativeWorldLengths(points: readonly LatLon[]): Float64Array {
 
   const latScale = 1 / Math.cos(points[points.length >> 1].lat * RADIANS_PER_DEGREE);
   const lengths = new Float64Array(points.length);
+  let previousPoint = points[0];
+  let length = 0;
   for (let index = 1; index < points.length; index++) {
-    const deltaX = points[index].lon - points[index - 1].lon;
-    const deltaY = (points[index].lat - points[index - 1].lat) * latScale;
-    lengths[index] = lengths[index - 1] + Math.sqrt(deltaX * deltaX + deltaY * deltaY) / 360;
+    const point = points[index];
+    const deltaX = point.lon - previousPoint.lon;
+    const deltaY = (point.lat - previousPoint.lat) * latScale;
+    length += (deltaX * deltaX + deltaY * deltaY) ** 0.5 / 360;
+    lengths[index] = length;
+    previousPoint = point;
   }
   worldLengthsCache.set(points, lengths);
   return lengths;
