@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getTitleVariant } from '@/constants/theme';
 import { ActivityActions } from '@/components/activities/activity-actions';
 import { ActivityStatRow } from '@/components/activities/activity-stat-row';
 import { ActivityChart } from '@/components/charts/activity-chart';
 import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
+import { getTitleVariant } from '@/constants/theme';
 import type { TrackPoint } from '@/lib/api/generated/types.gen';
 import type { LatLon } from '@/lib/geo/geo-point';
 import type { Activity } from '@/lib/records/record-types';

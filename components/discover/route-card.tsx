@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PillRow } from '@/components/ui/pill-row';
 import { RouteCover } from '@/components/route/route-cover';
 import { RoutePills } from '@/components/route/route-pills';
 import { SaveRouteButton } from '@/components/route/save-route-button';
@@ -11,6 +10,7 @@ import { Card } from '@/components/ui/card';
 import { CheckMark } from '@/components/ui/check-mark';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Pill } from '@/components/ui/pill';
+import { PillRow } from '@/components/ui/pill-row';
 import { radii, spacing, TOUCH_TARGET_SIZE, useTheme } from '@/constants/theme';
 import type { Route } from '@/lib/api/generated/types.gen';
 import { formatElevationChange, formatLocation } from '@/lib/catalog/route-labels';

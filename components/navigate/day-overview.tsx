@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { POI_STYLES } from '@/components/ui/poi-style';
 import { ElevationProfile } from '@/components/charts/elevation-profile';
 import { OverviewTitle } from '@/components/navigate/overview-title';
 import { useDateLabel } from '@/components/navigate/use-date-label';
@@ -10,6 +9,7 @@ import type { GuidedPlan } from '@/components/navigate/use-guided-plan';
 import { OfflineMapPill } from '@/components/offline/offline-map-pill';
 import { AppText } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
+import { POI_STYLES } from '@/components/ui/poi-style';
 import { StatRow, type Stat } from '@/components/ui/stat-row';
 import { spacing, type Tone } from '@/constants/theme';
 import { joinDetails } from '@/lib/format/join-details';

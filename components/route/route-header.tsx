@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Pill } from '@/components/ui/pill';
-import { useIsNarrowScreen } from '@/components/ui/use-is-narrow-screen';
 import { RoutePills } from '@/components/route/route-pills';
 import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
+import { Pill } from '@/components/ui/pill';
 import { type Stat, StatRow } from '@/components/ui/stat-row';
+import { useIsNarrowScreen } from '@/components/ui/use-is-narrow-screen';
 import { getTitleVariant, spacing } from '@/constants/theme';
 import type { LoadedRoute } from '@/lib/catalog/loaded-route';
 import { formatLocation, getElevationChangeMeasure } from '@/lib/catalog/route-labels';

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsNarrowScreen } from '@/components/ui/use-is-narrow-screen';
 import { LimitWarningPills } from '@/components/planner/limit-warning-pills';
 import { usePlanLabels } from '@/components/planner/use-plan-labels';
 import { AppText } from '@/components/ui/app-text';
 import { Chip } from '@/components/ui/chip';
 import { StatRow } from '@/components/ui/stat-row';
+import { useIsNarrowScreen } from '@/components/ui/use-is-narrow-screen';
 import { spacing } from '@/constants/theme';
 import { getElevationChangeMeasure } from '@/lib/catalog/route-labels';
 import type { LoadedPlan } from '@/lib/plan/loaded-plan';

@@ -1,8 +1,8 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { getSheetHandle } from '@/e2e/support/screen-actions';
 import { getRouteId, navigateTo, openApp } from '@/e2e/support/app';
 import { getSettledCenter, pinchAt, startDrag } from '@/e2e/support/gestures';
+import { getSheetHandle } from '@/e2e/support/screen-actions';
 
 const MAP_CENTER = { x: 195, y: 220 };
 

@@ -1,10 +1,10 @@
 import { test, type Page } from '@playwright/test';
 
-import { pressButton } from '@/e2e/support/screen-actions';
 import { submitCredentials } from '@/e2e/support/account';
 import { createPlan, navigateTo, openApp, pressControl, setOnline } from '@/e2e/support/app';
 import { captureScreen } from '@/e2e/support/capture-screen';
 import { API_URL } from '@/e2e/support/environment';
+import { pressButton } from '@/e2e/support/screen-actions';
 
 /** Uploads a version from the future, as another device with a fast clock would. */
 function uploadLaterVersion(page: Page, planId: string) {

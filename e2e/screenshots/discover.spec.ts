@@ -1,7 +1,7 @@
 import { type Page, test } from '@playwright/test';
 
-import { expandSheet, pressButton } from '@/e2e/support/screen-actions';
 import { CUSTOM_ROUTE_FIXTURE } from '@/__tests__/support/custom-route-fixture';
+import { expandSheet, pressButton } from '@/e2e/support/screen-actions';
 
 import { createPlan, getRouteId, navigateTo, openApp, setOnline } from '@/e2e/support/app';
 import { captureScreen } from '@/e2e/support/capture-screen';

@@ -1,9 +1,9 @@
 import { test } from '@playwright/test';
 
-import { getSheetHandle } from '@/e2e/support/screen-actions';
 import { getRouteId, navigateTo, openApp } from '@/e2e/support/app';
 import { captureScreen } from '@/e2e/support/capture-screen';
 import { getSettledCenter, startDrag } from '@/e2e/support/gestures';
+import { getSheetHandle } from '@/e2e/support/screen-actions';
 
 test('map and profile', async ({ page }) => {
   await openApp(page);

@@ -1,6 +1,5 @@
 import { test, type Page } from '@playwright/test';
 
-import { expandSheet } from '@/e2e/support/screen-actions';
 import {
   createPlan,
   grantPremium,
@@ -17,6 +16,7 @@ import {
   stopRecording,
   waitForFirstFix,
 } from '@/e2e/support/navigation';
+import { expandSheet } from '@/e2e/support/screen-actions';
 
 async function openThirdDay(page: Page, routeName = 'Marmot Circuit') {
   await createPlan(page, routeName, { startDate: '2027-08-09' });

@@ -1,8 +1,8 @@
 import { test, type Page } from '@playwright/test';
 
-import { expandSheet, pressButton } from '@/e2e/support/screen-actions';
 import { createPlan, grantPremium, navigateTo, openApp } from '@/e2e/support/app';
 import { captureScreen } from '@/e2e/support/capture-screen';
+import { expandSheet, pressButton } from '@/e2e/support/screen-actions';
 import type { PlanData } from '@/lib/api/generated/types.gen';
 
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000404';

@@ -1,9 +1,9 @@
 import { test, type Page } from '@playwright/test';
 
-import { expandSheet } from '@/e2e/support/screen-actions';
 import { createPlan, navigateTo, openApp, setOnline } from '@/e2e/support/app';
 import { captureScreen } from '@/e2e/support/capture-screen';
 import { getSettledCenter, startDrag } from '@/e2e/support/gestures';
+import { expandSheet } from '@/e2e/support/screen-actions';
 
 async function openStageEditor(page: Page, routeName: string, stageIndex: number) {
   await openApp(page);

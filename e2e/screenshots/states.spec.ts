@@ -1,8 +1,8 @@
 import { test } from '@playwright/test';
 
-import { getSheetHandle } from '@/e2e/support/screen-actions';
 import { createPlan, getRouteId, navigateTo, openApp, setOnline } from '@/e2e/support/app';
 import { captureScreen } from '@/e2e/support/capture-screen';
+import { getSheetHandle } from '@/e2e/support/screen-actions';
 
 const ROUTE_NAME = 'Marmot Circuit';
 

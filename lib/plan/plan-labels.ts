@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 
-import { MONTHS } from '@/lib/catalog/route-traits';
 import type { Booking, PlanData, Poi } from '@/lib/api/generated/types.gen';
 import { addDays } from '@/lib/calendar-date';
+import { MONTHS } from '@/lib/catalog/route-traits';
 import type { Formatter } from '@/lib/format/formatter';
 import { joinUnbreakableDetails } from '@/lib/format/join-details';
 import type { EditRefusal } from '@/lib/plan/edit-result';

@@ -13,19 +13,19 @@ import { usePlanLabels } from '@/components/planner/use-plan-labels';
 import type { OpenSheet, PlannerSheetProps } from '@/components/planner/use-planner-sheet';
 import { useStartDay } from '@/components/planner/use-start-day';
 import type { Action } from '@/components/ui/action';
-import { type Stat, StatRow } from '@/components/ui/stat-row';
-import { getElevationChangeMeasure } from '@/lib/catalog/route-labels';
-import { useFormatter } from '@/stores/use-formatter';
-import { useIsNarrowScreen } from '@/components/ui/use-is-narrow-screen';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { ModalSheet } from '@/components/ui/modal-sheet';
+import { type Stat, StatRow } from '@/components/ui/stat-row';
+import { useIsNarrowScreen } from '@/components/ui/use-is-narrow-screen';
 import { spacing } from '@/constants/theme';
+import { getElevationChangeMeasure } from '@/lib/catalog/route-labels';
 import { joinDetails } from '@/lib/format/join-details';
 import type { ItineraryDay } from '@/lib/plan/itinerary';
 import { canSplitStage, mergeStages } from '@/lib/plan/stage-edits';
+import { useFormatter } from '@/stores/use-formatter';
 
 interface DaySheetProps extends PlannerSheetProps {
   day: ItineraryDay;
