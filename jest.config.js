@@ -27,8 +27,10 @@ function createProject(platform) {
     resolver: 'react-native-worklets/jest/resolver.js',
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/$1',
-      // The entry that Metro uses. Worklets in the CommonJS build capture all of react-native.
+      // The source entries that Metro uses. The worklets plugin miscompiles the CommonJS builds.
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
     modulePathIgnorePatterns: ['<rootDir>/(server|dist)/'],
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],

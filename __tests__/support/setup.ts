@@ -18,4 +18,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
 
+// Views have no native handles under Jest, so every sheet would print these two warnings.
+const MISSING_HANDLE_WARNING = /scrollable node handle id|animatedRef is not initialized/;
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!MISSING_HANDLE_WARNING.test(String(message))) printWarning(message, ...details);
+};
+
 configure({ asyncUtilTimeout: 2000 });
