@@ -13,6 +13,7 @@ MAX_PAGE_SIZE = 1000
 Month = Annotated[int, Field(ge=1, le=12)]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
+Altitude = Annotated[float, Field(ge=-500, le=9000)]
 Name = Annotated[str, Field(min_length=1, max_length=120), WithoutNul]
 Note = Annotated[str, Field(max_length=1000), WithoutNul]
 Position = tuple[float, float, float | None]

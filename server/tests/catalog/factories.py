@@ -72,5 +72,5 @@ def write_track_route(directory, rows=(), corners=((0, 0), (10, 0)), **facts):
     return write_route_files(directory, rows, track_files, **facts)
 
 
-def write_outline_route(directory, rows, line_tolerance_m=1000):
-    return write_route_files(directory, rows, {}, line_tolerance_m=line_tolerance_m)
+def write_outline_route(directory, rows, line_tolerance_m=1000, **facts):
+    return write_route_files(directory, rows, {}, line_tolerance_m=line_tolerance_m, **facts)

@@ -2,7 +2,13 @@ import pytest
 
 from hutline.catalog.builders.route import build_route
 from hutline.catalog.errors import RouteFileError
-from tests.catalog.factories import WEATHER, build_row, write_outline_route, write_track_route
+from tests.catalog.factories import (
+    WEATHER,
+    build_position,
+    build_row,
+    write_outline_route,
+    write_track_route,
+)
 
 OUT_AND_BACK = ((0, 0), (10, 0), (0, 0))
 LOOP = ((0, 0), (3, 0), (3, 3), (0, 3), (0, 0))
@@ -18,8 +24,8 @@ def build_track_detail(directory, *arguments, **facts):
     return build_route(write_track_route(directory, *arguments, **facts)).detail
 
 
-def build_outline_detail(directory, rows):
-    return build_route(write_outline_route(directory, rows)).detail
+def build_outline_detail(directory, rows, **facts):
+    return build_route(write_outline_route(directory, rows, **facts)).detail
 
 
 def describe_stages(detail):
@@ -71,6 +77,49 @@ class TestOutline:
     def test_rejects_inconsistent_kilometres(self, directory, rows, expected_message):
         with pytest.raises(RouteFileError, match=expected_message):
             build_outline_detail(directory, rows)
+
+
+class TestSpotHeights:
+    def test_count_toward_the_ascent_and_descent_of_their_stage(self, directory):
+        spot_heights = [[11, 800], [12, 860]]
+
+        stages = build_outline_detail(directory, OUTLINE_ROWS, spot_heights=spot_heights).stages
+
+        assert [(stage.ascent_m, stage.descent_m) for stage in stages] == [(1000, 300), (60, 860)]
+
+    def test_lie_on_the_straight_segment(self, directory):
+        detail = build_outline_detail(directory, OUTLINE_ROWS, spot_heights=[[12, 860]])
+
+        assert detail.geometry.coordinates[3] == pytest.approx(build_position(8, 0, 860), abs=1e-6)
+
+    def test_stay_on_a_segment_that_crosses_the_antimeridian(self, directory):
+        rows = ["West,hut,-16.8,179.99,10,0", "East,hut,-16.8,-179.97,10,8"]
+
+        detail = build_outline_detail(directory, rows, spot_heights=[[4, 90]])
+
+        assert detail.geometry.coordinates[1] == (-179.99, -16.8, 90)
+
+    def test_are_read_in_any_order(self, directory):
+        detail = build_outline_detail(directory, OUTLINE_ROWS, spot_heights=[[12, 860], [2, 900]])
+
+        assert detail.cumulative_distances_km == [0, 2, 6, 9, 12, 15]
+
+    def test_are_ignored_when_the_route_has_a_track(self, directory):
+        assert build_track_detail(directory, spot_heights=[[2, 1900]]).ascent_m == 0
+
+    @pytest.mark.parametrize(
+        ("spot_heights", "expected_message"),
+        [
+            ([[860, 12]], r"km must be within \[0, 15\], got 860"),
+            ([[6, 1400]], "km 6 already has a row"),
+            ([[2, 900], [2, 950]], "km 2 already has a row or a spot height"),
+            ([[2, 90_000]], "spot_heights.0.1: .* got 90000"),
+            ([[2]], "spot_heights.0.1 is required"),
+        ],
+    )
+    def test_reject_invalid_values(self, directory, spot_heights, expected_message):
+        with pytest.raises(RouteFileError, match=expected_message):
+            build_outline_detail(directory, OUTLINE_ROWS, spot_heights=spot_heights)
 
 
 class TestStages:

@@ -6,7 +6,7 @@ from uuid import UUID, uuid5
 
 import numpy as np
 
-from hutline.catalog.builders.lines import get_row_point
+from hutline.catalog.builders.outline import get_row_point
 from hutline.catalog.errors import RouteFileError
 from hutline.catalog.geometry.line import RouteLine, get_distance_m
 from hutline.catalog.geometry.snapping import Projection, find_passes

@@ -9,9 +9,10 @@ from uuid import UUID, uuid5
 
 import numpy as np
 
-from hutline.catalog.builders.lines import build_outline_line, build_track_line
+from hutline.catalog.builders.outline import build_outline_line
 from hutline.catalog.builders.pois import build_pois, snap_rows
 from hutline.catalog.builders.stages import MIN_STAGE_KM, build_stages
+from hutline.catalog.builders.track_line import build_track_line
 from hutline.catalog.errors import RouteFileError
 from hutline.catalog.geometry.line import RouteLine, get_distance_m, sample_profile
 from hutline.catalog.readers.points_csv import POINTS_FILE_NAME, read_point_rows
@@ -44,7 +45,7 @@ def build_route(directory: Path) -> BuiltRoute:
         line = build_track_line(track_paths, messages)
     else:
         tolerance_m = facts.line_tolerance_m
-        line = build_outline_line(rows, tolerance_m)
+        line = build_outline_line(rows, facts.spot_heights, tolerance_m)
     if line.distance_km < MIN_STAGE_KM:
         cause = f"the line is {line.distance_km:g} km long; the minimum is {MIN_STAGE_KM:g} km"
         raise RouteFileError(track_paths[0].name if track_paths else POINTS_FILE_NAME, cause)

@@ -7,6 +7,7 @@ from numpy.typing import NDArray
 
 EARTH_RADIUS_M = 6_371_008.8
 ASCENT_HYSTERESIS_M = 5.0
+COORDINATE_DECIMALS = 6
 
 FloatArray = NDArray[np.float64]
 # The last axis is (lon, lat, altitude in metres); an unknown altitude is NaN.
@@ -23,6 +24,11 @@ class RouteLine:
     @property
     def distance_km(self) -> float:
         return float(self.cumulative_distances_km[-1])
+
+
+def wrap_longitudes(degrees: FloatArray) -> FloatArray:
+    """Return the equivalent longitudes, or differences of longitude, within [-180, 180)."""
+    return (degrees + 180) % 360 - 180
 
 
 def get_distances_m(from_points: Points, to_points: Points) -> FloatArray:

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from hutline.catalog.geometry.line import EARTH_RADIUS_M, FloatArray, RouteLine
+from hutline.catalog.geometry.line import EARTH_RADIUS_M, FloatArray, RouteLine, wrap_longitudes
 
 # Two recordings of one path differ by about this much.
 PASS_MARGIN_M = 60.0
@@ -39,7 +39,7 @@ def _project_onto_segments(
     line: RouteLine, lat: float, lon: float
 ) -> tuple[FloatArray, FloatArray]:
     """Return the route km and the distance in metres of each segment's nearest position."""
-    lon_offsets = (line.points[:, 0] - lon + 180) % 360 - 180
+    lon_offsets = wrap_longitudes(line.points[:, 0] - lon)
     offsets = np.column_stack((lon_offsets * np.cos(np.radians(lat)), line.points[:, 1] - lat))
     offsets_m = np.radians(offsets) * EARTH_RADIUS_M
 

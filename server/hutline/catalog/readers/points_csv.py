@@ -14,7 +14,7 @@ from pydantic import BaseModel, BeforeValidator, Field, ValidationError, field_v
 from hutline.catalog.errors import RouteFileError, format_validation_error
 from hutline.catalog.readers.cells import normalize_coordinate, normalize_number, parse_months
 from hutline.catalog.readers.files import read_file_text
-from hutline.catalog.schemas import Latitude, Longitude, Name, Note, PoiType
+from hutline.catalog.schemas import Altitude, Latitude, Longitude, Name, Note, PoiType
 
 POINTS_FILE_NAME = "points.csv"
 MAX_ROW_COUNT = 5000
@@ -41,7 +41,7 @@ class PointRow(BaseModel):
     type: PoiType | None = Field(description="None for a waypoint.")
     lat: Latitude
     lon: Longitude
-    alt_m: float | None = Field(default=None, ge=-500, le=9000)
+    alt_m: Altitude | None = None
     km: float | None = Field(default=None, ge=0, le=20_000)
     stage_end: bool = False
     open_months: Annotated[list[int], BeforeValidator(parse_months)] = []

@@ -3,19 +3,27 @@
 import tomllib
 from datetime import date
 from pathlib import Path
-from typing import Annotated, Self
+from typing import Annotated, NamedTuple, Self
 
 from pydantic import BaseModel, ConfigDict, Field, HttpUrl, ValidationError, model_validator
 
 from hutline.catalog.errors import RouteFileError, format_validation_error
 from hutline.catalog.readers.files import read_file_text
-from hutline.catalog.schemas import Difficulty, Landscape, Month, Name, Note
+from hutline.catalog.schemas import Altitude, Difficulty, Landscape, Month, Name, Note
 from hutline.schemas import MAX_TIMESTAMP, MIN_TIMESTAMP
 
 FACTS_FILE_NAME = "route.toml"
+MAX_SPOT_HEIGHT_COUNT = 5000
 
 Temperature = Annotated[float, Field(ge=-70, le=60)]
 DayCount = Annotated[int, Field(ge=0, le=31)]
+
+
+class SpotHeight(NamedTuple):
+    """The altitude of an unnamed crest or dip, at a walked kilometre of an outline."""
+
+    km: float
+    alt_m: Altitude
 
 
 class WeatherFacts(BaseModel):
@@ -51,6 +59,7 @@ class RouteFacts(BaseModel):
     official_url: HttpUrl | None = None
     permit_note: Note | None = None
     line_tolerance_m: int = Field(default=0, ge=0, le=10_000)
+    spot_heights: list[SpotHeight] = Field(default=[], max_length=MAX_SPOT_HEIGHT_COUNT)
     is_sample: bool = False
     weather: WeatherFacts | None = None
 

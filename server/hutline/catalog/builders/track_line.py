@@ -1,4 +1,4 @@
-"""Builds a route's line from track files or from the rows of an outline."""
+"""Builds a route's line from track files."""
 
 from itertools import pairwise
 from pathlib import Path
@@ -7,10 +7,10 @@ import numpy as np
 
 from hutline.catalog.errors import RouteFileError
 from hutline.catalog.geometry.line import (
+    COORDINATE_DECIMALS,
     Points,
     RouteLine,
     create_route_line,
-    get_distance_m,
     get_segment_lengths_m,
 )
 from hutline.catalog.geometry.track_joining import (
@@ -22,19 +22,12 @@ from hutline.catalog.geometry.track_joining import (
     join_in_order,
     select_main_line,
 )
-from hutline.catalog.readers.points_csv import POINTS_FILE_NAME, PointRow
-from hutline.catalog.readers.route_facts import FACTS_FILE_NAME
 from hutline.catalog.readers.track_files import read_tracks
 
 MAX_POINT_COUNT = 500_000
 MIN_REPORTED_GAP_M = 500.0
 MAX_REPORTED_GAP_COUNT = 10
-COORDINATE_DECIMALS = 6
 ALTITUDE_DECIMALS = 2
-
-
-def get_row_point(row: PointRow) -> Points:
-    return np.array([row.lon, row.lat, row.alt_m], dtype=np.float64)
 
 
 def build_track_line(paths: list[Path], messages: list[str]) -> RouteLine:
@@ -54,46 +47,6 @@ def build_track_line(paths: list[Path], messages: list[str]) -> RouteLine:
     line = create_route_line(points)
     messages.extend(_describe_gaps(line))
     return line
-
-
-def build_outline_line(rows: list[PointRow], tolerance_m: int) -> RouteLine:
-    """Connect the first row of each distinct `km`."""
-    if tolerance_m == 0:
-        cause = "line_tolerance_m is required when the directory has no .gpx or .geojson track"
-        raise RouteFileError(FACTS_FILE_NAME, cause)
-
-    points: list[Points] = []
-    kms: list[float] = []
-    for row in rows:
-        if row.km is None or (kms and row.km == kms[-1]):
-            continue
-        point = get_row_point(row)
-        if not kms and row.km != 0:
-            cause = f"the first km must be 0, got {row.km:g}"
-            raise RouteFileError(POINTS_FILE_NAME, cause, row.row_number)
-        if kms:
-            straight_km = get_distance_m(points[-1], point) / 1000
-            _check_outline_step(row, row.km - kms[-1], straight_km, tolerance_m)
-        points.append(point)
-        kms.append(row.km)
-
-    if len(points) < 2:
-        raise RouteFileError(POINTS_FILE_NAME, "an outline needs two or more rows with a km")
-    return create_route_line(np.array(points), np.array(kms))
-
-
-def _check_outline_step(
-    row: PointRow, walked_km: float, straight_km: float, tolerance_m: int
-) -> None:
-    if walked_km < 0:
-        cause = f"km {row.km:g} is less than the previous row's; rows must be in walking order"
-        raise RouteFileError(POINTS_FILE_NAME, cause, row.row_number)
-    if straight_km > walked_km + tolerance_m / 1000:
-        cause = (
-            f"the point is {straight_km:.1f} km from the previous one, "
-            f"but km increases by {walked_km:.1f}; check lat, lon and km"
-        )
-        raise RouteFileError(POINTS_FILE_NAME, cause, row.row_number)
 
 
 def _read_main_line(path: Path, messages: list[str]) -> Chain:
