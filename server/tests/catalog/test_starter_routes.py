@@ -4,7 +4,8 @@ import pytest
 
 from hutline.catalog.builders.route import build_route
 
-DIRECTORIES = sorted((Path(__file__).parents[2] / "catalog_data").glob("*/"))
+CATALOG_DIRECTORY = Path(__file__).parents[2] / "catalog_data"
+DIRECTORIES = sorted(CATALOG_DIRECTORY.glob("*/"))
 
 
 @pytest.fixture(scope="module", params=DIRECTORIES, ids=lambda directory: directory.name)
@@ -42,3 +43,23 @@ def test_has_weather_a_permit_note_and_an_official_link(detail):
     assert len(detail.weather) == 12
     assert detail.permit_note
     assert detail.official_url.startswith("https://")
+
+
+@pytest.mark.parametrize(
+    ("slug", "stage_count", "track_distance_km", "track_ascent_m"),
+    [
+        ("tour-du-mont-blanc", None, 164.4, 10_125),
+        ("gr20", None, 182.7, 12_859),
+        ("west-highland-way", None, 153.1, 3233),
+        ("alta-via-1", None, 115.2, 6719),
+        ("overland-track", None, 62.1, 1493),
+        ("kungsleden", 5, 69.8, 1312),
+    ],
+)
+def test_outline_totals_are_close_to_a_public_track(
+    slug, stage_count, track_distance_km, track_ascent_m
+):
+    stages = build_route(CATALOG_DIRECTORY / slug).detail.stages[:stage_count]
+
+    assert stages[-1].end_km == pytest.approx(track_distance_km, rel=0.05)
+    assert sum(stage.ascent_m for stage in stages) == pytest.approx(track_ascent_m, rel=0.2)
