@@ -3,6 +3,7 @@ import { greatest, range } from 'd3-array';
 
 import { getDistanceM, interpolatePoint, type GeoPoint } from '@/lib/geo/geo-point';
 import { getPointAtKm } from '@/lib/geo/line-queries';
+import { wrapLongitude } from '@/lib/geo/longitude';
 import { projectPoint } from '@/lib/geo/project-point';
 import type { RouteLine } from '@/lib/geo/route-line';
 import type { LocationFix } from '@/lib/navigation/location-fix';
@@ -49,7 +50,7 @@ export function createSimulatedHiker(
   let position: GeoPoint | null = null;
 
   function moveTo({ lat, lon, altM }: GeoPoint): LocationFix {
-    const fix = { t: timeMs, lat, lon, altM, accM: ACCURACY_M };
+    const fix = { t: timeMs, lat, lon: wrapLongitude(lon), altM, accM: ACCURACY_M };
     position = { lat, lon, altM };
     timeMs += FIX_INTERVAL_SEC * 1000;
     return fix;

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { CustomRouteData } from '@/lib/api/generated/types.gen';
 import { buildCustomRouteData, type CustomRouteDraft } from '@/lib/custom-route/route-draft';
+import { wrapLongitude } from '@/lib/geo/longitude';
 import type { RouteLine } from '@/lib/geo/route-line';
 import type { DeviceServices } from '@/services/device-services';
 import type { PickedFile } from '@/services/file-picker';
@@ -41,7 +42,7 @@ export function createCustomRoutesStore({
   async function saveDraft(draft: CustomRouteDraft, baseRouteId: string | null): Promise<void> {
     const points = draft.line.points.map(({ lat, lon, altM }) => ({
       lat,
-      lon,
+      lon: wrapLongitude(lon),
       altM,
       t: null,
       accM: null,

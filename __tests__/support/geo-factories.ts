@@ -22,6 +22,11 @@ export function buildProfileLine(altitudesM: (number | null)[]) {
   );
 }
 
+/** Returns 4.258 km due east across the antimeridian, on Taveuni in Fiji. */
+export function buildAntimeridianPoints() {
+  return [179.98, 179.99, -179.99, -179.98].map((lon) => ({ lat: -16.8, lon, altM: null }));
+}
+
 export function buildViewport(zoom: number, center = { lat: 0, lon: 0 }) {
   return centerViewport(center, zoom, MAP_SIZE, NO_INSETS);
 }

@@ -1,3 +1,4 @@
+import { buildAntimeridianPoints } from '@/__tests__/support/geo-factories';
 import type { Poi, RouteDetail } from '@/lib/api/generated/types.gen';
 import { createLoadedRoute } from '@/lib/catalog/loaded-route';
 import { getElevationChange, sampleProfile } from '@/lib/geo/line-queries';
@@ -118,3 +119,14 @@ export function buildRouteDetail({
 export function buildLoadedRoute(options: RouteOptions = {}) {
   return createLoadedRoute(buildRouteDetail(options), 'catalog');
 }
+
+/** Two stages without POIs. The night is at 179.99° W. */
+export const ANTIMERIDIAN_ROUTE_OPTIONS: RouteOptions = {
+  stageEndKms: [3, 4],
+  pois: [],
+  geometry: {
+    type: 'LineString',
+    coordinates: buildAntimeridianPoints().map(({ lon, lat }) => [lon, lat, null]),
+  },
+  cumulativeDistancesKm: [0, 1, 3, 4],
+};

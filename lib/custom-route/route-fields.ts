@@ -3,6 +3,7 @@ import { max } from 'd3-array';
 import type { Poi, Route, RouteStage } from '@/lib/api/generated/types.gen';
 import type { LoadedRoute } from '@/lib/catalog/loaded-route';
 import { getElevationChange, sampleProfile } from '@/lib/geo/line-queries';
+import { wrapLongitude } from '@/lib/geo/longitude';
 import type { RouteLine } from '@/lib/geo/route-line';
 
 const PROFILE_SAMPLE_COUNT = 48;
@@ -25,7 +26,7 @@ export function getGeometryFields(line: RouteLine): GeometryFields {
     line,
     geometry: {
       type: 'LineString',
-      coordinates: line.points.map((point) => [point.lon, point.lat, point.altM]),
+      coordinates: line.points.map(({ lat, lon, altM }) => [wrapLongitude(lon), lat, altM]),
     },
     cumulativeDistancesKm: line.cumulativeDistancesKm,
   };

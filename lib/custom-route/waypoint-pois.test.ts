@@ -1,8 +1,10 @@
 import { describe, expect, it } from 'vitest';
 
+import { buildAntimeridianPoints } from '@/__tests__/support/geo-factories';
 import { buildGpxWaypoint, buildRouteLine } from '@/__tests__/support/gpx-factories';
 import { ROUTE_ID } from '@/__tests__/support/route-factories';
 import { changePoiType, createWaypointPois } from '@/lib/custom-route/waypoint-pois';
+import { createRouteLine } from '@/lib/geo/route-line';
 import type { GpxWaypoint } from '@/lib/gpx/gpx-types';
 
 const OUT_AND_BACK = buildRouteLine([0, 0], [10, 0], [0, 0]);
@@ -40,6 +42,16 @@ describe('createWaypointPois', () => {
     const { pois } = createPois([buildGpxWaypoint('Hut', [4, 0])], OUT_AND_BACK);
 
     expect(pois.map((poi) => Math.round(poi.routeKm))).toEqual([4, 16]);
+  });
+
+  it('snaps a waypoint beyond the antimeridian and keeps its longitude', () => {
+    const waypoint = buildGpxWaypoint('Hut', [0, 0], { lat: -16.8, lon: -179.995 });
+
+    const { pois } = createPois([waypoint], createRouteLine(buildAntimeridianPoints()));
+
+    expect(pois).toMatchObject([
+      { lon: -179.995, routeKm: expect.closeTo(2.661), distanceFromLineM: 0 },
+    ]);
   });
 
   it('truncates a name without splitting a surrogate pair or keeping a NUL', () => {

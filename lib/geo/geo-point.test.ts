@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { buildPoint } from '@/__tests__/support/geo-factories';
+import { buildAntimeridianPoints, buildPoint } from '@/__tests__/support/geo-factories';
 import { getBbox, getBearingDeg, interpolatePoint } from '@/lib/geo/geo-point';
 
 describe('getBearingDeg', () => {
@@ -12,6 +12,10 @@ describe('getBearingDeg', () => {
   ])('is $expectedDeg for $eastM m east and $northM m north', ({ eastM, northM, expectedDeg }) => {
     expect(getBearingDeg(buildPoint(0, 0), buildPoint(eastM, northM))).toBeCloseTo(expectedDeg);
   });
+
+  it('is 90 eastward across the antimeridian', () => {
+    expect(getBearingDeg({ lat: 0, lon: 179.99 }, { lat: 0, lon: -179.99 })).toBeCloseTo(90);
+  });
 });
 
 describe('getBbox', () => {
@@ -22,6 +26,10 @@ describe('getBbox', () => {
     ];
 
     expect(getBbox(points)).toEqual([7, 46, 8, 47]);
+  });
+
+  it('extends past 180° for points that cross the antimeridian', () => {
+    expect(getBbox(buildAntimeridianPoints())).toEqual([179.98, -16.8, 180.02, -16.8]);
   });
 
   it('rejects an empty list', () => {

@@ -1,3 +1,5 @@
+import { unwrapLongitude } from '@/lib/geo/longitude';
+
 export interface LatLon {
   lat: number;
   lon: number;
@@ -8,6 +10,7 @@ export interface GeoPoint extends LatLon {
   altM: number | null;
 }
 
+/** `west` never exceeds `east`: across the antimeridian, one of them passes ±180. */
 export type Bbox = [west: number, south: number, east: number, north: number];
 
 export const EARTH_RADIUS_M = 6_371_008.8;
@@ -35,6 +38,7 @@ export function getBearingDeg(from: LatLon, to: LatLon): number {
   return (Math.atan2(east, north) / RADIANS_PER_DEGREE + 360) % 360;
 }
 
+/** Reads `points` as a path whose longitudes are continuous from the first. */
 export function getBbox(points: readonly LatLon[]): Bbox {
   if (points.length === 0) throw new RangeError('points must contain at least 1 point, got 0');
 
@@ -42,8 +46,10 @@ export function getBbox(points: readonly LatLon[]): Bbox {
   let south = Infinity;
   let east = -Infinity;
   let north = -Infinity;
+  let { lon } = points[0];
   for (let index = 0; index < points.length; index++) {
-    const { lat, lon } = points[index];
+    const { lat } = points[index];
+    lon = unwrapLongitude(points[index].lon, lon);
     if (lon < west) west = lon;
     if (lon > east) east = lon;
     if (lat < south) south = lat;

@@ -7,6 +7,7 @@ import {
   type LatLon,
 } from '@/lib/geo/geo-point';
 import { locateKm, type KmRange, type LinePosition } from '@/lib/geo/line-queries';
+import { unwrapLongitude } from '@/lib/geo/longitude';
 import type { RouteLine } from '@/lib/geo/route-line';
 import { clamp, interpolateNumber } from '@/lib/math';
 
@@ -21,6 +22,7 @@ export interface Projection {
 
 interface ProjectionQuery {
   line: RouteLine;
+  /** Its longitude is unwrapped to the line's side of the antimeridian. */
   target: LatLon;
   /** The length of a longitude degree near the target, in latitude degrees. */
   lonScale: number;
@@ -52,13 +54,14 @@ export function findNearProjections(
   return candidates.filter((candidate) => candidate.distanceM <= maxDistanceM);
 }
 
-function createQuery(line: RouteLine, target: LatLon, rangeKm?: KmRange): ProjectionQuery {
+function createQuery(line: RouteLine, { lat, lon }: LatLon, rangeKm?: KmRange): ProjectionQuery {
+  const { bbox } = line;
   const startKm = rangeKm?.startKm ?? 0;
   const endKm = Math.max(startKm, rangeKm?.endKm ?? Infinity);
   return {
     line,
-    target,
-    lonScale: Math.cos(clamp(target.lat, line.bbox[1], line.bbox[3]) * RADIANS_PER_DEGREE),
+    target: { lat, lon: unwrapLongitude(lon, (bbox[0] + bbox[2]) / 2) },
+    lonScale: Math.cos(clamp(lat, bbox[1], bbox[3]) * RADIANS_PER_DEGREE),
     start: locateKm(line, startKm),
     end: locateKm(line, endKm),
   };

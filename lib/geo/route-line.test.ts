@@ -1,6 +1,10 @@
 import { describe, expect, it } from 'vitest';
 
-import { buildPoint, buildProfileLine } from '@/__tests__/support/geo-factories';
+import {
+  buildAntimeridianPoints,
+  buildPoint,
+  buildProfileLine,
+} from '@/__tests__/support/geo-factories';
 import { createRouteLine } from '@/lib/geo/route-line';
 import lineVectors from '@/server/tests/catalog/line_vectors.json';
 
@@ -19,6 +23,18 @@ describe('createRouteLine', () => {
     const line = createRouteLine([buildPoint(0, 0), buildPoint(3000, 0)], [0, 4.5]);
 
     expect(line.distanceKm).toBe(4.5);
+  });
+
+  it('continues longitudes past 180° eastward', () => {
+    const { points } = createRouteLine(buildAntimeridianPoints());
+
+    expect(points.map(({ lon }) => lon)).toEqual([179.98, 179.99, 180.01, 180.02]);
+  });
+
+  it('continues longitudes past -180° westward', () => {
+    const { points } = createRouteLine(buildAntimeridianPoints().reverse());
+
+    expect(points.map(({ lon }) => lon)).toEqual([-179.98, -179.99, -180.01, -180.02]);
   });
 
   it('has no elevation when only one point has an altitude', () => {

@@ -1,9 +1,11 @@
 import { accumulateAscent, INITIAL_ASCENT_STATE, ROUTE_ASCENT_THRESHOLD_M } from '@/lib/geo/ascent';
 import { getBbox, getDistanceM, type Bbox, type GeoPoint, type LatLon } from '@/lib/geo/geo-point';
+import { unwrapPoints } from '@/lib/geo/longitude';
 import { createSegmentIndex, type SegmentIndex } from '@/lib/geo/segment-index';
 
 /** A measured, immutable polyline. Each cumulative array is parallel to `points` and starts at 0. */
 export interface RouteLine {
+  /** Longitudes are continuous from the first point, so they pass ±180 across the antimeridian. */
   points: GeoPoint[];
   distanceKm: number;
   ascentM: number;
@@ -30,9 +32,10 @@ function measureCumulativeDistancesKm(points: readonly LatLon[]): number[] {
 
 /** Pass `cumulativeDistancesKm` when walked distances are known, as they are for an outline. */
 export function createRouteLine(
-  points: GeoPoint[],
-  cumulativeDistancesKm: number[] = measureCumulativeDistancesKm(points),
+  sourcePoints: GeoPoint[],
+  cumulativeDistancesKm: number[] = measureCumulativeDistancesKm(sourcePoints),
 ): RouteLine {
+  const points = unwrapPoints(sourcePoints);
   if (points.length < 2) {
     throw new RangeError(`points must contain at least 2 points, got ${points.length}`);
   }

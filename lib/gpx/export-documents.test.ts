@@ -1,7 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
 import { buildLoadedPlan } from '@/__tests__/support/plan-factories';
-import { buildLoadedRoute, buildPoi, type RouteOptions } from '@/__tests__/support/route-factories';
+import {
+  ANTIMERIDIAN_ROUTE_OPTIONS,
+  buildLoadedRoute,
+  buildPoi,
+  type RouteOptions,
+} from '@/__tests__/support/route-factories';
 import { guessPoiType } from '@/lib/custom-route/guess-poi-type';
 import { findRouteCandidates } from '@/lib/custom-route/route-candidates';
 import { buildPlanGpx } from '@/lib/gpx/export-documents';
@@ -41,6 +46,13 @@ describe('buildPlanGpx', () => {
 
   it('imports again with the same POI type', () => {
     expect(guessPoiType(exportAndParsePlan().waypoints[0])).toBe('camp');
+  });
+
+  it('writes longitudes within ±180 across the antimeridian', () => {
+    const { lines, waypoints } = exportAndParsePlan(ANTIMERIDIAN_ROUTE_OPTIONS);
+
+    expect(lines[0].points.map(({ lon }) => lon)).toEqual([179.98, 179.99, -179.99]);
+    expect(waypoints[0].lon).toBe(-179.99);
   });
 
   it('writes no track for an outline', () => {

@@ -1,4 +1,5 @@
 import { splitTrackSegments } from '@/lib/activity/track-segments';
+import { wrapLongitude } from '@/lib/geo/longitude';
 import type { GpxDocument, GpxLine, GpxPoint, GpxWaypoint } from '@/lib/gpx/gpx-types';
 
 const COORDINATE_DECIMALS = 7;
@@ -42,7 +43,8 @@ function writeTrackPoint(point: GpxPoint): string {
 }
 
 function writeCoordinates({ lat, lon }: GpxPoint | GpxWaypoint): string {
-  return `lat="${lat.toFixed(COORDINATE_DECIMALS)}" lon="${lon.toFixed(COORDINATE_DECIMALS)}"`;
+  const lonText = wrapLongitude(lon).toFixed(COORDINATE_DECIMALS);
+  return `lat="${lat.toFixed(COORDINATE_DECIMALS)}" lon="${lonText}"`;
 }
 
 function writeAltitude(altM: number | null): string {

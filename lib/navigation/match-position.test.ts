@@ -1,7 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
+import { buildAntimeridianPoints } from '@/__tests__/support/geo-factories';
 import { buildLineThrough } from '@/__tests__/support/navigation-factories';
 import { getRoutePosition } from '@/__tests__/support/route-factories';
+import { createRouteLine } from '@/lib/geo/route-line';
 import { matchPosition } from '@/lib/navigation/match-position';
 
 describe('matchPosition', () => {
@@ -35,6 +37,20 @@ describe('matchPosition', () => {
     expect(matchPosition(line, getRoutePosition(1, 40), 1)).toEqual({
       routeKm: expect.closeTo(1, 3),
       crossTrackDistanceM: expect.closeTo(10, 1),
+    });
+  });
+
+  it.each([
+    [179.995, 1.597],
+    [180, 2.129],
+    [-180, 2.129],
+    [-179.995, 2.661],
+  ])('matches longitude %d to km %d of a line across the antimeridian', (lon, expectedKm) => {
+    const line = createRouteLine(buildAntimeridianPoints());
+
+    expect(matchPosition(line, { lat: -16.8, lon }, 1.5)).toEqual({
+      routeKm: expect.closeTo(expectedKm, 3),
+      crossTrackDistanceM: expect.closeTo(0, 2),
     });
   });
 

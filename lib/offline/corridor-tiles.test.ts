@@ -4,12 +4,12 @@ import { describe, expect, it } from 'vitest';
 
 import { buildGpxPoint, buildPolyline } from '@/__tests__/support/gpx-factories';
 import type { GeoPoint, LatLon } from '@/lib/geo/geo-point';
+import { createRouteLine } from '@/lib/geo/route-line';
 import { listCorridorTiles } from '@/lib/offline/corridor-tiles';
 
 function listTileKeys(points: GeoPoint[]) {
-  return listCorridorTiles(points, 2000, { minZoom: 8, maxZoom: 15 }).map(({ x, y, z }) =>
-    [x, y, z].join(),
-  );
+  const tiles = listCorridorTiles(createRouteLine(points), 2000, { minZoom: 8, maxZoom: 15 });
+  return tiles.map(({ x, y, z }) => [x, y, z].join());
 }
 
 function getTileKey({ lat, lon }: LatLon, zoom = 15) {

@@ -1,6 +1,7 @@
 import { pointToTileFraction } from '@mapbox/tilebelt';
 
 import { getDistanceM, interpolatePoint, type GeoPoint } from '@/lib/geo/geo-point';
+import type { RouteLine } from '@/lib/geo/route-line';
 import { getWorldLengthM, type ZoomRange } from '@/lib/map/viewport';
 import type { TileCoordinate } from '@/lib/map/visible-tiles';
 import { clamp } from '@/lib/math';
@@ -11,7 +12,7 @@ const SAMPLE_SPACING_M = 150;
 
 /** Lists the tiles within `halfWidthM` of the line, lowest zoom first. */
 export function listCorridorTiles(
-  points: GeoPoint[],
+  { points }: RouteLine,
   halfWidthM: number,
   { minZoom, maxZoom }: ZoomRange,
 ): TileCoordinate[] {
@@ -40,9 +41,7 @@ function resampleLine(points: GeoPoint[]): GeoPoint[] {
   for (let index = 1; index < points.length; index++) {
     if (getDistanceM(samples[samples.length - 1], points[index]) < SAMPLE_SPACING_M) continue;
     const from = points[index - 1];
-    // Across the antimeridian, interpolate along the shorter arc.
-    const turnCount = Math.round((from.lon - points[index].lon) / 360);
-    const to = { ...points[index], lon: points[index].lon + turnCount * 360 };
+    const to = points[index];
     const stepCount = Math.ceil(getDistanceM(from, to) / SAMPLE_SPACING_M);
     for (let step = 1; step <= stepCount; step++) {
       samples.push(interpolatePoint(from, to, step / stepCount));

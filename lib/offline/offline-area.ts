@@ -113,7 +113,7 @@ export function getDownloadZoomRange({ minZoom, maxZoom }: TileMetadata): ZoomRa
 
 export function listRouteTiles(route: LoadedRoute, zoomRange: ZoomRange): TileCoordinate[] {
   const halfWidthM = CORRIDOR_HALF_WIDTH_M + route.lineToleranceM;
-  return listCorridorTiles(route.line.points, halfWidthM, zoomRange);
+  return listCorridorTiles(route.line, halfWidthM, zoomRange);
 }
 
 /** Returns the bytes to free before downloading: 0 if it fits or `freeBytes` is unknown. */

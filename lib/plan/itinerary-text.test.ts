@@ -1,7 +1,11 @@
 import { expect, it } from 'vitest';
 
 import { buildBooking, buildLoadedPlan } from '@/__tests__/support/plan-factories';
-import { buildLoadedRoute, type RouteOptions } from '@/__tests__/support/route-factories';
+import {
+  ANTIMERIDIAN_ROUTE_OPTIONS,
+  buildLoadedRoute,
+  type RouteOptions,
+} from '@/__tests__/support/route-factories';
 import { createFormatter } from '@/lib/format/formatter';
 import { i18n } from '@/lib/i18n/i18n';
 import { formatItineraryText } from '@/lib/plan/itinerary-text';
@@ -44,4 +48,8 @@ it('marks the ascent of an outline as approximate', () => {
 
 it('says that the ascent of a line without elevation is unknown', () => {
   expect(formatText({ getAltitudeM: () => null })).toContain('15 km · ascent unknown · 3 h 45');
+});
+
+it('gives a night beyond the antimeridian a longitude within ±180', () => {
+  expect(formatText(ANTIMERIDIAN_ROUTE_OPTIONS)).toContain('-16.8000, -179.9900');
 });

@@ -1,3 +1,4 @@
+import { wrapLongitude } from '@/lib/geo/longitude';
 import type { TFunction } from 'i18next';
 
 import type { Formatter } from '@/lib/format/formatter';
@@ -29,7 +30,9 @@ export function formatItineraryText(
     return joinDetails([
       t('planner.text.sleep', { stop: day.toName ?? t('planner.text.undecided') }),
       booking && !day.bookingMismatch && t(`planner.night.${booking.status}`),
-      [lat, lon].map((degrees) => degrees.toFixed(COORDINATE_FRACTION_DIGITS)).join(', '),
+      [lat, wrapLongitude(lon)]
+        .map((degrees) => degrees.toFixed(COORDINATE_FRACTION_DIGITS))
+        .join(', '),
     ]);
   }
 
