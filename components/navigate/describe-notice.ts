@@ -80,7 +80,9 @@ export function describeNotice(
         title: notice.day.isLastDay
           ? t('navigation.banner.trekFinished')
           : t('navigation.banner.dayFinished', { number: notice.day.dayNumber }),
-        message: t('navigation.banner.finishedMessage'),
+        message: notice.course
+          ? describeCourse(notice.course, 'stopCourse').message
+          : t('navigation.banner.finishedMessage'),
       };
     default:
       return {

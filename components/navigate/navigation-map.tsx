@@ -46,8 +46,9 @@ interface CameraChoice {
 }
 
 function buildGuideLines(notice: NavigationNotice | null, position: LatLon | null): MapLine[] {
-  if (position === null || notice === null || !('course' in notice)) return [];
-  return [{ id: 'guide', points: [position, notice.course.destination], style: 'guide' }];
+  const course = notice !== null && 'course' in notice ? notice.course : null;
+  if (position === null || course === null) return [];
+  return [{ id: 'guide', points: [position, course.destination], style: 'guide' }];
 }
 
 export function NavigationMap({

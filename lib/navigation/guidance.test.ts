@@ -102,10 +102,25 @@ describe('computeGuidance on an outline', () => {
   });
 
   it.each([
-    [140, true],
-    [160, false],
-  ])('%d m from the stop, isDayFinished is %s', (offsetM, expected) => {
+    [14.84, false],
+    [14.86, true],
+    [15.39, true],
+  ])('on the line at km %d of a 15 km day, isDayFinished is %s', (routeKm, expected) => {
+    expect(getGuidance(routeKm, { target }).isDayFinished).toBe(expected);
+  });
+
+  it.each([
+    [390, true],
+    [410, false],
+  ])('%d m to the side of the stop, isDayFinished is %s', (offsetM, expected) => {
     expect(getGuidance(15, { target, offsetM }).isDayFinished).toBe(expected);
+  });
+
+  it('does not finish the day on the line beside a hut that lies 350 m from it', () => {
+    const pois = [buildPoi({ routeKm: 15, distanceFromLineM: 350 })];
+    const route = buildLoadedRoute({ lineToleranceM: 1000, pois });
+
+    expect(getGuidance(15, { target: buildTarget({ route }) }).isDayFinished).toBe(false);
   });
 
   it('keeps the day when the position projects 900 m past its end', () => {

@@ -3,16 +3,13 @@ import { getTimes } from 'suncalc';
 import type { Fitness, Poi, PoiType } from '@/lib/api/generated/types.gen';
 import { getDistanceM, type LatLon } from '@/lib/geo/geo-point';
 import { getElevationChange, getMidpointKm, getPointAtKm } from '@/lib/geo/line-queries';
+import { ARRIVAL_DISTANCE_KM, hasFinishedDay, isAtOvernightStop } from '@/lib/navigation/arrival';
 import { getCurrentDay } from '@/lib/navigation/current-day';
 import type { NavigationTarget } from '@/lib/navigation/recorder';
 import type { ItineraryDay } from '@/lib/plan/itinerary';
 import { findPoisInRange, getDetourM } from '@/lib/plan/plan-pois';
 import type { PlanRoute } from '@/lib/plan/plan-route';
 import { estimateWalkingSec } from '@/lib/plan/walking-time';
-
-const ARRIVAL_DISTANCE_KM = 0.05;
-/** An outline's named points can lie this far from the real path. */
-const OUTLINE_ARRIVAL_DISTANCE_KM = 0.15;
 
 export interface UpcomingPoi {
   poi: Poi;
@@ -66,29 +63,19 @@ function getRemainingKm(
   return lineToleranceM > 0 ? Math.max(pathKm, directKm) : pathKm;
 }
 
-/** True also after a shortcut to the stop, but not on the morning of a day that starts there. */
-function hasReachedStop(
-  { stage, overnightPoi }: ItineraryDay,
-  { routeKm, position }: GuidanceInput,
-  arrivalKm: number,
-): boolean {
-  if (overnightPoi === null || position === null) return false;
-  const isPastHalfway = routeKm > getMidpointKm(stage);
-  return isPastHalfway && getDistanceM(position, overnightPoi) / 1000 <= arrivalKm;
-}
-
 export function computeGuidance(target: NavigationTarget, input: GuidanceInput): Guidance {
   const { position, fitness, nowMs } = input;
   const { planRoute } = target;
-  const arrivalKm =
-    planRoute.lineToleranceM > 0 ? OUTLINE_ARRIVAL_DISTANCE_KM : ARRIVAL_DISTANCE_KM;
   const day = getCurrentDay(target, input.routeKm);
   const { endKm } = day.stage;
-  const routeKm = hasReachedStop(day, input, arrivalKm) ? endKm : input.routeKm;
+  // True also after a shortcut to the stop, but not on the morning of a day that starts there.
+  const hasReachedStop =
+    input.routeKm > getMidpointKm(day.stage) && isAtOvernightStop(planRoute, day, position);
+  const routeKm = hasReachedStop ? endKm : input.routeKm;
   const remainingKm = getRemainingKm(planRoute, day, routeKm, position);
   const elevationChange = getElevationChange(planRoute.line, routeKm, endKm);
   const remainingSec = estimateWalkingSec({ distanceKm: remainingKm, ...elevationChange }, fitness);
-  const isDayFinished = remainingKm <= arrivalKm;
+  const isDayFinished = hasFinishedDay(planRoute, day, routeKm, remainingKm);
 
   const endPoint = getPointAtKm(planRoute.line, endKm);
   const sunsetMs = getTimes(new Date(nowMs), endPoint.lat, endPoint.lon).sunset?.getTime() ?? null;

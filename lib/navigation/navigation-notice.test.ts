@@ -15,9 +15,9 @@ const route = buildLoadedRoute({ pois: [buildPoi({ routeKm: 15, distanceFromLine
 
 function getNotice(
   fixes,
-  { stageIndex = 0, hasAlerts = true, silenceSec = 0, lineToleranceM = 0 } = {},
+  { stageIndex = 0, hasAlerts = true, silenceSec = 0, lineToleranceM = 0, pois = route.pois } = {},
 ) {
-  const target = buildTarget({ route: { ...route, lineToleranceM }, stageIndex });
+  const target = buildTarget({ route: { ...route, lineToleranceM, pois }, stageIndex });
   const sequence = replayFixes(fixes, target);
   const nowMs = START_MS + silenceSec * 1000;
   const guidance = computeGuidance(target, {
@@ -101,7 +101,17 @@ describe('getNoticeWhileRecording', () => {
       buildFix({ routeKm: 15, offsetM: 590, elapsedSec: 600 }),
     ];
 
-    expect(getNotice(fixes)).toMatchObject({ kind: 'dayFinished' });
+    expect(getNotice(fixes)).toMatchObject({ kind: 'dayFinished', course: null });
+  });
+
+  it('still points to the hut when an outline’s day finishes 300 m from it', () => {
+    const fixes = [buildFix({ routeKm: 15.3 })];
+    const pois = [buildPoi({ routeKm: 15 })];
+
+    expect(getNotice(fixes, { lineToleranceM: 1000, pois })).toMatchObject({
+      kind: 'dayFinished',
+      course: buildCourse(300, 'south'),
+    });
   });
 });
 

@@ -1,5 +1,6 @@
 import type { Poi } from '@/lib/api/generated/types.gen';
 import type { LatLon } from '@/lib/geo/geo-point';
+import { isAtOvernightStop } from '@/lib/navigation/arrival';
 import { getCourse, getCourseToLine, type Course } from '@/lib/navigation/compass';
 import { findNearbyStop } from '@/lib/navigation/current-day';
 import { isWeakFix } from '@/lib/navigation/fix-filter';
@@ -19,7 +20,7 @@ export type NavigationNotice =
   | { kind: 'offRoute' | 'farFromRoute'; course: Course }
   | { kind: 'approachingStop'; stop: Poi; course: Course }
   | { kind: 'leavingStop'; stop: Poi; stopCourse: Course; course: Course }
-  | { kind: 'dayFinished'; day: ItineraryDay };
+  | { kind: 'dayFinished'; day: ItineraryDay; course: Course | null };
 
 interface RunningRecording {
   sequence: FixSequence;
@@ -54,11 +55,16 @@ function getRouteNotice(
   if (stop === null && status === 'unarmed') return { kind: 'farFromRoute', course };
   if (stop === null && status === 'offRoute')
     return hasAlerts ? { kind: 'offRoute', course } : null;
-  if (isDayFinished) return { kind: 'dayFinished', day };
+
+  const { overnightPoi } = day;
+  if (isDayFinished) {
+    const isAwayFromStop = overnightPoi !== null && !isAtOvernightStop(planRoute, day, position);
+    const stopCourse = isAwayFromStop ? getCourse(position, overnightPoi) : null;
+    return { kind: 'dayFinished', day, course: stopCourse };
+  }
 
   const isOutlineApproach =
     planRoute.lineToleranceM > 0 && guidance.remainingKm <= OUTLINE_APPROACH_KM;
-  const { overnightPoi } = day;
   if (overnightPoi && (stop === overnightPoi || isOutlineApproach)) {
     return {
       kind: 'approachingStop',

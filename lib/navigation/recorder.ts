@@ -1,4 +1,6 @@
 import { closeSegment, sampleFix, type LiveTrack } from '@/lib/activity/live-track';
+import { getDistanceM } from '@/lib/geo/geo-point';
+import { isAtOvernightStop } from '@/lib/navigation/arrival';
 import { findNearbyStop, getCurrentDay } from '@/lib/navigation/current-day';
 import { filterFix, INITIAL_FILTER_STATE, type FixFilterState } from '@/lib/navigation/fix-filter';
 import type { LocationFix } from '@/lib/navigation/location-fix';
@@ -8,7 +10,11 @@ import {
   resumeOffRoute,
   type OffRouteState,
 } from '@/lib/navigation/off-route';
-import { advanceProgress, type RouteProgress } from '@/lib/navigation/route-progress';
+import {
+  advanceProgress,
+  createProgress,
+  type RouteProgress,
+} from '@/lib/navigation/route-progress';
 import type { LoadedPlan } from '@/lib/plan/loaded-plan';
 
 /** The plan and the chosen day that a recording follows. */
@@ -47,12 +53,19 @@ export function applyFix(
 ): RecorderState {
   const { state: filter, acceptedFixes } = filterFix(state.filter, fix, receivedAtMs);
   let { track, progress, offRoute } = state;
+  let previousPosition = state.filter.lastAcceptedFix ?? track.lastNode?.point;
 
   for (const acceptedFix of acceptedFixes) {
     track = sampleFix(track, acceptedFix);
     if (target === null) continue;
 
-    const update = advanceProgress(target.planRoute, progress, acceptedFix);
+    // No walk is left in which progress could catch up after a shortcut.
+    if (isAtOvernightStop(target.planRoute, getCurrentDay(target, progress.routeKm), acceptedFix)) {
+      progress = createProgress(progress.routeKm);
+    }
+    const movedM = getDistanceM(previousPosition ?? acceptedFix, acceptedFix);
+    previousPosition = acceptedFix;
+    const update = advanceProgress(target.planRoute, progress, acceptedFix, movedM);
     progress = update.progress;
     const day = getCurrentDay(target, progress.routeKm);
     const isNearStop = findNearbyStop(day, acceptedFix) !== null;

@@ -4,6 +4,7 @@ import { getBearingDeg, RADIANS_PER_DEGREE, type LatLon } from '@/lib/geo/geo-po
 import { getPointAtKm } from '@/lib/geo/line-queries';
 import { findNearProjections } from '@/lib/geo/project-point';
 import type { RouteLine } from '@/lib/geo/route-line';
+import { clamp } from '@/lib/math';
 import { getMatchCostM, matchPosition } from '@/lib/navigation/match-position';
 import { OFF_ROUTE_THRESHOLD_M } from '@/lib/navigation/off-route';
 import type { PlanRoute } from '@/lib/plan/plan-route';
@@ -15,6 +16,8 @@ const SAME_PATH_MARGIN_M = 20;
 const DIRECTION_WINDOW_KM = 0.04;
 const MAX_VARIANT_DISTANCE_M = 2000;
 const MAX_OFF_PATH_STEP_KM = 0.5;
+/** Metres of progress per metre walked, before any catching up. */
+const MAX_OUTLINE_PROGRESS_RATIO = 2;
 const MAX_LOOP_APPROACH_KM = 3;
 const MAX_LOOP_APPROACH_FRACTION = 0.1;
 
@@ -22,7 +25,7 @@ type TrackedRoute = Pick<PlanRoute, 'line' | 'lineToleranceM' | 'isLoop'>;
 
 export interface RouteProgress {
   routeKm: number;
-  /** The highest `routeKm` on the current pass; null until the first fix on the path. */
+  /** The highest `routeKm` on the current pass; null until a fix on the path confirms `routeKm`. */
   furthestKm: number | null;
 }
 
@@ -32,6 +35,7 @@ export interface ProgressUpdate {
   pathDistanceM: number;
 }
 
+/** Returns unconfirmed progress, which the next fix on the path may move by any distance. */
 export function createProgress(startKm: number): RouteProgress {
   return { routeKm: startKm, furthestKm: null };
 }
@@ -70,10 +74,23 @@ function followPath(
   return { routeKm: oppositeKm, furthestKm: oppositeKm };
 }
 
+/**
+ * Where the path cuts a corner of an outline, the nearest segment changes abruptly. This spreads
+ * the step over the following walk. The limit grows with `stepKm`, so progress catches up after a
+ * real shortcut, and at once after a move as long as the tolerance.
+ */
+function limitOutlineStepKm(stepKm: number, movedM: number, lineToleranceM: number): number {
+  const catchUpKm = (Math.abs(stepKm) * movedM) / lineToleranceM;
+  const maxStepKm = (MAX_OUTLINE_PROGRESS_RATIO * movedM) / 1000 + catchUpKm;
+  return clamp(stepKm, -maxStepKm, maxStepKm);
+}
+
+/** `movedM` is the straight distance from the previous position to `position`. */
 export function advanceProgress(
   route: TrackedRoute,
   progress: RouteProgress,
   position: LatLon,
+  movedM: number,
 ): ProgressUpdate {
   const { line, lineToleranceM, isLoop } = route;
   const { routeKm, crossTrackDistanceM } = matchPosition(line, position, progress.routeKm);
@@ -85,11 +102,16 @@ export function advanceProgress(
   if (isLoop && Math.abs(stepKm) > line.distanceKm - approachKm) return { progress, pathDistanceM };
 
   if (pathDistanceM <= OFF_ROUTE_THRESHOLD_M) {
-    return { progress: followPath(route, progress, position, routeKm), pathDistanceM };
+    const isLimited = lineToleranceM > 0 && progress.furthestKm !== null;
+    const nextKm = isLimited
+      ? progress.routeKm + limitOutlineStepKm(stepKm, movedM, lineToleranceM)
+      : routeKm;
+    return { progress: followPath(route, progress, position, nextKm), pathDistanceM };
   }
 
   // Away from the path, the nearest segment may belong to any day of the trek.
   const isContinuous =
     pathDistanceM <= MAX_VARIANT_DISTANCE_M && Math.abs(stepKm) <= MAX_OFF_PATH_STEP_KM;
-  return { progress: isContinuous ? { ...progress, routeKm } : progress, pathDistanceM };
+  if (isContinuous) return { progress: { ...progress, routeKm }, pathDistanceM };
+  return { progress: createProgress(progress.routeKm), pathDistanceM };
 }
