@@ -2,6 +2,7 @@ import { createNoise2D } from 'simplex-noise';
 
 import type { LatLon } from '@/lib/geo/geo-point';
 import { convertToWorld } from '@/lib/map/viewport';
+import { createSeededRandom } from '@/lib/seeded-random';
 
 /** The width of the Web Mercator plane. */
 export const WORLD_SIZE_KM = 40_075;
@@ -16,15 +17,6 @@ const OCTAVES = [
   { wavelengthKm: 0.9, amplitudeM: 13 },
   { wavelengthKm: 0.35, amplitudeM: 4 },
 ];
-
-/** The Park–Miller generator, which makes the terrain the same on every run. */
-function createSeededRandom(seed: number): () => number {
-  let state = seed;
-  return () => {
-    state = (state * 16_807) % 2_147_483_647;
-    return state / 2_147_483_647;
-  };
-}
 
 const getNoise = createNoise2D(createSeededRandom(2027));
 
