@@ -33,6 +33,7 @@ import {
   SheetPositionContext,
   type SheetPosition,
 } from '@/components/map/sheet-handle';
+import { SheetResizeGuard } from '@/components/map/sheet-resize-guard';
 import { SheetVisibilityListener } from '@/components/map/sheet-visibility-listener';
 import { useLayoutSize } from '@/components/map/use-layout-size';
 import { useSheetPosition } from '@/components/map/use-sheet-position';
@@ -102,6 +103,8 @@ export function MapSheetScreen({
     footerHeight,
     middleHeight,
   });
+  // In a shrinking window, heights in points would be clamped to one position, and lose their index.
+  const snapPoints = SHEET_POSITIONS.map((name) => `${(100 * heights[name]) / screenSize.height}%`);
 
   const mapRef = useRef<RouteMapHandle>(null);
   const sheetRef = useRef<BottomSheet>(null);
@@ -161,7 +164,7 @@ export function MapSheetScreen({
         <BottomSheet
           ref={sheetRef}
           index={SHEET_POSITIONS.indexOf('middle')}
-          snapPoints={[heights.low, heights.middle, heights.high]}
+          snapPoints={snapPoints}
           animatedPosition={sheetTop}
           animateOnMount={false}
           enableDynamicSizing={false}
@@ -176,6 +179,7 @@ export function MapSheetScreen({
           onAnimate={(_fromIndex, toIndex, _fromTop, toTop) => handleIndexChange(toIndex, toTop)}
           onChange={handleIndexChange}
         >
+          <SheetResizeGuard />
           <SheetVisibilityListener onChange={handleVisibilityChange} />
           <BottomSheetScrollView
             // The library forwards an Animated.ScrollView, but types its ref more narrowly.

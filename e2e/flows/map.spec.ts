@@ -2,7 +2,8 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { getRouteId, navigateTo, openApp } from '@/e2e/support/app';
 import { getSettledCenter, pinchAt, startDrag } from '@/e2e/support/gestures';
-import { getSheetHandle } from '@/e2e/support/screen-actions';
+import { listPositionsAfterResizes } from '@/e2e/support/resize-window';
+import { expandSheet, getSheetHandle } from '@/e2e/support/screen-actions';
 
 const MAP_CENTER = { x: 195, y: 220 };
 
@@ -90,3 +91,14 @@ for (const { position, tapCount } of [
     expect(await getSettledCenter(sheetHandle)).toEqual(expectedCenter);
   });
 }
+
+test('the expanded sheet stays below Back when the window is resized', async ({ page }) => {
+  await getSettledCenter(getSheetHandle(page));
+  await expandSheet(page);
+  // The order of the layout events varies, so the test repeats the resize.
+  const heights = [900, 500, 844, 420, 760, 500, 844, 680];
+
+  const positions = await listPositionsAfterResizes(getSheetHandle(page), heights);
+
+  expect(positions).toEqual(heights.map(() => 117));
+});

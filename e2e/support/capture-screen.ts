@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page, type ViewportSize } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import type { Units } from '@/lib/api/generated/types.gen';
 import { DEFAULT_PREFERENCES, PREFERENCES_ID } from '@/lib/preferences';
@@ -47,13 +47,6 @@ async function writeScreenshot(page: Page, fileName: string) {
   });
 }
 
-/** The bottom sheet can keep the height of the previous size, so the last step is one pixel. */
-async function resizeViewport(page: Page, { width, height }: ViewportSize) {
-  await page.setViewportSize({ width, height: height + 1 });
-  await waitForSettledSheets(page);
-  await page.setViewportSize({ width, height });
-}
-
 function setAppearance(page: Page, appearance: 'dark' | 'system') {
   return page.evaluate((state) => window.hutline.stores.settings.setState(state), { appearance });
 }
@@ -94,9 +87,9 @@ export async function captureScreen(page: Page, name: string, { isMain = false }
   await setAppearance(page, 'system');
   if (!isMain) return;
 
-  await resizeViewport(page, NARROW_VIEWPORT);
+  await page.setViewportSize(NARROW_VIEWPORT);
   await setLocale(page, 'fr', 'imperial');
   await writeScreenshot(page, `${name}-narrow`);
   await setLocale(page, 'en', 'metric');
-  await resizeViewport(page, DEFAULT_VIEWPORT);
+  await page.setViewportSize(DEFAULT_VIEWPORT);
 }
