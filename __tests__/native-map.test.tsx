@@ -1,15 +1,17 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
+import { Profiler } from 'react';
 import { Platform } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { buildViewport } from '@/__tests__/support/geo-factories';
-import { NO_INSETS } from '@/lib/map/viewport';
+import { convertFromScreen, NO_INSETS } from '@/lib/map/viewport';
 import { isNativeMapSupported, NativePlatformMap } from '@/services/native/platform-map';
 import type { PlatformMapProps, StyledMarker } from '@/services/platform-map';
 
 const mockSetCameraPosition = jest.fn();
 const mockSelectAnnotation = jest.fn();
+const mockFrame = { height: 800 };
 
 jest.mock('expo-maps', () => {
   const { useImperativeHandle } = jest.requireActual('react');
@@ -28,6 +30,11 @@ jest.mock('expo-maps', () => {
   };
 });
 jest.mock('expo-image', () => ({ Image: { loadAsync: async (uri: string) => ({ uri }) } }));
+jest.mock('react-native-safe-area-context', () => ({
+  SafeAreaProvider: jest.requireActual('react-native').View,
+  useSafeAreaInsets: () => ({ top: 0, right: 0, bottom: 0, left: 0 }),
+  useSafeAreaFrame: () => mockFrame,
+}));
 jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
 
 const isIos = Platform.OS === 'ios';
@@ -83,6 +90,7 @@ async function exportMarkerImage() {
 beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
+  mockFrame.height = 800;
 });
 
 describe('isNativeMapSupported', () => {
@@ -145,6 +153,28 @@ describe('the camera', () => {
     });
   });
 
+  if (!isIos) {
+    it('neither renders nor reports while Android sends an event for each frame', () => {
+      const props = buildProps();
+      const onRender = jest.fn();
+      render(
+        <Profiler id="map" onRender={onRender}>
+          <NativePlatformMap {...props} />
+        </Profiler>,
+      );
+      act(() => jest.advanceTimersByTime(1000));
+      onRender.mockClear();
+
+      for (let longitude = 0; longitude < 100; longitude++) {
+        fireEvent(getMap(), 'cameraMove', { coordinates: { latitude: 0, longitude }, zoom: 12 });
+        act(() => jest.advanceTimersByTime(16));
+      }
+
+      expect(onRender).not.toHaveBeenCalled();
+      expect(props.onViewportChange).not.toHaveBeenCalled();
+    });
+  }
+
   it.each([
     { touch: 'a pan', offsets: [5, 20, 40], expectedCount: 1 },
     { touch: 'an unsteady tap', offsets: [1, 3], expectedCount: 0 },
@@ -158,6 +188,53 @@ describe('the camera', () => {
     }
 
     expect(props.onUserMove).toHaveBeenCalledTimes(expectedCount);
+  });
+});
+
+describe('above a sheet', () => {
+  const insets = { ...NO_INSETS, bottom: 500 };
+  const { lat, lon } = convertFromScreen(buildViewport(12, CENTER), { x: 200, y: 150 });
+
+  it('keeps the logo of the platform clear of the sheet', () => {
+    render(<NativePlatformMap {...buildProps({ insets })} />);
+
+    const logoInset = isIos
+      ? screen.getByTestId('apple-map-frame').props.style.marginBottom
+      : getMap().props.contentPadding.bottom;
+    expect(logoInset).toBe(500);
+  });
+
+  it('frames the part of the target that the sheet leaves visible', () => {
+    render(<NativePlatformMap {...buildProps({ insets })} />);
+
+    expect(getMap().props.cameraPosition).toEqual({
+      coordinates: { latitude: lat, longitude: lon },
+      zoom: expect.closeTo(isIos ? 12.298 : 12),
+    });
+  });
+
+  it('reports a viewport that extends under the sheet', () => {
+    const props = buildProps({ insets });
+    render(<NativePlatformMap {...props} />);
+
+    const coordinates = { latitude: lat, longitude: lon };
+    fireEvent(getMap(), 'cameraMove', { coordinates, zoom: NATIVE_ZOOM });
+    act(() => jest.advanceTimersByTime(200));
+
+    expect(props.onViewportChange).toHaveBeenCalledWith(
+      expect.objectContaining({ y: expect.closeTo(props.target.y, 7), height: 800 }),
+    );
+  });
+
+  it('repeats the camera command once the native view has been resized', () => {
+    const props = buildProps({ insets });
+    render(<NativePlatformMap {...props} />);
+    act(() => jest.advanceTimersByTime(1000));
+
+    mockFrame.height = 300;
+    screen.rerender(<NativePlatformMap {...props} />);
+
+    expect(mockSetCameraPosition).toHaveBeenCalledTimes(isIos ? 1 : 0);
   });
 });
 

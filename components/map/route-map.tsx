@@ -106,7 +106,9 @@ export function RouteMap({
 
   return (
     <View role="group" aria-label={t('map.label')} style={styles.map} onLayout={handleLayout}>
-      <View style={[styles.map, handles && styles.locked]}>
+      <View
+        style={[styles.map, { backgroundColor: theme.tints.success }, handles && styles.locked]}
+      >
         {PlatformMap && renderer === 'platform' ? (
           <PlatformMap {...rendererProps} />
         ) : (

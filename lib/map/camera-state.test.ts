@@ -62,7 +62,7 @@ describe('applyCameraRequest', () => {
     const state = buildPannedState(buildFitRequest(9));
     const request = buildFitRequest(9, { ...NO_INSETS, bottom: 300 });
 
-    expect(applyCameraRequest(state, request).target).toBe(state.target);
+    expect(applyCameraRequest(state, request).target).toEqual(state.viewport);
   });
 
   it('starts another renderer where the hiker left the map', () => {

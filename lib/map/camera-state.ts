@@ -53,9 +53,7 @@ export function applyCameraRequest(state: CameraState, request: CameraRequest): 
   const isStillFollowing = previous.camera.kind === 'follow' && request.camera.kind === 'follow';
   const hasSameSubject = isStillFollowing || hasSameValues(previous.camera, request.camera);
   if (!state.isMovedByUser || !hasSameSubject) return createCameraState(request);
-  if (previous.renderer === request.renderer && hasSameValues(previous.size, request.size)) {
-    return { ...state, request };
-  }
+  if (hasSameView(previous, request)) return { ...state, request };
 
   // A new or resized renderer starts at `target`, which must be where the hiker left the map.
   const target = { ...state.viewport, ...request.size };
@@ -78,6 +76,15 @@ function fitLargestViewport(bbox: Bbox, { size, insets, fitAreas }: CameraReques
   return (fitAreas ?? [insets])
     .map((area) => fitViewport(bbox, size, area, FIT_PADDING))
     .reduce((largest, viewport) => (viewport.zoom > largest.zoom ? viewport : largest));
+}
+
+/** The bottom inset counts because Apple's view ends there. */
+function hasSameView(first: CameraRequest, second: CameraRequest): boolean {
+  return (
+    first.renderer === second.renderer &&
+    first.insets.bottom === second.insets.bottom &&
+    hasSameValues(first.size, second.size)
+  );
 }
 
 function hasSameValues<Value>(first: Value, second: Value): boolean {

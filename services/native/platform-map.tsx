@@ -41,8 +41,9 @@ export function NativePlatformMap({ markers, ...mapProps }: PlatformMapProps): R
     <View style={styles.map} onTouchStart={handleTouchStart} onTouchMove={handleTouchMove}>
       {canvases}
       {Platform.OS === 'ios' ? (
-        // This provider measures the safe area of the map's own view.
-        <SafeAreaProvider>
+        // Apple's logo and Legal link must stay visible, and expo-maps cannot inset them, so the
+        // view ends at the sheet. The provider measures this view's own frame and safe area.
+        <SafeAreaProvider testID="apple-map-frame" style={{ marginBottom: mapProps.insets.bottom }}>
           <AppleMap {...mapProps} markers={imageMarkers} />
         </SafeAreaProvider>
       ) : (

@@ -11,7 +11,7 @@ import { MarkerView } from '@/components/map/tile-map/marker-view';
 import { TileLayer } from '@/components/map/tile-map/tile-layer';
 import { useMapGesture } from '@/components/map/tile-map/use-map-gesture';
 import { useLiveCamera } from '@/components/map/use-live-camera';
-import { TOUCH_TARGET_SIZE, useTheme } from '@/constants/theme';
+import { TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { convertToViewport } from '@/lib/map/live-camera';
 import { expandViewport } from '@/lib/map/viewport';
 import { getZoomRange, type TileSource } from '@/lib/map/visible-tiles';
@@ -38,7 +38,6 @@ export function TileMap({
   onViewportChange,
   onUserMove,
 }: TileMapProps): ReactElement {
-  const { tints } = useTheme();
   const camera = useLiveCamera(target);
   const gesture = useMapGesture({
     camera,
@@ -51,7 +50,7 @@ export function TileMap({
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={[styles.map, { backgroundColor: tints.success }]}>
+      <View collapsable={false} style={styles.map}>
         {tileSource && (
           <CameraLayer camera={camera} drawnViewport={drawnViewport}>
             <TileLayer source={tileSource} viewport={drawnViewport} />

@@ -1,7 +1,7 @@
 import { AppleMaps } from 'expo-maps';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { convertFromAppleCamera, convertToAppleCamera } from '@/lib/map/native-camera';
 import {
@@ -21,9 +21,11 @@ const UI_SETTINGS: AppleMaps.MapUISettings = {
   togglePitchEnabled: false,
 };
 
+/** Shows the part of `target` above `insets.bottom`, where its parent must end. */
 export function AppleMap({
   target,
   viewport,
+  insets,
   lines,
   markers,
   accuracyCircle,
@@ -31,12 +33,15 @@ export function AppleMap({
   onViewportChange,
 }: NativeMapProps): ReactElement {
   // SwiftUI draws the map under the system bars, but frames its camera inside the safe area.
-  const padding = useSafeAreaInsets();
+  const safeArea = useSafeAreaInsets();
+  const padding = { ...safeArea, bottom: Math.max(safeArea.bottom, insets.bottom) };
+  const { height: nativeHeight } = useSafeAreaFrame();
   const mapRef = useRef<AppleMaps.MapView>(null);
   const cameraPosition = useNativeCamera(
     target,
     convertToAppleCamera(target, padding),
     (position) => mapRef.current?.setCameraPosition(position),
+    nativeHeight,
   );
 
   function handleAnnotationClick({ id }: AppleMaps.Annotation): void {

@@ -15,7 +15,7 @@ import {
 import { useNativeCamera } from '@/services/native/map/use-native-camera';
 import { CAMERA_ANIMATION_MS } from '@/services/platform-map';
 
-/** The view reports every frame of a move and never its end; this pause marks the end. */
+/** The view reports every frame of a move, even with no listener. This pause marks the end. */
 const CAMERA_IDLE_MS = 120;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 

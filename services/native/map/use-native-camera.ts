@@ -11,11 +11,13 @@ const STARTUP_DURATION_MS = 1000;
 /**
  * Returns the `cameraPosition` prop. While the view starts up, the prop follows `camera`, which
  * moves it at once. Afterwards the prop is constant, and each new `target` calls `animateTo`.
+ * So does a new `nativeHeight`, because a command can reach the view before its resize does.
  */
 export function useNativeCamera(
   target: Viewport,
   camera: NativeCamera,
   animateTo: (position: CameraPosition) => void,
+  nativeHeight?: number,
 ): CameraPosition {
   const position = convertToCameraPosition(camera);
   const [startupPosition, setStartupPosition] = useState<CameraPosition | null>(null);
@@ -29,7 +31,7 @@ export function useNativeCamera(
   const moveCamera = useEffectEvent(() => {
     if (startupPosition) animateTo(position);
   });
-  useEffect(() => moveCamera(), [target]);
+  useEffect(() => moveCamera(), [target, nativeHeight]);
 
   return startupPosition ?? position;
 }
