@@ -175,7 +175,7 @@ describe('ElevationProfile', () => {
       nativeEvent: { actionName: 'increment' },
     });
 
-    expect(screen.getByText('0.1 km · 1,084 m')).toBeOnTheScreen();
+    expect(await screen.findByText('0.1 km · 1,084 m')).toBeOnTheScreen();
     expect(onScrub).toHaveBeenCalledWith(2.1);
   });
 

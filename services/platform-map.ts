@@ -1,7 +1,8 @@
 import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { SharedValue } from 'react-native-reanimated';
 
 import type { LatLon } from '@/lib/geo/geo-point';
-import type { MapInsets, Viewport } from '@/lib/map/viewport';
+import type { MapInsets, Point, Viewport } from '@/lib/map/viewport';
 
 export const CAMERA_ANIMATION_MS = 350;
 
@@ -34,6 +35,8 @@ export interface StyledMarker extends LatLon, MarkerAppearance {
   id: string;
   accessibilityLabel: string;
   onPress?: () => void;
+  /** World coordinates that TileMap follows between renders. A native marker cannot. */
+  livePoint?: SharedValue<Point | null>;
 }
 
 export interface StyledCircle extends LatLon {

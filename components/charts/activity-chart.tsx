@@ -77,6 +77,7 @@ function ActivitySeriesChart({
         hasAxes
         scrub={{
           formatValue,
+          getLocation: (km) => getPointAtKm(line, km),
           onScrub: (km) => onScrub?.(km === null ? null : getPointAtKm(line, km)),
         }}
       />

@@ -2,20 +2,20 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { ScrubLabel } from '@/components/charts/scrub-label';
+import { ScrubCursor } from '@/components/charts/scrub-cursor';
 import { useChartScrub } from '@/components/charts/use-chart-scrub';
 import { getAdjustableProps } from '@/components/map/adjustable-props';
-import { radii, useTheme } from '@/constants/theme';
 import type { ChartScales } from '@/lib/charts/chart-geometry';
-import { getSeriesValue, type SeriesPoint } from '@/lib/charts/series';
-import { clamp } from '@/lib/math';
+import { buildScrubSamples } from '@/lib/charts/scrub-samples';
+import type { SeriesPoint } from '@/lib/charts/series';
+import type { LatLon } from '@/lib/geo/geo-point';
 
 const SCREEN_READER_STEP_COUNT = 20;
-const DOT_SIZE = 12;
 
 export interface ScrubOptions {
   formatValue: (km: number) => string;
-  /** Called with null when the finger lifts. */
+  getLocation: (km: number) => LatLon;
+  /** Called at a throttled rate, and with null when the finger lifts. */
   onScrub?: (km: number | null) => void;
 }
 
@@ -29,18 +29,16 @@ interface ChartScrubberProps extends ScrubOptions {
 export function ChartScrubber({
   label,
   points,
-  scales: { x, y },
+  scales,
   formatValue,
+  getLocation,
   onScrub,
 }: ChartScrubberProps): ReactElement {
-  const { colors } = useTheme();
-  const { scrubKm, setScrubKm, gesture } = useChartScrub(x.invert, onScrub);
-  const [, distanceKm] = x.domain();
-  const [plotBottom, plotTop] = y.range();
+  const samples = buildScrubSamples(points, scales, getLocation);
+  const { cursor, scrubKm, gesture, startScrub } = useChartScrub(samples, onScrub);
+  const [, distanceKm] = scales.x.domain();
   const km = scrubKm ?? 0;
   const stepKm = distanceKm / SCREEN_READER_STEP_COUNT;
-  const left = x(km);
-  const top = y(getSeriesValue(points, km));
 
   return (
     <GestureDetector gesture={gesture}>
@@ -53,41 +51,11 @@ export function ChartScrubber({
           max: distanceKm,
           value: km,
           valueText: formatValue(km),
-          onStep: (direction) => setScrubKm(clamp(km + direction * stepKm, 0, distanceKm)),
+          onStep: (direction) => startScrub(scales.x(km + direction * stepKm)),
         })}
       >
-        {scrubKm !== null && (
-          <View style={styles.cursor}>
-            <View
-              style={[styles.rule, { left, height: plotBottom, backgroundColor: colors.text }]}
-            />
-            <View
-              style={[
-                styles.dot,
-                { left, top, backgroundColor: colors.text, borderColor: colors.surface },
-              ]}
-            />
-            <ScrubLabel
-              text={formatValue(km)}
-              fraction={km / distanceKm}
-              edge={top < (plotTop + plotBottom) / 2 ? 'bottom' : 'top'}
-            />
-          </View>
-        )}
+        {scrubKm !== null && <ScrubCursor cursor={cursor} scales={scales} text={formatValue(km)} />}
       </View>
     </GestureDetector>
   );
 }
-
-const styles = StyleSheet.create({
-  cursor: { flex: 1, pointerEvents: 'none' },
-  rule: { position: 'absolute', width: 1, marginLeft: -0.5, opacity: 0.5 },
-  dot: {
-    position: 'absolute',
-    width: DOT_SIZE,
-    height: DOT_SIZE,
-    margin: -DOT_SIZE / 2,
-    borderWidth: 2,
-    borderRadius: radii.full,
-  },
-});

@@ -6,7 +6,7 @@ import { ELEVATION_BUCKET_COUNT, ElevationChart } from '@/components/charts/elev
 import { getValueRange } from '@/lib/charts/chart-geometry';
 import { buildElevationSeries } from '@/lib/charts/series';
 import { joinDetails } from '@/lib/format/join-details';
-import { getAltitudeAtKm } from '@/lib/geo/line-queries';
+import { getAltitudeAtKm, getPointAtKm } from '@/lib/geo/line-queries';
 import type { RouteLine } from '@/lib/geo/route-line';
 import { useFormatter } from '@/stores/use-formatter';
 
@@ -21,7 +21,7 @@ interface ElevationProfileProps {
   positionKm?: number | null;
   /** `full` has axes, and belongs in a Card. */
   variant: 'full' | 'compact';
-  /** Called with null when the finger lifts. */
+  /** Called at a throttled rate, and with null when the finger lifts. */
   onScrub?: (km: number | null) => void;
 }
 
@@ -58,7 +58,11 @@ export function ElevationProfile({
       height={HEIGHTS[variant]}
       hasAxes={variant === 'full'}
       dotKms={dotKms}
-      scrub={{ formatValue, onScrub: (km) => onScrub?.(km === null ? null : startKm + km) }}
+      scrub={{
+        formatValue,
+        getLocation: (km) => getPointAtKm(line, startKm + km),
+        onScrub: (km) => onScrub?.(km === null ? null : startKm + km),
+      }}
     />
   );
 }

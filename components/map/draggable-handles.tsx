@@ -1,23 +1,23 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
+import { GestureDetector } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
 
 import { getAdjustableProps } from '@/components/map/adjustable-props';
 import type { MapHandle } from '@/components/map/map-types';
 import { PinnedView } from '@/components/map/pinned-view';
+import { useHandleDrag } from '@/components/map/use-handle-drag';
 import { useLiveCamera } from '@/components/map/use-live-camera';
 import { Icon } from '@/components/ui/icon';
 import { Pill } from '@/components/ui/pill';
 import { radii, shadows, useTheme } from '@/constants/theme';
 import { getPointAtKm } from '@/lib/geo/line-queries';
-import { snapHandle } from '@/lib/map/snap-handle';
-import { convertToScreen, getMetresPerPoint, type Viewport } from '@/lib/map/viewport';
-import { useServices } from '@/stores/stores-context';
+import type { LiveCamera } from '@/lib/map/live-camera';
+import { buildHandlePath } from '@/lib/map/snap-handle';
+import type { Viewport } from '@/lib/map/viewport';
 
 const TOUCH_AREA_SIZE = 52;
 const KNOB_SIZE = 38;
-const DROP_TOLERANCE = 10;
 
 interface DraggableHandlesProps {
   handles: MapHandle[];
@@ -30,79 +30,62 @@ export function DraggableHandles({ handles, viewport }: DraggableHandlesProps): 
   return (
     <>
       {handles.map((handle) => (
-        <PinnedView
-          key={handle.id}
-          location={getPointAtKm(handle.line, handle.km)}
-          camera={camera}
-          size={TOUCH_AREA_SIZE}
-        >
-          <HandleKnob handle={handle} viewport={viewport} />
-        </PinnedView>
+        <DraggableHandle key={handle.id} handle={handle} viewport={viewport} camera={camera} />
       ))}
     </>
   );
 }
 
-function HandleKnob({ handle, viewport }: { handle: MapHandle; viewport: Viewport }): ReactElement {
+interface DraggableHandleProps {
+  handle: MapHandle;
+  viewport: Viewport;
+  camera: SharedValue<LiveCamera>;
+}
+
+function DraggableHandle({ handle, viewport, camera }: DraggableHandleProps): ReactElement {
   const { colors } = useTheme();
-  const { haptics } = useServices();
-  const [isDragging, setIsDragging] = useState(false);
-  /** From the finger's window position to the handle's position in the map. */
-  const grabOffset = useSharedValue({ x: 0, y: 0 });
-
-  function getKmAtFinger(absoluteX: number, absoluteY: number): number {
-    const { x, y } = grabOffset.get();
-    return snapHandle(handle, { x: absoluteX + x, y: absoluteY + y }, viewport);
-  }
-
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .minDistance(2)
-    .maxPointers(1)
-    .onBegin(({ absoluteX, absoluteY }) => {
-      const { x, y } = convertToScreen(viewport, getPointAtKm(handle.line, handle.km));
-      grabOffset.set({ x: x - absoluteX, y: y - absoluteY });
-      setIsDragging(true);
-      haptics.play('selection');
-    })
-    .onUpdate(({ absoluteX, absoluteY }) => handle.onDrag(getKmAtFinger(absoluteX, absoluteY)))
-    .onEnd(({ absoluteX, absoluteY }) => {
-      const toleranceKm = (DROP_TOLERANCE * getMetresPerPoint(viewport)) / 1000;
-      haptics.play('impact');
-      handle.onDrop(getKmAtFinger(absoluteX, absoluteY), toleranceKm);
-    })
-    .onFinalize(() => setIsDragging(false));
+  // `rangeKm` is a new object after each report; its values keep `path` memoised during a drag.
+  const { startKm, endKm } = handle.rangeKm;
+  const path = buildHandlePath(handle.line, { startKm, endKm }, viewport);
+  const { gesture, livePoint, isDragging } = useHandleDrag(handle, path, viewport);
 
   return (
-    <GestureDetector gesture={drag}>
-      <View
-        style={styles.touchArea}
-        {...getAdjustableProps({
-          label: handle.accessibilityLabel,
-          min: handle.rangeKm.startKm,
-          max: handle.rangeKm.endKm,
-          value: handle.km,
-          valueText: handle.valueText,
-          onStep: handle.onStep,
-        })}
-      >
-        <View style={[styles.halo, { backgroundColor: colors[handle.tone] }]} />
+    <PinnedView
+      location={getPointAtKm(handle.line, handle.km)}
+      livePoint={livePoint}
+      camera={camera}
+      size={TOUCH_AREA_SIZE}
+    >
+      <GestureDetector gesture={gesture}>
         <View
-          style={[
-            styles.knob,
-            { backgroundColor: colors[handle.tone], borderColor: colors.onPrimary },
-            isDragging && styles.draggedKnob,
-          ]}
+          style={styles.touchArea}
+          {...getAdjustableProps({
+            label: handle.accessibilityLabel,
+            min: startKm,
+            max: endKm,
+            value: handle.km,
+            valueText: handle.valueText,
+            onStep: handle.onStep,
+          })}
         >
-          <Icon name={handle.icon} size={21} color="onPrimary" />
-        </View>
-        {isDragging && (
-          <View style={styles.valueLabel}>
-            <Pill variant="glass" label={handle.valueText} />
+          <View style={[styles.halo, { backgroundColor: colors[handle.tone] }]} />
+          <View
+            style={[
+              styles.knob,
+              { backgroundColor: colors[handle.tone], borderColor: colors.onPrimary },
+              isDragging && styles.draggedKnob,
+            ]}
+          >
+            <Icon name={handle.icon} size={21} color="onPrimary" />
           </View>
-        )}
-      </View>
-    </GestureDetector>
+          {isDragging && (
+            <View style={styles.valueLabel}>
+              <Pill variant="glass" label={handle.valueText} />
+            </View>
+          )}
+        </View>
+      </GestureDetector>
+    </PinnedView>
   );
 }
 

@@ -26,6 +26,7 @@ import { MapBackButton, MapButtonColumn } from '@/components/map/map-buttons';
 import { MapTopBar } from '@/components/map/map-top-bar';
 import type { RouteMapHandle } from '@/components/map/map-types';
 import { RouteMap, type RouteMapProps } from '@/components/map/route-map';
+import { ScrubPointContext } from '@/components/map/scrub-point-context';
 import { SheetFooter } from '@/components/map/sheet-footer';
 import {
   SHEET_POSITIONS,
@@ -42,6 +43,7 @@ import { SheetBackground } from '@/components/ui/sheet-background';
 import { spacing, TOUCH_TARGET_SIZE, useTheme } from '@/constants/theme';
 import { getMapAreas } from '@/lib/map/map-areas';
 import { DEFAULT_MIDDLE_HEIGHT, getSheetHeights } from '@/lib/map/sheet-heights';
+import type { Point } from '@/lib/map/viewport';
 
 /** The sheet waits for this much vertical travel, which leaves horizontal drags to its content. */
 const SHEET_DRAG_THRESHOLD = 10;
@@ -109,6 +111,7 @@ export function MapSheetScreen({
   const mapRef = useRef<RouteMapHandle>(null);
   const sheetRef = useRef<BottomSheet>(null);
   const sheetTop = useSharedValue(screenSize.height - heights.middle);
+  const scrubPoint = useSharedValue<Point | null>(null);
   const { position, snapTo, handleIndexChange, handleVisibilityChange } =
     useSheetPosition(sheetRef);
   const [isMapMoved, setIsMapMoved] = useState(false);
@@ -142,7 +145,9 @@ export function MapSheetScreen({
       style={[styles.screen, { backgroundColor: colors.background }]}
       onLayout={handleScreenLayout}
     >
-      <RouteMap {...map} {...mapAreas} ref={mapRef} onUserMove={handleUserMove} />
+      <ScrubPointContext value={scrubPoint}>
+        <RouteMap {...map} {...mapAreas} ref={mapRef} onUserMove={handleUserMove} />
+      </ScrubPointContext>
       <MapButtonColumn sheetTop={sheetTop} minSheetTop={screenSize.height - heights.middle}>
         {mapButtons}
         {!mapButtons && isMapMoved && (
@@ -190,7 +195,7 @@ export function MapSheetScreen({
             <View
               style={[styles.content, contentStyle, { paddingBottom: footerHeight + spacing.xl }]}
             >
-              {children}
+              <ScrubPointContext value={scrubPoint}>{children}</ScrubPointContext>
             </View>
           </BottomSheetScrollView>
         </BottomSheet>

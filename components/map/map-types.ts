@@ -1,7 +1,8 @@
 import type { IconName } from '@/components/ui/icon';
 import type { Tone } from '@/constants/theme';
 import type { LatLon } from '@/lib/geo/geo-point';
-import type { HandleTrack } from '@/lib/map/snap-handle';
+import type { KmRange } from '@/lib/geo/line-queries';
+import type { RouteLine } from '@/lib/geo/route-line';
 
 export type MapLineStyle = 'route' | 'muted' | 'outline' | 'track' | 'guide';
 
@@ -12,7 +13,7 @@ export interface MapLine {
   style: MapLineStyle;
 }
 
-/** Where markers overlap, the larger one shows. A `dot` has no symbol and always shows. */
+/** Where markers overlap, the larger one shows. A `dot` is the scrubbed point; it always shows. */
 export type MapMarkerSize = 'dot' | 'small' | 'medium' | 'large';
 
 export interface MapMarker extends LatLon {
@@ -31,13 +32,17 @@ export interface MapPosition extends LatLon {
 }
 
 /** A marker that the hiker drags along `line`, within `rangeKm`. */
-export interface MapHandle extends HandleTrack {
+export interface MapHandle {
   id: string;
+  line: RouteLine;
+  km: number;
+  rangeKm: KmRange;
   icon: IconName;
   tone: Tone;
   accessibilityLabel: string;
   /** Shown above the handle during a drag, and read by screen readers. */
   valueText: string;
+  /** Called at a throttled rate. */
   onDrag: (km: number) => void;
   /** `toleranceKm` is how precisely a finger can position the handle at the current zoom. */
   onDrop: (km: number, toleranceKm: number) => void;

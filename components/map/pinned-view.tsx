@@ -4,10 +4,12 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 
 import type { LatLon } from '@/lib/geo/geo-point';
 import { getScreenOffset, type LiveCamera } from '@/lib/map/live-camera';
-import { convertToWorld } from '@/lib/map/viewport';
+import { convertToWorld, type Point } from '@/lib/map/viewport';
 
 interface PinnedViewProps {
   location: LatLon;
+  /** World coordinates from a gesture. They replace `location` unless they are null. */
+  livePoint?: SharedValue<Point | null>;
   camera: SharedValue<LiveCamera>;
   /** The side of the square that `children` are centred in. */
   size: number;
@@ -15,10 +17,16 @@ interface PinnedViewProps {
 }
 
 /** Stays centred on `location`, at a constant size, while the camera moves. */
-export function PinnedView({ location, camera, size, children }: PinnedViewProps): ReactElement {
+export function PinnedView({
+  location,
+  livePoint,
+  camera,
+  size,
+  children,
+}: PinnedViewProps): ReactElement {
   const { x, y } = convertToWorld(location);
   const positionStyle = useAnimatedStyle(() => {
-    const offset = getScreenOffset(camera.get(), { x, y });
+    const offset = getScreenOffset(camera.get(), livePoint?.get() ?? { x, y });
     return { transform: [{ translateX: offset.x }, { translateY: offset.y }] };
   });
 

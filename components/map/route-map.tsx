@@ -1,4 +1,4 @@
-import { useImperativeHandle, type ReactElement, type Ref } from 'react';
+import { useContext, useImperativeHandle, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -17,6 +17,7 @@ import type {
   MapPosition,
   RouteMapHandle,
 } from '@/components/map/map-types';
+import { ScrubPointContext } from '@/components/map/scrub-point-context';
 import { TileMap } from '@/components/map/tile-map/tile-map';
 import { useLayoutSize } from '@/components/map/use-layout-size';
 import { useMapCamera } from '@/components/map/use-map-camera';
@@ -68,6 +69,7 @@ export function RouteMap({
   const { PlatformMap } = usePlatformComponents();
   const offlineTiles = useOfflineTiles(routeId);
   const isOffline = useIsOffline();
+  const scrubPoint = useContext(ScrubPointContext);
   const [size, handleLayout] = useLayoutSize(useWindowDimensions());
   const renderer = PlatformMap && !offlineTiles && !isOffline ? 'platform' : 'tiles';
   const [{ target, viewport }, cameraActions] = useMapCamera({
@@ -92,7 +94,7 @@ export function RouteMap({
     lines: lines.map((line) => styleLine(line, theme)),
     markers: [
       ...visibleSymbols,
-      ...dots.map((marker) => styleMarker(marker, theme)),
+      ...dots.map((marker) => ({ ...styleMarker(marker, theme), livePoint: scrubPoint })),
       ...(position ? [stylePositionMarker(position, t('map.position'))] : []),
     ],
     accuracyCircle: position ? styleAccuracyCircle(position) : null,

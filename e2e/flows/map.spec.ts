@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { getRouteId, navigateTo, openApp } from '@/e2e/support/app';
-import { getSettledCenter, pinchAt, startDrag } from '@/e2e/support/gestures';
+import { getSettledCenter, pinchAt, startDrag, suspendDragReports } from '@/e2e/support/gestures';
 import { listPositionsAfterResizes } from '@/e2e/support/resize-window';
 import { expandSheet, getSheetHandle } from '@/e2e/support/screen-actions';
 
@@ -62,6 +62,19 @@ test('a horizontal drag on the profile scrubs, and leaves the sheet still', asyn
   expect(await getSettledCenter(page.getByRole('slider', { name: /^Elevation profile/ }))).toEqual(
     center,
   );
+});
+
+test('the cursor and the dot on the map follow a finger between reports', async ({ page }) => {
+  const center = await getSettledCenter(page.getByRole('slider', { name: /^Elevation profile/ }));
+  await startDrag(page, center, { x: center.x + 20, y: center.y });
+  const dot = page.getByRole('img', { name: 'Point selected on the profile' });
+  const initialDotCenter = await getSettledCenter(dot);
+
+  await suspendDragReports(page);
+  await page.mouse.move(300, center.y, { steps: 6 });
+
+  expect((await getSettledCenter(page.getByTestId('chart-cursor'))).x).toBeCloseTo(300, 0);
+  expect(await getSettledCenter(dot)).not.toEqual(initialDotCenter);
 });
 
 test('a vertical drag on the profile moves the sheet', async ({ page }) => {

@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { createPlan, navigateTo, openApp } from '@/e2e/support/app';
-import { getSettledCenter, startDrag } from '@/e2e/support/gestures';
+import { getSettledCenter, startDrag, suspendDragReports } from '@/e2e/support/gestures';
 
 async function openSecondDay(page: Page) {
   await openApp(page);
@@ -25,6 +25,19 @@ test('a handle dragged past the other one stops 1 km short, with live stats', as
   await startDrag(page, end, start);
 
   await expect(page.getByLabel('Distance: 1 km')).toBeVisible();
+});
+
+test('a handle follows a finger between reports', async ({ page }) => {
+  const { start, end } = await openSecondDay(page);
+  const handle = page.getByRole('slider', { name: 'End of the day' });
+  const initialValueText = await handle.getAttribute('aria-valuetext');
+
+  await suspendDragReports(page);
+  await startDrag(page, end, start);
+
+  const { x, y } = await getSettledCenter(handle);
+  expect(Math.hypot(x - start.x, y - start.y)).toBeLessThan(30);
+  await expect(handle).toHaveAttribute('aria-valuetext', initialValueText!);
 });
 
 test('a dragged start is saved, and the day before ends there', async ({ page }) => {
@@ -53,4 +66,5 @@ test('a handle dropped near where it started keeps its overnight stop', async ({
   await page.mouse.up();
 
   await expect(selectedStop).toBeVisible();
+  expect(await getSettledCenter(page.getByRole('slider', { name: 'End of the day' }))).toEqual(end);
 });

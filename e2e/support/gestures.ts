@@ -33,6 +33,13 @@ export async function startDrag(page: Page, from: Point, to: Point) {
   await page.mouse.move(to.x, to.y, { steps: MOVE_STEP_COUNT });
 }
 
+/** Disables timers, and with them a drag's throttled reports to React. */
+export function suspendDragReports(page: Page) {
+  return page.evaluate(() => {
+    Object.assign(window, { setTimeout: () => 0 });
+  });
+}
+
 /** Moves two fingers, side by side around `center`, from `fromGap` to `toGap` points apart. */
 export async function pinchAt(page: Page, center: Point, fromGap: number, toGap: number) {
   const session = await page.context().newCDPSession(page);

@@ -10,7 +10,8 @@ import {
 } from '@/lib/map/viewport';
 
 export interface LineSample extends Point {
-  location: LatLon;
+  /** Into the line's points. */
+  index: number;
 }
 
 /** On screen, the line between two samples is this long, so it strays by half of it at most. */
@@ -34,7 +35,7 @@ export function sampleLine(points: readonly LatLon[], viewport: Viewport): LineS
   let index = 0;
   while (index < points.length) {
     const point = convertToScreen(viewport, points[index]);
-    samples.push({ x: point.x, y: point.y, location: points[index] });
+    samples.push({ x: point.x, y: point.y, index });
 
     const step = VISIBLE_STEP + getDistanceOutside(viewport, point) * OFFSCREEN_STEP_RATIO;
     const stepEndIndex = bisectRight(worldLengths, worldLengths[index] + step / worldSize, index);

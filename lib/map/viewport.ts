@@ -65,12 +65,17 @@ export function convertToScreen(viewport: Viewport, location: LatLon): Point {
   };
 }
 
-export function convertFromScreen(viewport: Viewport, point: Point): LatLon {
+export function convertScreenToWorld(viewport: Viewport, point: Point): Point {
+  'worklet';
   const worldSize = getWorldSize(viewport.zoom);
-  return convertToLatLon({
+  return {
     x: viewport.x + (point.x - viewport.width / 2) / worldSize,
     y: viewport.y + (point.y - viewport.height / 2) / worldSize,
-  });
+  };
+}
+
+export function convertFromScreen(viewport: Viewport, point: Point): LatLon {
+  return convertToLatLon(convertScreenToWorld(viewport, point));
 }
 
 /** Returns the ground length of the world's width at `lat`. */

@@ -62,7 +62,13 @@ export function TileMap({
         </CameraLayer>
         {accuracyCircle && <AccuracyCircle circle={accuracyCircle} camera={camera} />}
         {markers.map((marker) => (
-          <PinnedView key={marker.id} location={marker} camera={camera} size={TOUCH_TARGET_SIZE}>
+          <PinnedView
+            key={marker.id}
+            location={marker}
+            livePoint={marker.livePoint}
+            camera={camera}
+            size={TOUCH_TARGET_SIZE}
+          >
             <MarkerView {...marker} />
           </PinnedView>
         ))}

@@ -1,7 +1,11 @@
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
-import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import { Easing, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import {
+  useThrottledReporter,
+  type ThrottledReporter,
+} from '@/components/map/use-throttled-reporter';
 import { panCamera, scaleCamera, type LiveCamera } from '@/lib/map/live-camera';
 import type { Size, ZoomRange } from '@/lib/map/viewport';
 import { CAMERA_ANIMATION_MS } from '@/services/platform-map';
@@ -24,34 +28,28 @@ interface MapGestureOptions {
 
 /** Pan with momentum, pinch and double tap. They run on the UI thread. */
 export function useMapGesture(options: MapGestureOptions): ComposedGesture {
-  const lastReportTime = useSharedValue(0);
-  return createMapGesture(options, lastReportTime);
+  const cameraReporter = useThrottledReporter(options.onCameraChange, REPORT_INTERVAL_MS);
+  return createMapGesture(options, cameraReporter);
 }
 
 function createMapGesture(
-  { camera, size: { width, height }, zoomRange, onStart, onCameraChange }: MapGestureOptions,
-  lastReportTime: SharedValue<number>,
+  { camera, size: { width, height }, zoomRange, onStart }: MapGestureOptions,
+  cameraReporter: ThrottledReporter<LiveCamera>,
 ): ComposedGesture {
   function reportCamera(): void {
     'worklet';
-    lastReportTime.set(Date.now());
-    scheduleOnRN(onCameraChange, camera.get());
-  }
-
-  function startGesture(): void {
-    'worklet';
-    lastReportTime.set(Date.now());
-    scheduleOnRN(onStart);
+    cameraReporter.send(camera.get());
   }
 
   function moveCamera(to: LiveCamera): void {
     'worklet';
     camera.set(to);
-    if (Date.now() - lastReportTime.get() > REPORT_INTERVAL_MS) reportCamera();
+    cameraReporter.schedule(to);
   }
 
   function animateCamera(to: LiveCamera, duration: number): void {
     'worklet';
+    cameraReporter.cancel();
     camera.set(
       withTiming(to, { duration, easing: Easing.out(Easing.cubic) }, (isFinished) => {
         if (isFinished) reportCamera();
@@ -67,7 +65,7 @@ function createMapGesture(
   const pan = Gesture.Pan()
     .minDistance(4)
     .averageTouches(true)
-    .onStart(() => startGesture())
+    .onStart(() => scheduleOnRN(onStart))
     .onChange(({ changeX, changeY }) => {
       moveCamera(panCamera(camera.get(), { x: changeX, y: changeY }));
     })
@@ -82,7 +80,7 @@ function createMapGesture(
 
   const pinch = Gesture.Pinch()
     .withTestId('map-pinch')
-    .onStart(() => startGesture())
+    .onStart(() => scheduleOnRN(onStart))
     .onChange(({ scaleChange, focalX, focalY }) => {
       moveCamera(getScaledCamera(scaleChange, focalX, focalY));
     })
@@ -92,7 +90,7 @@ function createMapGesture(
     .numberOfTaps(2)
     .maxDistance(24)
     .onStart(({ x, y }) => {
-      startGesture();
+      scheduleOnRN(onStart);
       animateCamera(getScaledCamera(2, x, y), CAMERA_ANIMATION_MS);
     });
 

@@ -56,7 +56,7 @@ export function buildPolylines(
 ): Polyline[] {
   return lines.flatMap(({ id, points, strokes }) => {
     const samples = sampleLine(points, viewport);
-    const coordinates = samples.map(({ location }) => convertToCoordinates(location));
+    const coordinates = samples.map(({ index }) => convertToCoordinates(points[index]));
     return strokes.map(({ color, width }, index) => ({
       id: `${id}:${index}`,
       coordinates,
