@@ -8,9 +8,9 @@ import {
   ITEM_ID,
   PLAN_DATA,
 } from '@/__tests__/support/sync-factories';
-import { createInMemoryBackend } from '@/dev/backend/in-memory-backend';
+import { createInMemoryBackend, type InMemoryBackend } from '@/dev/backend/in-memory-backend';
 import type { PlanData } from '@/lib/api/generated/types.gen';
-import { summarizeSync } from '@/lib/sync/sync-summary';
+import { listConflicts, summarizeSync } from '@/lib/sync/sync-summary';
 
 export function setOffline(...devices: Device[]) {
   for (const { services } of devices) services.network.setOnline(false);
@@ -23,6 +23,28 @@ export async function syncDevices(...devices: Device[]) {
     await device.stores.sync.getState().syncNow();
     setOffline(device);
   }
+}
+
+/** The backend applies the device's push, but the device gets no response. */
+export async function syncWithLostResponse(device: Device) {
+  const { backend } = device.services;
+  backend.setInterceptor(({ method }, respond) => {
+    const response = respond();
+    if (method === 'POST') throw new Error('The response was lost');
+    return response;
+  });
+  await syncDevices(device);
+  backend.setInterceptor(null);
+}
+
+/** Runs `operation` after the next push is sent and before the backend receives it. */
+export function runBeforeNextPush(backend: InMemoryBackend, operation: () => Promise<unknown>) {
+  backend.setInterceptor(async ({ method }, respond) => {
+    if (method !== 'POST') return respond();
+    backend.setInterceptor(null);
+    await operation();
+    return respond();
+  });
 }
 
 /** Returns an online device that has completed its first sync as `FIRST_LOGIN`. */
@@ -78,4 +100,8 @@ export function getItemTexts({ stores }: Device) {
 
 export function getSyncSummary({ stores }: Device) {
   return summarizeSync(stores.records.database.getState().tables);
+}
+
+export function getConflicts({ stores }: Device) {
+  return listConflicts(stores.records.database.getState().tables.plan);
 }

@@ -36,5 +36,7 @@ export function buildSyncRecord(
 ) {
   const updatedAt = new Date(START_MS + versionNumber).toISOString();
   const mutationId = buildId(versionNumber);
-  return { type, id, updatedAt, mutationId, deleted: data === null, data } as SyncRecord;
+  const record = { type, id, updatedAt, mutationId, deleted: data === null, data };
+  const versionVector = [{ writerId: mutationId, updatedAt }];
+  return (type === 'plan' ? { ...record, versionVector } : record) as SyncRecord;
 }

@@ -1,112 +1,56 @@
+import axios, { type InternalAxiosRequestConfig } from 'axios';
 import fc from 'fast-check';
 
-import { buildActivityData } from '@/__tests__/support/activity-factories';
 import type { Device } from '@/__tests__/support/device';
-import { buildPlanData } from '@/__tests__/support/plan-factories';
-import { buildLoadedRoute, ROUTE_ID } from '@/__tests__/support/route-factories';
+import { createPlanHistory } from '@/__tests__/support/plan-history';
 import { getSyncSummary, setOffline, syncDevices } from '@/__tests__/support/sync-devices';
-import {
-  buildItemData,
-  buildTrackPoints,
-  buildUniqueLogin,
-  PLAN_DATA,
-} from '@/__tests__/support/sync-factories';
+import { buildUniqueLogin } from '@/__tests__/support/sync-factories';
+import { EDITS, type EditName } from '@/__tests__/support/sync-simulation-edits';
+import type { InMemoryBackend } from '@/dev/backend/in-memory-backend';
 import { createFakeDisk, type FakeDisk } from '@/dev/fake-disk';
 import { createFakeServices } from '@/dev/fake-services';
 import type { ApiClient } from '@/lib/api/api-client';
 import { RECORD_TYPES } from '@/lib/records/record-types';
 import type { BackendConnection } from '@/services/backend';
-import { createStores, type Stores } from '@/stores/create-stores';
-import axios from 'axios';
+import { createStores } from '@/stores/create-stores';
 
-const CLOCK_SKEWS_MS = [0, 3_600_000, -3_600_000];
-const TRACK_POINTS = buildTrackPoints(3);
-const STAGE_VARIANTS = [[45], [20, 45], [10, 25, 45]].map(
-  (stageEndKms) => buildPlanData({ route: buildLoadedRoute({ stageEndKms }) }).stages,
-);
+const CLOCK_SKEWS_MS = [0, 86_400_000, -86_400_000];
+const SYNC_ACTIONS = ['sync', 'syncConcurrently', 'replayEarlierPush', 'restart'] as const;
+const BACKUP_ACTIONS = ['createBackup', 'restoreBackup'] as const;
 
-function pickItem<Item>(items: Record<string, Item>, choice: number): Item | undefined {
-  const values = Object.values(items);
-  return values[choice % values.length];
-}
-
-/** Each edit is stamped synchronously. `choice` selects the record and the new value. */
-const EDITS = {
-  createPlan: ({ records, services }) =>
-    records.plan.getState().save(services.createId(), PLAN_DATA),
-  editPlan({ records }, choice) {
-    const plan = pickItem(records.plan.getState().items, choice);
-    const stages = STAGE_VARIANTS[choice % STAGE_VARIANTS.length];
-    return plan && records.plan.getState().save(plan.id, { ...plan, title: `${choice}`, stages });
-  },
-  startPlan({ records }, choice) {
-    const plan = pickItem(records.plan.getState().items, choice);
-    return plan && records.planStatus.getState().save(plan.id, { status: 'active' });
-  },
-  deletePlan({ records }, choice) {
-    const plan = pickItem(records.plan.getState().items, choice);
-    return plan && records.plan.getState().remove(plan.id);
-  },
-  createItem({ records, services }, choice) {
-    const planId = pickItem(records.plan.getState().items, choice)?.id;
-    return (
-      planId &&
-      records.checklistItem.getState().save(services.createId(), buildItemData({ planId }))
-    );
-  },
-  editItem({ records }, choice) {
-    const item = pickItem(records.checklistItem.getState().items, choice);
-    return item && records.checklistItem.getState().save(item.id, { ...item, text: `${choice}` });
-  },
-  deleteItem({ records }, choice) {
-    const item = pickItem(records.checklistItem.getState().items, choice);
-    return item && records.checklistItem.getState().remove(item.id);
-  },
-  createActivity({ records, services, tracks }) {
-    const id = services.createId();
-    const activity = buildActivityData({ pointCount: TRACK_POINTS.length });
-    return Promise.all([
-      tracks.writePoints(id, TRACK_POINTS),
-      records.activity.getState().save(id, activity),
-    ]);
-  },
-  renameActivity({ records }, choice) {
-    const activity = pickItem(records.activity.getState().items, choice);
-    return (
-      activity && records.activity.getState().save(activity.id, { ...activity, name: `${choice}` })
-    );
-  },
-  deleteActivity({ records }, choice) {
-    const activity = pickItem(records.activity.getState().items, choice);
-    return activity && records.activity.getState().remove(activity.id);
-  },
-  toggleBookmark({ records }) {
-    const { items, save, remove } = records.savedRoute.getState();
-    return ROUTE_ID in items ? remove(ROUTE_ID) : save(ROUTE_ID, { routeId: ROUTE_ID });
-  },
-} satisfies Record<string, (stores: Stores, choice: number) => unknown>;
-
-const stepArbitrary = fc.record({
-  deviceIndex: fc.nat(CLOCK_SKEWS_MS.length - 1),
-  choice: fc.nat(99),
-  action: fc.oneof(
-    { weight: 2, arbitrary: fc.constantFrom(...(Object.keys(EDITS) as (keyof typeof EDITS)[])) },
-    {
-      weight: 1,
-      arbitrary: fc.constantFrom(
-        'sync',
-        'loseResponse',
-        'replayRequest',
-        'syncConcurrently',
-        'restart',
-      ),
-    },
-  ),
+/** What happens to the request at `requestIndex` of a `sync` step. Index 1 is usually the push. */
+const faultArbitrary = fc.record({
+  requestIndex: fc.constantFrom(0, 1, 1, 1, 2, 3),
+  isPrecededByOtherDevice: fc.boolean(),
+  outcome: fc.constantFrom('deliver', 'loseRequest', 'loseResponse', 'replayRequest'),
 });
 
-type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+interface StepOptions {
+  editNames?: EditName[];
+  /** Needs the in-memory backend. */
+  hasBackups?: boolean;
+}
 
-export const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 120, size: 'max' });
+export function buildStepsArbitrary({
+  editNames = Object.keys(EDITS) as EditName[],
+  hasBackups = false,
+}: StepOptions = {}) {
+  const stepArbitrary = fc.record({
+    deviceIndex: fc.nat(5),
+    choice: fc.nat(99),
+    fault: faultArbitrary,
+    action: fc.oneof(
+      { weight: 10, arbitrary: fc.constantFrom(...editNames) },
+      { weight: 4, arbitrary: fc.constant('sync') },
+      { weight: 3, arbitrary: fc.constantFrom(...SYNC_ACTIONS) },
+      { weight: hasBackups ? 2 : 0, arbitrary: fc.constantFrom(...BACKUP_ACTIONS) },
+    ),
+  });
+  return fc.array(stepArbitrary, { maxLength: 120, size: 'max' });
+}
+
+type Step =
+  ReturnType<typeof buildStepsArbitrary> extends fc.Arbitrary<(infer Value)[]> ? Value : never;
 
 function runWithClockSkew<Result>(skewMs: number, operation: () => Result) {
   const getNow = Date.now;
@@ -145,19 +89,28 @@ async function readServerState(api: ApiClient) {
   return { items, pendingCount: 0, failedRecords: [] };
 }
 
-/** Runs `steps` on three devices of a new account, then lets them sync without faults. */
-export async function runSimulation(connection: BackendConnection, steps: Step[]) {
+/** Runs `steps` on the devices of a new account, then lets them sync without faults. */
+export async function runSimulation(connection: BackendConnection, steps: Step[], deviceCount = 3) {
   const sendRequest = connection.adapter ?? axios.getAdapter('http');
-  let fault: { action: Step['action']; remainingRequestCount: number } | null = null;
+  const planHistory = createPlanHistory();
+  const pushRequests: InternalAxiosRequestConfig[] = [];
+  let pendingFault: (Step['fault'] & { otherDevice: Device }) | null = null;
+  let restoreBackup: (() => void) | undefined;
 
   const backend: BackendConnection = {
     baseUrl: connection.baseUrl,
     subscribeToChanges: () => () => undefined,
     async adapter(config) {
+      if (config.method === 'post' && config.url === '/sync') pushRequests.push(config);
+      if (!pendingFault || pendingFault.requestIndex-- > 0) return sendRequest(config);
+      const { isPrecededByOtherDevice, otherDevice, outcome } = pendingFault;
+      pendingFault = null;
+
+      if (isPrecededByOtherDevice) await syncDevices(otherDevice);
+      if (outcome === 'loseRequest') throw new Error('The request was lost');
       const response = await sendRequest(config);
-      if (!fault || fault.remainingRequestCount-- !== 0) return response;
-      if (fault.action === 'loseResponse') throw new Error('The response was lost');
-      return fault.action === 'replayRequest' ? sendRequest(config) : response;
+      if (outcome === 'loseResponse') throw new Error('The response was lost');
+      return outcome === 'replayRequest' ? sendRequest(config) : response;
     },
   };
 
@@ -167,11 +120,14 @@ export async function runSimulation(connection: BackendConnection, steps: Step[]
     device.stores.network.setState({ isDeviceOnline: false });
     setOffline(device);
     await device.stores.load();
+    planHistory.observeDevice(device);
     return device;
   }
 
   const login = buildUniqueLogin();
-  const devices = await Promise.all(CLOCK_SKEWS_MS.map(() => startDevice(createFakeDisk())));
+  const devices = await Promise.all(
+    Array.from({ length: deviceCount }, () => startDevice(createFakeDisk())),
+  );
   await devices[0].stores.account.getState().createAccount(login);
   for (const { stores } of devices.slice(1)) await stores.account.getState().signIn(login);
   await EDITS.createPlan(devices[0].stores);
@@ -179,19 +135,26 @@ export async function runSimulation(connection: BackendConnection, steps: Step[]
   await EDITS.createActivity(devices[0].stores);
   await syncDevices(...devices);
 
-  for (const { deviceIndex, action, choice } of steps) {
+  for (const { action, choice, fault, ...step } of steps) {
+    const deviceIndex = step.deviceIndex % deviceCount;
     const device = devices[deviceIndex];
-    if (action === 'restart') {
-      devices[deviceIndex] = await startDevice(device.services.disk);
+    if (action === 'sync') {
+      pendingFault = { ...fault, otherDevice: devices[(deviceIndex + 1) % deviceCount] };
+      await syncDevices(device);
+      pendingFault = null;
     } else if (action === 'syncConcurrently') {
       await Promise.all(devices.map((each) => syncDevices(each)));
-    } else if (action in EDITS) {
-      const applyEdit = EDITS[action as keyof typeof EDITS];
-      await runWithClockSkew(CLOCK_SKEWS_MS[deviceIndex], () => applyEdit(device.stores, choice));
+    } else if (action === 'replayEarlierPush') {
+      await sendRequest(pushRequests.at(-1 - (choice % 3)) ?? pushRequests[0]);
+    } else if (action === 'restart') {
+      devices[deviceIndex] = await startDevice(device.services.disk);
+    } else if (action === 'createBackup') {
+      restoreBackup = (connection as InMemoryBackend).createBackup(login.email);
+    } else if (action === 'restoreBackup') {
+      restoreBackup?.();
     } else {
-      fault = { action, remainingRequestCount: choice % 4 };
-      await syncDevices(device);
-      fault = null;
+      const applyEdit = EDITS[action];
+      await runWithClockSkew(CLOCK_SKEWS_MS[deviceIndex], () => applyEdit(device.stores, choice));
     }
   }
 
@@ -200,5 +163,6 @@ export async function runSimulation(connection: BackendConnection, steps: Step[]
   return {
     deviceStates: await Promise.all(devices.map(readDeviceState)),
     serverState: await readServerState(devices[0].stores.account.getState().api),
+    conflictErrors: planHistory.countErrors(devices),
   };
 }

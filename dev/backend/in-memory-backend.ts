@@ -27,6 +27,8 @@ export interface InMemoryBackend extends BackendConnection {
   createUser(credentials: { email: string; password: string }): void;
   /** Tombstones included. */
   listRecords(email: string): SyncRecord[];
+  /** Returns a function that restores the account's current records, as an operator would. */
+  createBackup(email: string): () => void;
   /** The code that the real server would have mailed. */
   getResetCode(email: string): string | null;
   revokeTokens(): void;
@@ -122,6 +124,12 @@ export function createInMemoryBackend({
     listRecords: (email) => accounts.findUser(email)?.records.listRecords() ?? [],
     getResetCode: (email) => accounts.findUser(email)?.resetCode ?? null,
     revokeTokens: () => accounts.revokeSessions(() => true),
+
+    createBackup(email) {
+      const user = accounts.findUser(email);
+      if (!user) throw new Error(`email must belong to an account, got "${email}"`);
+      return user.records.createBackup();
+    },
 
     publishRoute(detail) {
       state.routeDetails.set(detail.id, detail);

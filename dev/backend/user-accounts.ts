@@ -75,7 +75,7 @@ export function createUserAccounts(): UserAccounts {
       const { email, password } = parseBody(zRegisterRequest, normalizeEmail(body));
       if (users.has(email)) throw new HttpError(409, 'emailTaken');
       const id = crypto.randomUUID();
-      const user = { id, email, password, resetCode: null, records: createUserRecords(id) };
+      const user = { id, email, password, resetCode: null, records: createUserRecords() };
       users.set(email, user);
       return issueToken({ user });
     },

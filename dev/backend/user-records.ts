@@ -18,6 +18,8 @@ export interface UserRecords {
   getRevision(): number;
   push(records: unknown[], since: string | null): PushResponse;
   pull(since: string | null, limit: number): PullResponse;
+  /** Returns a function that restores the current records and invalidates every cursor. */
+  createBackup(): () => void;
 }
 
 function getRowKey({ type, id }: { type: string; id: string }): string {
@@ -37,17 +39,19 @@ function compareForWriting(first: SyncRecord, second: SyncRecord): number {
   );
 }
 
-export function createUserRecords(userId: string): UserRecords {
+export function createUserRecords(): UserRecords {
   /** In ascending order of revision. */
-  const rows = new Map<string, { record: SyncRecord; revision: number }>();
-  const restorations = new Map<string, { parent: RestoredParent; revision: number }>();
+  let rows = new Map<string, { record: SyncRecord; revision: number }>();
+  let restorations = new Map<string, { parent: RestoredParent; revision: number }>();
   let revision = 0;
+  let epoch = crypto.randomUUID();
 
   function formatCursor(cursorRevision: number): string {
-    return `${userId}.${cursorRevision}`;
+    return `${epoch}.${cursorRevision}`;
   }
 
-  function parseCursor(cursor: string): number {
+  function parseCursor(cursor: string | null): number {
+    if (cursor === null) return 0;
     const cursorRevision = Number(cursor.split('.')[1]);
     const isValid = cursor === formatCursor(cursorRevision) && cursorRevision <= revision;
     if (!isValid) throw new HttpError(400, 'invalidCursor');
@@ -71,6 +75,12 @@ export function createUserRecords(userId: string): UserRecords {
     }
   }
 
+  function replacesUnseenPlan(record: SyncRecord, sinceRevision: number): boolean {
+    const row = rows.get(getRowKey(record));
+    if (record.type !== 'plan' || !row) return false;
+    return row.revision > sinceRevision && isLaterVersion(record, row.record);
+  }
+
   function writeRecord(record: SyncRecord): PushResult {
     const parentKey = getParentKey(record);
     if (parentKey) {
@@ -88,7 +98,18 @@ export function createUserRecords(userId: string): UserRecords {
     listRecords: () => [...rows.values()].map(({ record }) => record),
     getRevision: () => revision,
 
+    createBackup() {
+      const backup = { rows: [...rows], restorations: [...restorations], revision };
+      return () => {
+        rows = new Map(backup.rows);
+        restorations = new Map(backup.restorations);
+        revision = backup.revision;
+        epoch = crypto.randomUUID();
+      };
+    },
+
     push(values, since) {
+      const sinceRevision = parseCursor(since);
       const initialRevision = revision;
       const results: PushResult[] = [];
       const validRecords: { record: SyncRecord; index: number }[] = [];
@@ -97,6 +118,9 @@ export function createUserRecords(userId: string): UserRecords {
         else validRecords.push({ record: outcome, index });
       });
       validRecords.sort((first, second) => compareForWriting(first.record, second.record));
+      if (validRecords.some(({ record }) => replacesUnseenPlan(record, sinceRevision))) {
+        throw new HttpError(409, 'pullRequired');
+      }
       for (const { record, index } of validRecords) results[index] = writeRecord(record);
 
       const hasRestored = [...restorations.values()].some((row) => row.revision > initialRevision);
@@ -105,7 +129,7 @@ export function createUserRecords(userId: string): UserRecords {
     },
 
     pull(since, limit) {
-      const sinceRevision = since === null ? 0 : parseCursor(since);
+      const sinceRevision = parseCursor(since);
       const changedRows = [...rows.values()].filter((row) => row.revision > sinceRevision);
 
       const records: SyncRecord[] = [];

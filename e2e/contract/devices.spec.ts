@@ -6,7 +6,8 @@ import fc from 'fast-check';
 import { ACTIVITY_ID } from '@/__tests__/support/activity-factories';
 import { saveActivity, syncDevices } from '@/__tests__/support/sync-devices';
 import { buildUniqueLogin } from '@/__tests__/support/sync-factories';
-import { runSimulation, stepsArbitrary } from '@/__tests__/support/sync-simulation';
+import { buildStepsArbitrary, runSimulation } from '@/__tests__/support/sync-simulation';
+import { PLAN_EDIT_NAMES } from '@/__tests__/support/sync-simulation-edits';
 import { createFakeServices } from '@/dev/fake-services';
 import { API_URL } from '@/e2e/support/environment';
 import { createHttpBackend } from '@/services/native/backend';
@@ -22,10 +23,25 @@ async function createConnectedDevice() {
 }
 
 test('three devices converge', async () => {
-  const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
+  const property = fc.asyncProperty(buildStepsArbitrary(), async (steps) => {
     const { deviceStates, serverState } = await runSimulation(backend, steps);
 
     expect(deviceStates).toEqual([serverState, serverState, serverState]);
+  });
+
+  await fc.assert(property, { seed: 11, numRuns: 5, endOnFailure: true });
+});
+
+test('each losing plan edit of two devices is offered exactly once', async () => {
+  const stepsArbitrary = buildStepsArbitrary({ editNames: PLAN_EDIT_NAMES });
+  const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
+    const { conflictErrors } = await runSimulation(backend, steps, 2);
+
+    expect(conflictErrors).toEqual({
+      lostEditCount: 0,
+      falseConflictCount: 0,
+      duplicateConflictCount: 0,
+    });
   });
 
   await fc.assert(property, { seed: 11, numRuns: 5, endOnFailure: true });

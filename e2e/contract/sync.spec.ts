@@ -34,7 +34,8 @@ const INVALID_RECORDS = {
 };
 
 async function pushRecords(api: ApiClient, ...records: SyncRecord[]) {
-  return (await api.pushRecords({ records, since: null })).results;
+  const { cursor: since } = await api.pullRecords(null);
+  return (await api.pushRecords({ records, since })).results;
 }
 
 async function pullRecords(api: ApiClient, since: string | null = null) {
@@ -137,6 +138,17 @@ for (const [name, backend] of BACKENDS) {
       await pushRecords(api, PLAN);
 
       expect((await api.pushRecords({ records: [ITEM], since })).cursor).toBeNull();
+    });
+
+    test('a push cannot replace a plan that the device has not pulled', async () => {
+      const { api } = await registerUser(backend);
+      const { cursor: since } = await api.pullRecords(null);
+      await pushRecords(api, PLAN);
+
+      await expect(api.pushRecords({ records: [LATER_PLAN], since })).rejects.toMatchObject({
+        status: 409,
+        code: 'pullRequired',
+      });
     });
 
     test("an account can neither read nor overwrite another's record", async () => {

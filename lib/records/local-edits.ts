@@ -1,11 +1,29 @@
-import { createRecordEntry, localRecordSchema } from '@/lib/records/record-entry';
+import { createRecordEntry, localRecordSchema, type LocalRecord } from '@/lib/records/record-entry';
 import { getParentKey, hasTrack, isParent, type RecordKey } from '@/lib/records/record-relations';
 import type { RecordTransaction } from '@/lib/records/record-tables';
 import { getNextUpdatedAt } from '@/lib/records/record-version';
+import { supersedeVersion } from '@/lib/records/version-vector';
 
 export interface EditContext {
   nowMs: number;
   mutationId: string;
+  /** One per launch, not per device, because a phone's backup would duplicate a stored id. */
+  writerId: string;
+}
+
+/** Returns the version that follows `previous`. Null `data` makes it a tombstone. */
+function createNextVersion(
+  key: RecordKey,
+  previous: LocalRecord | undefined,
+  data: unknown,
+  { nowMs, mutationId, writerId }: EditContext,
+): LocalRecord {
+  const updatedAt = getNextUpdatedAt(previous, nowMs);
+  const deleted = data === null;
+  const record = localRecordSchema.parse({ ...key, updatedAt, mutationId, deleted, data });
+  if (record.type !== 'plan') return record;
+  const plan = { ...record, versionVector: [{ writerId, updatedAt }] };
+  return previous ? supersedeVersion(plan, previous) : plan;
 }
 
 /** Throws if `data` violates the API schema, since such a record could not be loaded again. */
@@ -13,11 +31,10 @@ export function saveRecord(
   transaction: RecordTransaction,
   key: RecordKey,
   data: unknown,
-  { nowMs, mutationId }: EditContext,
+  context: EditContext,
 ): void {
   const previous = transaction.getEntry(key);
-  const updatedAt = getNextUpdatedAt(previous?.record, nowMs);
-  const record = localRecordSchema.parse({ ...key, updatedAt, mutationId, deleted: false, data });
+  const record = createNextVersion(key, previous?.record, data, context);
 
   const parentKey = getParentKey(record);
   if (parentKey && transaction.getEntry(parentKey)?.record.deleted) return;
@@ -32,7 +49,6 @@ export function saveRecord(
     record,
     status: 'pending',
     failureReason: null,
-    ancestorIds: key.type === 'plan' ? [...previous.ancestorIds, previous.record.mutationId] : [],
     needsChildDownload: previous.needsChildDownload || (previous.record.deleted && isParent(key)),
   });
 }
@@ -45,13 +61,12 @@ export function deleteChildren(transaction: RecordTransaction, parentKey: Record
 export function deleteRecord(
   transaction: RecordTransaction,
   key: RecordKey,
-  { nowMs, mutationId }: EditContext,
+  context: EditContext,
 ): void {
   const previous = transaction.getEntry(key);
   if (!previous || previous.record.deleted) return;
 
-  const updatedAt = getNextUpdatedAt(previous.record, nowMs);
-  const tombstone = { ...previous.record, updatedAt, mutationId, deleted: true, data: null };
+  const tombstone = createNextVersion(key, previous.record, null, context);
   deleteChildren(transaction, key);
   transaction.setEntry({
     ...createRecordEntry(tombstone, 'pending'),

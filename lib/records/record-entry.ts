@@ -42,8 +42,6 @@ export interface RecordEntry {
   nextChunkIndex: number | null;
   /** True if this device dropped the children for a deletion that did not take effect. */
   needsChildDownload: boolean;
-  /** For an unsynced plan, the `mutationId` of each version that its edits were made on. */
-  ancestorIds: string[];
   conflicts: PlanConflict[];
 }
 
@@ -57,13 +55,13 @@ export const localRecordSchema = z.discriminatedUnion('type', [
   zSavedRouteRecord,
 ]);
 
-export const recordEntrySchema: z.ZodType<RecordEntry> = z.object({
+const storedEntrySchema = z.object({
   record: localRecordSchema,
   status: z.enum(['pending', 'provisional', 'synced']),
   failureReason: zRejectionReason.nullable(),
   nextChunkIndex: z.int().nullable(),
   needsChildDownload: z.boolean(),
-  ancestorIds: z.array(z.string()),
+  ancestorIds: z.array(z.string()).optional(),
   conflicts: z.array(
     z.object({
       id: z.string(),
@@ -74,6 +72,16 @@ export const recordEntrySchema: z.ZodType<RecordEntry> = z.object({
   ),
 });
 
+/** A queued plan edit stored with `ancestorIds` has no vector. It becomes a writer of its own. */
+function migrateEntry({ ancestorIds, ...entry }: z.infer<typeof storedEntrySchema>): RecordEntry {
+  const { record } = entry;
+  if (record.type !== 'plan' || !ancestorIds?.length) return entry;
+  const versionVector = [{ writerId: record.mutationId, updatedAt: record.updatedAt }];
+  return { ...entry, record: { ...record, versionVector } };
+}
+
+export const recordEntrySchema: z.ZodType<RecordEntry> = storedEntrySchema.transform(migrateEntry);
+
 export function createRecordEntry(record: LocalRecord, status: RecordEntry['status']): RecordEntry {
   return {
     record,
@@ -81,11 +89,10 @@ export function createRecordEntry(record: LocalRecord, status: RecordEntry['stat
     failureReason: null,
     nextChunkIndex: null,
     needsChildDownload: false,
-    ancestorIds: [],
     conflicts: [],
   };
 }
 
 export function markSynced(entry: RecordEntry): RecordEntry {
-  return { ...entry, status: 'synced', failureReason: null, ancestorIds: [] };
+  return { ...entry, status: 'synced', failureReason: null };
 }

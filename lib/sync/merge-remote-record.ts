@@ -10,6 +10,7 @@ import {
 import { getParentKey, isParent } from '@/lib/records/record-relations';
 import type { RecordTransaction } from '@/lib/records/record-tables';
 import { isLaterVersion, isSameVersion } from '@/lib/records/record-version';
+import { isSupersededBy, supersedeVersion } from '@/lib/records/version-vector';
 
 function isUnsyncedTombstone(entry: RecordEntry | undefined): boolean {
   return entry !== undefined && entry.record.deleted && entry.status !== 'synced';
@@ -24,14 +25,14 @@ export function isParentBeingDeleted(
   return parentKey !== null && isUnsyncedTombstone(getEntry(parentKey));
 }
 
-/** Returns one conflict if `loser` is a plan whose content `winner` replaces, otherwise none. */
+/** Returns one conflict if `loser` is a plan edit that is concurrent with `winner`, otherwise none. */
 function findLostEdits(
   transaction: RecordTransaction,
   loser: LocalRecord,
   winner: LocalRecord,
   origin: PlanConflict['origin'],
 ): PlanConflict[] {
-  if (loser.type !== 'plan' || loser.data === null) return [];
+  if (loser.type !== 'plan' || loser.data === null || isSupersededBy(loser, winner)) return [];
   if (JSON.stringify(loser.data) === JSON.stringify(winner.data)) return [];
 
   const checklistItems = transaction
@@ -45,16 +46,18 @@ function keepLocalVersion(
   local: RecordEntry,
   remote: LocalRecord,
 ): void {
-  const { record, status, ancestorIds, conflicts } = local;
-  if (status === 'synced') {
-    // A synced version is later only if the server dropped it along with a deleted parent.
-    transaction.setEntry({ ...local, status: 'pending' });
-  } else if (ancestorIds.length > 0 && !ancestorIds.includes(remote.mutationId)) {
+  const { record, status, conflicts } = local;
+  if (record.type === 'plan' && !isSupersededBy(remote, record)) {
     transaction.setEntry({
       ...local,
-      ancestorIds: [...ancestorIds, remote.mutationId],
+      status: 'pending',
+      // The device that made `remote` then does not offer it too.
+      record: supersedeVersion(record, remote),
       conflicts: [...conflicts, ...findLostEdits(transaction, remote, record, 'otherDevice')],
     });
+  } else if (status === 'synced') {
+    // A synced version is later only if the server dropped it along with a deleted parent.
+    transaction.setEntry({ ...local, status: 'pending' });
   }
 }
 

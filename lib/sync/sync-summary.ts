@@ -40,12 +40,15 @@ export function summarizeSync(tables: RecordTables): SyncSummary {
   return summary;
 }
 
+/** Omits a conflict whose copy exists, because another device offered it too. */
 export function listConflicts(planTable: RecordTables['plan']): UnresolvedConflict[] {
   return [...planTable.values()].flatMap(({ record, conflicts }) =>
-    conflicts.map((conflict) => ({
-      ...conflict,
-      planId: record.id,
-      isPlanDeleted: record.deleted,
-    })),
+    conflicts
+      .filter(({ id }) => !planTable.has(id))
+      .map((conflict) => ({
+        ...conflict,
+        planId: record.id,
+        isPlanDeleted: record.deleted,
+      })),
   );
 }

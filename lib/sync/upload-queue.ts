@@ -13,13 +13,21 @@ const MAX_BATCH_RECORD_COUNT = 500;
 /** Small enough to upload within the request timeout on a weak connection. */
 const MAX_BATCH_JSON_LENGTH = 256 * 1024;
 
-/** Returns the records to upload, parents first. The children of a failed parent wait for it. */
-export function listQueuedRecords(tables: RecordTables): LocalRecord[] {
+/** Returns the records to upload, parents first. The children of a blocked parent wait for it. */
+export function listQueuedRecords(tables: RecordTables, hasFailedWrites: boolean): LocalRecord[] {
+  function isBlocked({ status, failureReason, conflicts }: RecordEntry): boolean {
+    // The upload would replace the server's copy of a losing version that may be in memory only.
+    return (
+      failureReason !== null || (hasFailedWrites && status !== 'synced' && conflicts.length > 0)
+    );
+  }
+
   return listEntries(tables)
-    .filter(({ record, status, failureReason }) => {
-      if (status === 'synced' || failureReason) return false;
-      const parentKey = getParentKey(record);
-      return !parentKey || !tables[parentKey.type].get(parentKey.id)?.failureReason;
+    .filter((entry) => {
+      if (entry.status === 'synced' || isBlocked(entry)) return false;
+      const parentKey = getParentKey(entry.record);
+      const parent = parentKey && tables[parentKey.type].get(parentKey.id);
+      return !parent || !isBlocked(parent);
     })
     .map(({ record }) => record);
 }

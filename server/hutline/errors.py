@@ -24,6 +24,7 @@ class ErrorCode(StrEnum):
     INVALID_RESET_CODE = "invalidResetCode"
     WRONG_PASSWORD = "wrongPassword"
     INVALID_CURSOR = "invalidCursor"
+    PULL_REQUIRED = "pullRequired"
     TILES_NOT_CONFIGURED = "tilesNotConfigured"
     TILE_SOURCE_FAILED = "tileSourceFailed"
 

@@ -13,8 +13,13 @@ class Device:
     def is_signed_in(self):
         return {200: True, 401: False}[self.client.get("/sync").status_code]
 
+    def post_batch(self, records, since=None):
+        return self.client.post("/sync", json={"records": records, "since": since})
+
     def push_batch(self, records, since=None):
-        response = self.client.post("/sync", json={"records": records, "since": since})
+        """Like the app, pull and push again if the server requires it."""
+        while (response := self.post_batch(records, since)).status_code == 409:
+            since = self.pull_pages(since)[-1]["cursor"]
         assert response.status_code == 200, response.text
         return response.json
 

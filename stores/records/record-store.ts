@@ -31,6 +31,7 @@ export function createRecordStore<T extends RecordType>(
   database: RecordDatabase,
   createId: () => string,
 ): RecordStore<T> {
+  const writerId = createId();
   const itemCache = new WeakMap<LocalRecord, RecordItem<T>>();
 
   function getItem(record: LocalRecord): RecordItem<T> {
@@ -43,7 +44,7 @@ export function createRecordStore<T extends RecordType>(
   function commitEdit(
     applyEdit: (transaction: RecordTransaction, context: EditContext) => void,
   ): Promise<boolean> {
-    const context = { nowMs: Date.now(), mutationId: createId() };
+    const context = { nowMs: Date.now(), mutationId: createId(), writerId };
     database.setState(({ editCount }) => ({ editCount: editCount + 1 }));
     return database.getState().commit((transaction) => applyEdit(transaction, context));
   }

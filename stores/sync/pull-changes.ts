@@ -9,28 +9,28 @@ export function needsChildDownload(context: SyncContext): boolean {
   return listEntries(context.getTables()).some((entry) => entry.needsChildDownload);
 }
 
-/** Dropped children lie behind the cursor, so only a pull from the start returns them. */
-async function resetCursor(context: SyncContext): Promise<void> {
+/** The old cursor is kept until the page arrives, because only a cursor reveals a server restore. */
+async function fetchFirstPage(context: SyncContext): Promise<PullResponse> {
+  const page = await context.api.pullRecords(null, context.signal);
   await context.saveCheckpoint({ cursor: null });
   await context.commit((transaction) => {
     for (const entry of listEntries(context.getTables())) {
       if (entry.needsChildDownload) transaction.setEntry({ ...entry, needsChildDownload: false });
     }
   });
+  return page;
 }
 
-async function fetchPage(context: SyncContext): Promise<PullResponse> {
-  const { api, signal } = context;
+async function fetchNextPage(context: SyncContext): Promise<PullResponse> {
   try {
-    return await api.pullRecords(context.getCursor(), signal);
+    return await context.api.pullRecords(context.getCursor(), context.signal);
   } catch (error) {
     if (!hasErrorCode(error, 'invalidCursor')) throw error;
     // The server was restored from a backup, so it may lack anything that this device holds.
     await context.commit((transaction) =>
       queueEntries(transaction, listEntries(context.getTables())),
     );
-    await resetCursor(context);
-    return api.pullRecords(null, signal);
+    return fetchFirstPage(context);
   }
 }
 
@@ -51,11 +51,11 @@ async function applyPage(context: SyncContext, page: PullResponse): Promise<void
 }
 
 export async function pullChanges(context: SyncContext): Promise<void> {
-  let hasMore = true;
-  while (hasMore || needsChildDownload(context)) {
-    if (needsChildDownload(context)) await resetCursor(context);
-    const page = await fetchPage(context);
+  let page = await fetchNextPage(context);
+  await applyPage(context, page);
+  while (page.hasMore || needsChildDownload(context)) {
+    // Dropped children lie behind the cursor, so only a pull from the start returns them.
+    page = await (needsChildDownload(context) ? fetchFirstPage(context) : fetchNextPage(context));
     await applyPage(context, page);
-    hasMore = page.hasMore;
   }
 }

@@ -54,7 +54,7 @@ async function buildTrackBatch(context: SyncContext, track: QueuedTrack): Promis
 
 /** Records go first, so an edit never waits for a long track. */
 async function buildNextBatch(context: SyncContext): Promise<UploadBatch | null> {
-  const records = takeBatch(listQueuedRecords(context.getTables()));
+  const records = takeBatch(listQueuedRecords(context.getTables(), context.hasFailedWrites()));
   if (records.length > 0) return buildRecordBatch(records);
   const [track] = listQueuedTracks(context.getTables());
   return track ? buildTrackBatch(context, track) : null;
@@ -74,17 +74,25 @@ async function uploadRecords(context: SyncContext, records: SyncRecord[]): Promi
   }
 }
 
-/**
- * Uploads until the queue is empty or the server has changes to pull. Continuing past those would
- * overwrite another device's plan edits without reporting the conflict.
- */
+/** Returns the cursor after `batch`, or null if the server has changes to pull. */
+async function pushBatch(context: SyncContext, batch: UploadBatch): Promise<string | null> {
+  try {
+    const { results, cursor } = await uploadRecords(context, batch.records);
+    await context.commit((transaction) => batch.applyResults(transaction, results));
+    return cursor;
+  } catch (error) {
+    if (hasErrorCode(error, 'pullRequired') || hasErrorCode(error, 'invalidCursor')) return null;
+    throw error;
+  }
+}
+
+/** Uploads until the queue is empty or the server has changes to pull. */
 export async function pushChanges(context: SyncContext): Promise<{ hasRemoteChanges: boolean }> {
   for (;;) {
     const batch = await buildNextBatch(context);
     if (!batch) return { hasRemoteChanges: false };
 
-    const { results, cursor } = await uploadRecords(context, batch.records);
-    await context.commit((transaction) => batch.applyResults(transaction, results));
+    const cursor = await pushBatch(context, batch);
     if (cursor === null) return { hasRemoteChanges: true };
     await context.saveCheckpoint({ cursor });
   }

@@ -1,47 +1,25 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
-import type { Device } from '@/__tests__/support/device';
 import { buildBooking, buildPlanData, PLAN_ID } from '@/__tests__/support/plan-factories';
 import { buildId } from '@/__tests__/support/route-factories';
 import {
-  createDevicePair,
   createSignedInDevice,
+  getConflicts,
   getItemTexts,
   getPlanTitles,
   getSyncSummary,
   restartSyncedDevice,
+  runBeforeNextPush,
   saveActivity,
   saveItem,
   savePlan,
   syncDevices,
+  syncWithLostResponse,
 } from '@/__tests__/support/sync-devices';
-import { listConflicts } from '@/lib/sync/sync-summary';
+import { createPairWithPlan, deletePlan, renamePlan } from '@/__tests__/support/sync-plan-edits';
 
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
-
-/** Both devices hold the plan "Alps" and its item "Head torch". */
-async function createPairWithPlan() {
-  const pair = await createDevicePair();
-  await savePlan(pair.phone, { title: 'Alps' });
-  await saveItem(pair.phone);
-  await syncDevices(pair.phone, pair.tablet);
-  return pair;
-}
-
-function renamePlan(device: Device, title: string) {
-  vi.advanceTimersByTime(1000);
-  return savePlan(device, { title });
-}
-
-function deletePlan({ stores }: Device) {
-  vi.advanceTimersByTime(1000);
-  return stores.plans.getState().deletePlan(PLAN_ID);
-}
-
-function getConflicts({ stores }: Device) {
-  return listConflicts(stores.records.database.getState().tables.plan);
-}
 
 describe('concurrent edits', () => {
   it('keeps the later edit, whichever device syncs first', async () => {
@@ -94,12 +72,7 @@ describe('deletion', () => {
     const { backend, phone, tablet } = await createPairWithPlan();
     await saveItem(tablet, 'Gloves', buildId(31));
     await deletePlan(phone);
-    backend.setInterceptor(async ({ method }, respond) => {
-      if (method !== 'POST') return respond();
-      backend.setInterceptor(null);
-      await syncDevices(phone);
-      return respond();
-    });
+    runBeforeNextPush(backend, () => syncDevices(phone));
 
     await syncDevices(tablet);
 
@@ -183,13 +156,9 @@ describe('losing plan edits', () => {
     const { backend, phone, tablet } = await createPairWithPlan();
     await renamePlan(tablet, 'Earlier');
     await saveActivity(phone, 10);
-    backend.setInterceptor(async (request, respond) => {
-      if (request.method === 'POST') {
-        backend.setInterceptor(null);
-        await syncDevices(tablet);
-        await renamePlan(phone, 'Later');
-      }
-      return respond();
+    runBeforeNextPush(backend, async () => {
+      await syncDevices(tablet);
+      await renamePlan(phone, 'Later');
     });
 
     await syncDevices(phone);
@@ -210,15 +179,9 @@ describe('losing plan edits', () => {
   });
 
   it("are not reported for the device's own upload whose response was lost", async () => {
-    const { backend, phone } = await createPairWithPlan();
+    const { phone } = await createPairWithPlan();
     await renamePlan(phone, 'Earlier');
-    backend.setInterceptor(({ method }, respond) => {
-      const response = respond();
-      if (method === 'POST') throw new Error('The response was lost');
-      return response;
-    });
-    await syncDevices(phone);
-    backend.setInterceptor(null);
+    await syncWithLostResponse(phone);
     await renamePlan(phone, 'Later');
 
     await syncDevices(phone);

@@ -20,6 +20,7 @@ export interface SyncContext {
   signal: AbortSignal;
   getTables(): RecordTables;
   commit(operation: (transaction: RecordTransaction) => void): Promise<void>;
+  hasFailedWrites(): boolean;
   getCursor(): string | null;
   /** A cursor is not stored while a failed write is only in memory, or a restart would skip it. */
   saveCheckpoint(changes: Partial<SyncCheckpoint>): Promise<void>;
@@ -51,9 +52,14 @@ export async function createSyncContext({
     if (signal.aborted) throw new SignedOutError();
   }
 
+  function hasFailedWrites(): boolean {
+    return storage.status.getState().failedWriteCount > 0;
+  }
+
   return {
     api,
     signal,
+    hasFailedWrites,
     readChunk: tracks.readChunk,
     getCursor: () => checkpoint.cursor,
 
@@ -71,7 +77,7 @@ export async function createSyncContext({
       await storage.retryFailedWrites();
       assertSessionActive();
       checkpoint = { ...checkpoint, ...changes };
-      if (checkpoint.cursor === null || storage.status.getState().failedWriteCount === 0) {
+      if (checkpoint.cursor === null || !hasFailedWrites()) {
         await storage.write(getCheckpointKey(userId), checkpoint);
       }
     },

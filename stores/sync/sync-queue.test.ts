@@ -9,6 +9,7 @@ import {
   getPlanTitles,
   getSyncSummary,
   restartSyncedDevice,
+  runBeforeNextPush,
   saveItem,
   savePlan,
   syncDevices,
@@ -55,12 +56,7 @@ describe('the upload queue', () => {
   it('uploads an edit that was made while the record was in flight', async () => {
     const { backend, phone, tablet } = await createDevicePair();
     await savePlan(phone, { title: 'Sent' });
-    backend.setInterceptor(async ({ method }, respond) => {
-      if (method !== 'POST') return respond();
-      backend.setInterceptor(null);
-      await savePlan(phone, { title: 'Edited in flight' });
-      return respond();
-    });
+    runBeforeNextPush(backend, () => savePlan(phone, { title: 'Edited in flight' }));
 
     await syncDevices(phone, tablet);
 

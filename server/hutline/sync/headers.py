@@ -18,6 +18,7 @@ class RecordHeader(NamedTuple):
     id: str
     updated_at: datetime
     mutation_id: UUID
+    version_vector: list[dict[str, str]]
     deleted: bool
     revision: int
     restored_revision: int | None

@@ -41,6 +41,16 @@ def list_changes(
     return sorted(changes, key=lambda record: record.type not in PARENT_TYPES)
 
 
+def replaces_unseen_plan(
+    changes: Sequence[SyncRecord],
+    stored_headers: Mapping[RecordKey, RecordHeader],
+    since_revision: int,
+) -> bool:
+    """A device must pull a plan before replacing it, or nobody could offer it as a copy."""
+    headers = (stored_headers.get(change.key) for change in changes if change.type == "plan")
+    return any(header is not None and header.revision > since_revision for header in headers)
+
+
 def is_parent_missing(record: SyncRecord, current_records: CurrentRecords) -> bool:
     parent_key = record.parent_key
     return parent_key is not None and parent_key not in current_records

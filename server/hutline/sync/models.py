@@ -39,6 +39,8 @@ class SyncRecordRow(Base):
     type: Mapped[str] = mapped_column(primary_key=True)
     updated_at: Mapped[datetime]
     mutation_id: Mapped[UUID]
+    # Empty except for a plan. Only the app interprets it.
+    version_vector: Mapped[list[dict[str, str]]] = mapped_column(JSONB, server_default="[]")
     deleted: Mapped[bool]
     revision: Mapped[int] = mapped_column(BigInteger)
     # The revision at which this parent last replaced its own tombstone.

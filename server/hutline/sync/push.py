@@ -11,9 +11,10 @@ from hutline.accounts.models import UserRow
 from hutline.database import db
 from hutline.notices import notify_records_changed
 from hutline.sync.content import MODEL_BY_RECORD_TYPE, write_content
-from hutline.sync.cursor import format_cursor
+from hutline.sync.cursor import format_cursor, parse_cursor
+from hutline.sync.errors import PullRequiredError
 from hutline.sync.headers import RecordHeader, find_headers
-from hutline.sync.merge import list_changes, merge_batch
+from hutline.sync.merge import list_changes, merge_batch, replaces_unseen_plan
 from hutline.sync.models import SyncRecordRow
 from hutline.sync.record_schemas import PARENT_TYPES, RecordKey, SyncRecord
 from hutline.sync.results import build_results
@@ -27,6 +28,7 @@ def apply_batch(principal: Principal, batch: PushRequest) -> PushResponse:
     user = session.get(UserRow, principal.user_id, with_for_update=True)
     if user is None:
         raise InvalidTokenError
+    since_revision = parse_cursor(batch.since, user.sync_epoch, user.sync_revision)
     was_up_to_date = batch.since == format_cursor(user.sync_epoch, user.sync_revision)
 
     records = [record for record in batch.records if not isinstance(record, RejectedResult)]
@@ -34,6 +36,8 @@ def apply_batch(principal: Principal, batch: PushRequest) -> PushResponse:
     stored_headers = find_headers(session, user.id, record_ids)
     current_records = merge_batch(records, stored_headers)
     changes = list_changes(records, current_records)
+    if replaces_unseen_plan(changes, stored_headers, since_revision):
+        raise PullRequiredError
     write_changes(session, user, changes, stored_headers)
     results = build_results(session, user.id, batch.records, current_records)
     session.commit()
@@ -83,6 +87,7 @@ def build_record_row(
         "id": record.id,
         "updated_at": record.updated_at,
         "mutation_id": record.mutation_id,
+        "version_vector": record.version_vector if record.type == "plan" else [],
         "deleted": record.deleted,
         "revision": revision,
         "restored_revision": revision

@@ -13,6 +13,7 @@ from hutline.sync.preference_schemas import PreferencesData, SavedRouteData
 from hutline.sync.track_schemas import ActivityData, CustomRouteData, TrackChunkData
 
 UUID_PATTERN = "[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}"
+MAX_VERSION_VECTOR_LENGTH = 100
 
 ParentType = Literal["plan", "activity", "customRoute"]
 PARENT_TYPES = get_args(ParentType)
@@ -72,9 +73,21 @@ class BaseRecord(ApiModel):
         return self
 
 
+class WriterVersion(ApiModel):
+    """A writer is one launch of the app. Its versions of a plan are sequential."""
+
+    writer_id: UUID
+    updated_at: Timestamp
+
+
 class PlanRecord(BaseRecord):
     type: Literal["plan"]
     data: PlanData | None
+    version_vector: list[WriterVersion] = Field(
+        default_factory=list,
+        max_length=MAX_VERSION_VECTOR_LENGTH,
+        description="This version, then the last one that it supersedes of each other writer.",
+    )
 
 
 class PlanStatusRecord(BaseRecord):

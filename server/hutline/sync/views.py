@@ -12,7 +12,7 @@ blueprint = APIBlueprint("sync", __name__)
 @require_token
 @blueprint.input(PushRequest, arg_name="body")
 @blueprint.output(PushResponse)
-@blueprint.doc(operation_id="pushRecords", security="BearerAuth", responses=[400, 413])
+@blueprint.doc(operation_id="pushRecords", security="BearerAuth", responses=[400, 409, 413])
 def push_records(body: PushRequest) -> PushResponse:
     """Merge a batch of records. The later updatedAt wins, then the greater mutationId."""
     return apply_batch(get_principal(), body)

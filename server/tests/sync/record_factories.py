@@ -67,7 +67,8 @@ def build_plan(boundary_kms=(0, 14, 28), **fields):
         "routeDistanceKm": 164.4,
         "stages": [build_stage(*kms) for kms in pairwise(boundary_kms)],
     }
-    return build_record("plan", data | fields)
+    version_vector = [{"writerId": create_id(), "updatedAt": CREATED_AT}]
+    return build_record("plan", data | fields) | {"versionVector": version_vector}
 
 
 def build_plan_status(plan, status="active"):

@@ -96,7 +96,7 @@ def test_batch_with_oversized_winners_is_refused_whole(device, monkeypatch):
     device.push_records(plan)
     records = [build_tombstone(plan, offset_ms=-1), build_activity()]
 
-    response = device.client.post("/sync", json={"records": records, "since": None})
+    response = device.post_batch(records)
 
     assert response.status_code == 413
     assert device.pull_records() == [plan]
