@@ -5,6 +5,7 @@ It must not import hutline: each worker applies gevent's patches before it loads
 
 import gc
 import os
+import signal
 
 wsgi_app = "hutline:create_app()"
 worker_class = "gevent"
@@ -18,5 +19,7 @@ control_socket_disable = True
 
 
 def post_worker_init(_worker: object) -> None:
-    """Exempt the loaded modules from the full collections that large responses trigger."""
+    # Exempts the loaded modules from the full collections that large responses trigger.
     gc.freeze()
+    # On Ctrl-C the arbiter sends SIGQUIT. Handling SIGINT too would exit twice, with a traceback.
+    signal.signal(signal.SIGINT, signal.SIG_IGN)
