@@ -33,6 +33,8 @@ interface OfflineAreasState {
   tileIndexes: Partial<Record<string, TileIndex>>;
   /** As of the last `measureFreeSpace` or change to an area. Null if unknown. */
   freeBytes: number | null;
+  /** When the running download continues after a 429. Null unless it is waiting. */
+  rateLimitedUntil: string | null;
   load(): Promise<void>;
   measureFreeSpace(): void;
   loadTileIndex(areaId: string): Promise<void>;
@@ -117,6 +119,7 @@ export function createOfflineAreasStore({
           route,
           signal,
           onProgress: (changes) => updateArea(areaId, changes),
+          onRateLimitChange: (rateLimitedUntil) => set({ rateLimitedUntil }),
         }).finally(() => setTileIndex(areaId, undefined));
         if (readyArea && missingTileCount > countMissingTiles(readyArea)) {
           throw new DownloadError('noCoverage', `refresh lacks ${missingTileCount} tiles`);
@@ -173,6 +176,7 @@ export function createOfflineAreasStore({
       areas: [],
       tileIndexes: {},
       freeBytes: null,
+      rateLimitedUntil: null,
       measureFreeSpace: () => set({ freeBytes: fileStore.getFreeBytes() }),
 
       load: () => enqueueReload(loadAreas),

@@ -1,4 +1,5 @@
 import { createDevice, type Device } from '@/__tests__/support/device';
+import { HttpError } from '@/dev/backend/http-error';
 import type { RequestInterceptor } from '@/dev/backend/in-memory-backend';
 import { TEST_LOGIN } from '@/dev/test-login';
 import type { RouteDetail } from '@/lib/api/generated/types.gen';
@@ -29,6 +30,12 @@ export function interceptTiles(
     const isIntercepted = TILE_PATH_PATTERN.test(request.path) && ++requestCount > skipCount;
     return isIntercepted ? interceptor(request, respond) : respond();
   });
+}
+
+/** A 429 that asks for a wait of 10 minutes. */
+export function respondRateLimited() {
+  const { status, body } = new HttpError(429, 'rateLimited');
+  return { status, body, headers: { 'retry-after': '600' } };
 }
 
 export function countTileRequests({ services }: Device) {

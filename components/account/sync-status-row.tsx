@@ -22,6 +22,7 @@ const STATUS_STYLES = {
   syncing: { icon: 'cloud-sync-outline', tone: 'info' },
   offline: { icon: 'cloud-off-outline', tone: 'warning' },
   failed: { icon: 'cloud-alert-outline', tone: 'danger' },
+  rateLimited: { icon: 'cloud-clock-outline', tone: 'warning' },
   waiting: { icon: 'cloud-upload-outline', tone: 'info' },
   partial: { icon: 'cloud-alert-outline', tone: 'warning' },
   upToDate: { icon: 'cloud-check-outline', tone: 'success' },
@@ -34,7 +35,7 @@ function getSyncStatus(
 ): keyof typeof STATUS_STYLES {
   if (phase === 'syncing') return 'syncing';
   if (isOffline) return 'offline';
-  if (phase === 'failed') return 'failed';
+  if (phase !== 'idle') return phase;
   if (failedRecords.length > 0) return 'partial';
   return pendingCount > 0 ? 'waiting' : 'upToDate';
 }
@@ -72,7 +73,7 @@ export function SyncStatusRow({ summary }: { summary: SyncSummary }): ReactEleme
             </AppText>
           )}
           <AppText variant="secondary" color="textMuted">
-            {describeLastSync()}
+            {status === 'rateLimited' ? t('account.sync.rateLimitNote') : describeLastSync()}
           </AppText>
         </View>
         <Button

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
@@ -12,6 +13,7 @@ import { spacing } from '@/constants/theme';
 import { getPendingStatus } from '@/lib/offline/map-status';
 import { getStoredPercent, isInProgress, type OfflineArea } from '@/lib/offline/offline-area';
 import { useStores } from '@/stores/stores-context';
+import { useFormatter } from '@/stores/use-formatter';
 
 interface PendingAreaPanelProps {
   area: OfflineArea;
@@ -27,6 +29,8 @@ export function PendingAreaPanel({
   const { t } = useTranslation();
   const { offlineAreas, services } = useStores();
   const showToast = useToast();
+  const format = useFormatter();
+  const rateLimitedUntil = useStore(offlineAreas, (state) => state.rateLimitedUntil);
   const status = getPendingStatus(area);
   const percent = getStoredPercent(area);
 
@@ -64,6 +68,13 @@ export function PendingAreaPanel({
           )}
         </View>
       </View>
+      {status === 'downloading' && rateLimitedUntil && (
+        <Banner
+          tone="info"
+          icon="clock-outline"
+          message={t('offline.progress.rateLimited', { time: format.formatTime(rateLimitedUntil) })}
+        />
+      )}
       {status === 'failed' && area.failure && (
         <Banner
           tone="danger"

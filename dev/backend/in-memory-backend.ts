@@ -40,6 +40,8 @@ interface InMemoryBackendOptions {
   routeDetails?: RouteDetail[];
   /** Records or routes per response. */
   pageSize?: number;
+  /** Per account. Unlimited by default. */
+  storageLimitBytes?: number;
 }
 
 function parseRequest({
@@ -59,14 +61,20 @@ function parseRequest({
 }
 
 function encodeResponse(
-  { status, body, contentType = 'application/json' }: BackendResponse,
+  { status, body, headers, contentType = 'application/json' }: BackendResponse,
   config: InternalAxiosRequestConfig,
 ): AxiosResponse {
   const isEncoded = typeof body === 'string' || body instanceof Uint8Array;
   const content = isEncoded ? body : JSON.stringify(body);
   const needsBytes = config.responseType === 'arraybuffer' && typeof content === 'string';
   const data = needsBytes ? new TextEncoder().encode(content) : content;
-  return { status, statusText: '', data, headers: { 'content-type': contentType }, config };
+  return {
+    status,
+    statusText: '',
+    data,
+    headers: { ...headers, 'content-type': contentType },
+    config,
+  };
 }
 
 function rejectOnAbort({ signal }: InternalAxiosRequestConfig): Promise<never> {
@@ -78,8 +86,9 @@ function rejectOnAbort({ signal }: InternalAxiosRequestConfig): Promise<never> {
 export function createInMemoryBackend({
   routeDetails = [],
   pageSize = 500,
+  storageLimitBytes,
 }: InMemoryBackendOptions = {}): InMemoryBackend {
-  const accounts = createUserAccounts();
+  const accounts = createUserAccounts(storageLimitBytes);
   const state: BackendState = {
     accounts,
     pageSize,

@@ -31,6 +31,7 @@ export interface BackendResponse {
   /** A string or bytes are sent as they are, and anything else as JSON. */
   body: unknown;
   contentType?: string;
+  headers?: Record<string, string>;
 }
 
 export interface BackendState {

@@ -42,7 +42,7 @@ function normalizeEmail(body: RequestBody): RequestBody {
   return { ...body, email: String(body.email).trim().toLowerCase() };
 }
 
-export function createUserAccounts(): UserAccounts {
+export function createUserAccounts(storageLimitBytes?: number): UserAccounts {
   const users = new Map<string, User>();
   const tokens = new Map<string, { session: DeviceSession; expiresAtMs: number }>();
   let lastResetCode = 40_000_000;
@@ -75,7 +75,13 @@ export function createUserAccounts(): UserAccounts {
       const { email, password } = parseBody(zRegisterRequest, normalizeEmail(body));
       if (users.has(email)) throw new HttpError(409, 'emailTaken');
       const id = crypto.randomUUID();
-      const user = { id, email, password, resetCode: null, records: createUserRecords() };
+      const user = {
+        id,
+        email,
+        password,
+        resetCode: null,
+        records: createUserRecords(storageLimitBytes),
+      };
       users.set(email, user);
       return issueToken({ user });
     },

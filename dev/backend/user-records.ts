@@ -39,7 +39,7 @@ function compareForWriting(first: SyncRecord, second: SyncRecord): number {
   );
 }
 
-export function createUserRecords(): UserRecords {
+export function createUserRecords(storageLimitBytes?: number): UserRecords {
   /** In ascending order of revision. */
   let rows = new Map<string, { record: SyncRecord; revision: number }>();
   let restorations = new Map<string, { parent: RestoredParent; revision: number }>();
@@ -81,6 +81,14 @@ export function createUserRecords(): UserRecords {
     return row.revision > sinceRevision && isLaterVersion(record, row.record);
   }
 
+  function exceedsStorageLimit(record: SyncRecord): boolean {
+    if (storageLimitBytes === undefined || record.deleted) return false;
+    const nextRows = new Map(rows).set(getRowKey(record), { record, revision });
+    return (
+      JSON.stringify([...nextRows.values()].map((row) => row.record)).length > storageLimitBytes
+    );
+  }
+
   function writeRecord(record: SyncRecord): PushResult {
     const parentKey = getParentKey(record);
     if (parentKey) {
@@ -90,6 +98,13 @@ export function createUserRecords(): UserRecords {
     }
     const current = rows.get(getRowKey(record))?.record;
     if (current && isLaterVersion(current, record)) return { status: 'stale', winner: current };
+    if (exceedsStorageLimit(record)) {
+      return {
+        status: 'rejected',
+        reason: 'storageFull',
+        detail: `limit is ${storageLimitBytes} bytes`,
+      };
+    }
     if (!current || !isSameVersion(current, record)) storeRecord(record);
     return { status: 'applied' };
   }

@@ -14,9 +14,9 @@ function uploadLaterVersion(page: Page, planId: string) {
     const data = { ...records.plan.getState().items[id], maxDailyKm: 17 };
     const updatedAt = new Date(Date.now() + 60_000).toISOString();
     const version = { updatedAt, mutationId: services.createId(), deleted: false };
-    await account
-      .getState()
-      .api.pushRecords({ since: null, records: [{ type: 'plan', id, ...version, data }] });
+    const { api } = account.getState();
+    const { cursor: since } = await api.pullRecords(null);
+    await api.pushRecords({ since, records: [{ type: 'plan', id, ...version, data }] });
   }, planId);
 }
 

@@ -15,6 +15,17 @@ export class ApiError extends Error {
   }
 }
 
+/** A 429. The same request can succeed after `retryAfterMs`. */
+export class RateLimitError extends ApiError {
+  readonly retryAfterMs: number;
+
+  constructor(response: ErrorResponse, retryAfterMs: number) {
+    super(429, response);
+    this.name = 'RateLimitError';
+    this.retryAfterMs = retryAfterMs;
+  }
+}
+
 /** No response arrived in time, or the response came from a proxy or a Wi-Fi login page. */
 export class UnreachableError extends Error {
   constructor(path: string, cause: unknown) {

@@ -1,9 +1,10 @@
 import axios, { type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
-import { ApiError, UnreachableError } from '@/lib/api/api-errors';
+import { ApiError, RateLimitError, UnreachableError } from '@/lib/api/api-errors';
 import { zErrorResponse } from '@/lib/api/generated/zod.gen';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+const DEFAULT_RETRY_AFTER_SEC = 60;
 
 export interface HttpClientOptions {
   baseUrl: string;
@@ -30,10 +31,13 @@ export interface HttpRequest<T> extends Pick<
 
 export type SendRequest = <T>(request: HttpRequest<T>) => Promise<T>;
 
-function parseErrorResponse({ status, data, config }: AxiosResponse): ApiError {
+function parseErrorResponse({ status, headers, data, config }: AxiosResponse): ApiError {
   const isBinary = config.responseType === 'arraybuffer';
   const body: unknown = isBinary ? JSON.parse(new TextDecoder().decode(data)) : data;
-  return new ApiError(status, zErrorResponse.parse(body));
+  const response = zErrorResponse.parse(body);
+  if (response.code !== 'rateLimited') return new ApiError(status, response);
+  const retryAfterSec = Number(headers['retry-after']) || DEFAULT_RETRY_AFTER_SEC;
+  return new RateLimitError(response, retryAfterSec * 1000);
 }
 
 export function createHttpClient(options: HttpClientOptions): SendRequest {

@@ -79,7 +79,12 @@ def configure_http(app: APIFlask, settings: Settings) -> None:
     for error_type in (sqlalchemy.exc.OperationalError, sqlalchemy.exc.TimeoutError, BrokerError):
         app.register_error_handler(error_type, render_outage)
     if settings.CORS_ORIGINS:
-        CORS(app, origins=settings.CORS_ORIGINS, max_age=CORS_MAX_AGE_SEC)
+        CORS(
+            app,
+            origins=settings.CORS_ORIGINS,
+            max_age=CORS_MAX_AGE_SEC,
+            expose_headers=["Retry-After"],
+        )
     if proxy_count := settings.TRUSTED_PROXY_COUNT:
         app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count)  # type: ignore[method-assign]
 

@@ -43,6 +43,11 @@ class Settings(BaseSettings):
     RATELIMIT_ENABLED: bool = True
     TRUSTED_PROXY_COUNT: int = Field(default=0, ge=0)
 
+    # Per account.
+    ACCOUNT_STORAGE_BYTES: int = Field(default=10_000_000_000, gt=0)
+    SYNC_REQUESTS_PER_HOUR: int = Field(default=60_000, gt=0)
+    TILE_REQUESTS_PER_HOUR: int = Field(default=200_000, gt=0)
+
     @field_validator("DATABASE_URL")
     @classmethod
     def select_database_driver(cls, url: str) -> str:

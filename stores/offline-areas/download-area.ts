@@ -11,12 +11,13 @@ interface AreaDownload {
   signal: AbortSignal;
   /** Called at most once per percent, and once more when the download ends. */
   onProgress(changes: Partial<OfflineArea>): void;
+  onRateLimitChange(retryAt: string | null): void;
 }
 
 /** Downloads the tiles that an area lacks. Resolves to the count that the tile source lacks too. */
 export async function downloadArea(
   dependencies: DownloadDependencies,
-  { areaId, route, signal, onProgress }: AreaDownload,
+  { areaId, route, signal, onProgress, onRateLimitChange }: AreaDownload,
 ): Promise<number> {
   const plan = await planDownload(dependencies, route, areaId, signal);
   const { minZoom, maxZoom, attribution, tileCount, remainingTiles, shortfallBytes } = plan;
@@ -40,7 +41,13 @@ export async function downloadArea(
   reportProgress();
   if (shortfallBytes > 0) throw new DownloadError('storage', `shortfallBytes is ${shortfallBytes}`);
 
-  const options = { areaId, tiles: remainingTiles, signal, onTileStored: countTile };
+  const options = {
+    areaId,
+    tiles: remainingTiles,
+    signal,
+    onTileStored: countTile,
+    onRateLimitChange,
+  };
   await downloadTiles(dependencies, options).finally(reportProgress);
   if (storedTileCount === 0) throw new DownloadError('noCoverage', 'tile source has no such tiles');
   return tileCount - storedTileCount;

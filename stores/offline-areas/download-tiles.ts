@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 
+import { retryWhileRateLimited } from '@/lib/api/rate-limit-retry';
 import type { TileCoordinate } from '@/lib/map/visible-tiles';
 import { getShortfallBytes } from '@/lib/offline/offline-area';
 import { isCompleteImage } from '@/lib/offline/tile-image';
@@ -16,6 +17,7 @@ interface DownloadOptions {
   tiles: TileCoordinate[];
   signal: AbortSignal;
   onTileStored(sizeBytes: number): void;
+  onRateLimitChange(retryAt: string | null): void;
 }
 
 /**
@@ -24,7 +26,7 @@ interface DownloadOptions {
  */
 export async function downloadTiles(
   { api, fileStore }: DownloadDependencies,
-  { areaId, tiles, signal, onTileStored }: DownloadOptions,
+  { areaId, tiles, signal, onTileStored, onRateLimitChange }: DownloadOptions,
 ): Promise<void> {
   const errors: unknown[] = [];
   let consecutiveFailureCount = 0;
@@ -34,7 +36,11 @@ export async function downloadTiles(
   }
 
   async function downloadTile(tile: TileCoordinate): Promise<void> {
-    const bytes = await api.getTile(tile.z, tile.x, tile.y, signal);
+    const bytes = await retryWhileRateLimited(
+      () => api.getTile(tile.z, tile.x, tile.y, signal),
+      signal,
+      onRateLimitChange,
+    );
     if (bytes === null) return;
     if (!isCompleteImage(bytes)) {
       throw new DownloadError('connection', `${getTileFileName(tile)} is not a complete image`);

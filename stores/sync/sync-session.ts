@@ -1,5 +1,8 @@
+import { RateLimitError } from '@/lib/api/api-errors';
 import { getRequiredRouteIds } from '@/lib/sync/required-routes';
 import { createSyncScheduler } from '@/lib/sync/sync-scheduler';
+import { summarizeSync } from '@/lib/sync/sync-summary';
+import { queueFailedRecord } from '@/lib/sync/upload-queue';
 import type { DeviceServices } from '@/services/device-services';
 import type { AccountStore } from '@/stores/account-store';
 import type { CatalogStore } from '@/stores/catalog-store';
@@ -27,7 +30,7 @@ export interface SyncDependencies {
 }
 
 export interface SyncProgress {
-  phase: 'idle' | 'syncing' | 'failed';
+  phase: 'idle' | 'syncing' | 'rateLimited' | 'failed';
   lastSyncedAt: string | null;
 }
 
@@ -37,12 +40,25 @@ export interface SyncSession {
 }
 
 /** Pulls first, to detect a conflict before the upload and to keep an account's preferences. */
-async function syncRecords(context: SyncContext): Promise<void> {
+async function exchangeChanges(context: SyncContext): Promise<void> {
   for (;;) {
     await pullChanges(context);
     const { hasRemoteChanges } = await pushChanges(context);
     if (!hasRemoteChanges && !needsChildDownload(context)) return;
   }
+}
+
+/** Records that a full account rejected go last, after any deletion that frees space for them. */
+async function syncRecords(context: SyncContext): Promise<void> {
+  const { failedRecords } = summarizeSync(context.getTables());
+  const excessRecords = failedRecords.filter(({ reason }) => reason === 'storageFull');
+  await exchangeChanges(context);
+  if (excessRecords.length === 0) return;
+
+  await context.commit((transaction) => {
+    for (const key of excessRecords) queueFailedRecord(transaction, key);
+  });
+  await exchangeChanges(context);
 }
 
 /** Keeps the signed-in account in sync until `stop` is called. */
@@ -90,9 +106,9 @@ export function startSyncSession(
       reportProgress({ phase: 'idle', lastSyncedAt });
       if (!signal.aborted && services.appState.isForeground()) notices.connect(token);
       return true;
-    } catch {
+    } catch (error) {
       isCatalogUpdateDue = true;
-      reportProgress({ phase: 'failed' });
+      reportProgress({ phase: error instanceof RateLimitError ? 'rateLimited' : 'failed' });
       return false;
     }
   }

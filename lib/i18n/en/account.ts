@@ -80,11 +80,13 @@ export const account = {
       upToDate: 'Up to date',
       waiting: 'Waiting to sync',
       offline: 'Offline',
+      rateLimited: 'Sync paused',
       failed: 'Couldn’t sync',
       partial: 'Partly synced',
     },
     pending_one: '{{count}} change waiting',
     pending_other: '{{count}} changes waiting',
+    rateLimitNote: 'Continues within an hour',
     never: 'Not synced yet',
     lastToday: 'Synced today at {{time}}',
     lastOnDate: 'Synced {{date}} at {{time}}',
@@ -105,6 +107,7 @@ export const account = {
     reason: {
       invalid: 'Has a detail we can’t store',
       parentMissing: 'Part of it is missing from your account',
+      storageFull: 'Your account is full. Delete old activities to make room.',
     },
   },
   conflict: {

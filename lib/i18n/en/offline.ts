@@ -53,6 +53,7 @@ export const offline = {
   progress: {
     label: 'Map download',
     percent: '{{percent}}% downloaded',
+    rateLimited: 'You’ve reached the hourly limit for maps. The download continues at {{time}}.',
     mapKept: 'Your current map stays until the new one is complete.',
   },
   failure: {

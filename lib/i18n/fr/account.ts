@@ -85,11 +85,13 @@ export const account: typeof english = {
       upToDate: 'À jour',
       waiting: 'En attente',
       offline: 'Hors ligne',
+      rateLimited: 'Synchro en pause',
       failed: 'Échec de la synchro',
       partial: 'Synchro partielle',
     },
     pending_one: '{{count}} modification en attente',
     pending_other: '{{count}} modifications en attente',
+    rateLimitNote: 'Reprise d’ici une heure',
     never: 'Pas encore synchronisé',
     lastToday: 'Synchronisé aujourd’hui à {{time}}',
     lastOnDate: 'Synchronisé le {{date}} à {{time}}',
@@ -110,6 +112,7 @@ export const account: typeof english = {
     reason: {
       invalid: 'Une information a été refusée',
       parentMissing: 'Il en manque une partie dans votre compte',
+      storageFull: 'Votre compte est plein. Supprimez d’anciennes activités.',
     },
   },
   conflict: {

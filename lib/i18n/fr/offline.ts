@@ -55,6 +55,8 @@ export const offline: typeof english = {
   progress: {
     label: 'Téléchargement de la carte',
     percent: '{{percent}} % téléchargés',
+    rateLimited:
+      'Vous avez atteint la limite horaire de cartes. Le téléchargement reprendra à {{time}}.',
     mapKept: 'Votre carte actuelle reste disponible jusqu’à la fin.',
   },
   failure: {

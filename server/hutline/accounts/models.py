@@ -22,6 +22,8 @@ class UserRow(Base):
     # The two parts of the user's newest sync cursor.
     sync_epoch: Mapped[UUID] = mapped_column(default=uuid4)
     sync_revision: Mapped[int] = mapped_column(BigInteger, default=0)
+    # A running total, so that checking the storage limit reads no records.
+    storage_bytes: Mapped[int] = mapped_column(BigInteger, server_default="0")
 
 
 class DeviceSessionRow(Base):

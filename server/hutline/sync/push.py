@@ -1,7 +1,8 @@
 from collections.abc import Mapping, Sequence
 from uuid import UUID
 
-from pydantic_core import to_json
+from flask import current_app
+from pydantic_core import to_jsonable_python
 from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
@@ -18,8 +19,13 @@ from hutline.sync.merge import list_changes, merge_batch, replaces_unseen_plan
 from hutline.sync.models import SyncRecordRow
 from hutline.sync.record_schemas import PARENT_TYPES, RecordKey, SyncRecord
 from hutline.sync.results import build_results
-from hutline.sync.schemas import PushRequest, PushResponse, RejectedResult
+from hutline.sync.schemas import ParsedRecord, PushRequest, PushResponse, RejectedResult
 from hutline.sync.sql import matches_any, upsert_rows
+from hutline.sync.storage_limit import (
+    RECORD_OVERHEAD_BYTES,
+    get_growth_bytes,
+    reject_excess_records,
+)
 
 
 def apply_batch(principal: Principal, batch: PushRequest) -> PushResponse:
@@ -31,15 +37,20 @@ def apply_batch(principal: Principal, batch: PushRequest) -> PushResponse:
     since_revision = parse_cursor(batch.since, user.sync_epoch, user.sync_revision)
     was_up_to_date = batch.since == format_cursor(user.sync_epoch, user.sync_revision)
 
-    records = [record for record in batch.records if not isinstance(record, RejectedResult)]
-    record_ids = {key.id for record in records for key in (record.key, record.parent_key) if key}
-    stored_headers = find_headers(session, user.id, record_ids)
+    stored_headers = find_headers(session, user.id, collect_record_ids(batch.records))
+    checked_records = reject_excess_records(
+        batch.records,
+        stored_headers,
+        used_bytes=user.storage_bytes,
+        limit_bytes=current_app.config["ACCOUNT_STORAGE_BYTES"],
+    )
+    records = omit_rejections(checked_records)
     current_records = merge_batch(records, stored_headers)
     changes = list_changes(records, current_records)
     if replaces_unseen_plan(changes, stored_headers, since_revision):
         raise PullRequiredError
     write_changes(session, user, changes, stored_headers)
-    results = build_results(session, user.id, batch.records, current_records)
+    results = build_results(session, user.id, checked_records, current_records)
     session.commit()
 
     if changes:
@@ -51,6 +62,16 @@ def apply_batch(principal: Principal, batch: PushRequest) -> PushResponse:
     is_up_to_date = was_up_to_date and not has_restoration
     cursor = format_cursor(user.sync_epoch, user.sync_revision) if is_up_to_date else None
     return PushResponse(results=results, cursor=cursor)
+
+
+def omit_rejections(records: Sequence[ParsedRecord]) -> list[SyncRecord]:
+    return [record for record in records if not isinstance(record, RejectedResult)]
+
+
+def collect_record_ids(records: Sequence[ParsedRecord]) -> set[str]:
+    """Return the ids of the valid records and of their parents."""
+    valid_records = omit_rejections(records)
+    return {key.id for record in valid_records for key in (record.key, record.parent_key) if key}
 
 
 def write_changes(
@@ -65,7 +86,11 @@ def write_changes(
     ]
     upsert_rows(session, SyncRecordRow, rows)
     write_content(session, user.id, changes)
-    delete_orphans(session, user.id, changes)
+    freed_bytes = delete_orphans(session, user.id, changes)
+    added_bytes = sum(
+        get_growth_bytes(change, stored_headers.get(change.key)) for change in changes
+    )
+    user.storage_bytes += added_bytes - freed_bytes
     user.sync_revision += len(changes)
 
 
@@ -79,7 +104,7 @@ def build_record_row(
 ) -> dict[str, object]:
     restored_revision = stored_header.restored_revision if stored_header else None
     parent_type, parent_id = record.parent_key or (None, None)
-    document = to_json(record.data, by_alias=True)
+    version_vector = record.version_vector if record.type == "plan" else []
     has_document = not record.deleted and record.type not in MODEL_BY_RECORD_TYPE
     return {
         "user_id": user_id,
@@ -87,7 +112,7 @@ def build_record_row(
         "id": record.id,
         "updated_at": record.updated_at,
         "mutation_id": record.mutation_id,
-        "version_vector": record.version_vector if record.type == "plan" else [],
+        "version_vector": to_jsonable_python(version_vector),
         "deleted": record.deleted,
         "revision": revision,
         "restored_revision": revision
@@ -95,20 +120,25 @@ def build_record_row(
         else restored_revision,
         "parent_type": parent_type,
         "parent_id": parent_id,
-        "size_bytes": len(document),
-        "document": document.decode() if has_document else None,
+        "size_bytes": len(record.document),
+        "document": record.document.decode() if has_document else None,
     }
 
 
-def delete_orphans(session: Session, user_id: UUID, changes: Sequence[SyncRecord]) -> None:
-    """Delete the children of deleted parents. The parent's tombstone stands for them."""
+def delete_orphans(session: Session, user_id: UUID, changes: Sequence[SyncRecord]) -> int:
+    """Delete the children that a parent's tombstone stands for. Return the bytes freed."""
     tombstones = [change for change in changes if change.deleted]
+    freed_bytes = 0
     for parent_type in PARENT_TYPES:
         if parent_ids := [record.id for record in tombstones if record.type == parent_type]:
-            session.execute(
-                delete(SyncRecordRow).where(
+            statement = (
+                delete(SyncRecordRow)
+                .where(
                     SyncRecordRow.user_id == user_id,
                     SyncRecordRow.parent_type == parent_type,
                     matches_any(SyncRecordRow.parent_id, parent_ids),
                 )
+                .returning(SyncRecordRow.size_bytes + RECORD_OVERHEAD_BYTES)
             )
+            freed_bytes += sum(session.scalars(statement))
+    return freed_bytes

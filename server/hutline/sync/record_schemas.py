@@ -1,10 +1,12 @@
 """The envelope of each synced record type: its id, its version and its parent."""
 
 from datetime import datetime
+from functools import cached_property
 from typing import Annotated, Literal, NamedTuple, Self, get_args
 from uuid import UUID
 
 from pydantic import AfterValidator, Field, TypeAdapter, model_validator
+from pydantic_core import to_json
 from typing_extensions import TypeAliasType
 
 from hutline.schemas import ApiModel, Timestamp
@@ -63,6 +65,11 @@ class BaseRecord(ApiModel):
     def expected_id(self) -> str:
         """The id that `data` implies."""
         return self.id
+
+    @cached_property
+    def document(self) -> bytes:
+        """`data` as JSON."""
+        return to_json(self.data, by_alias=True)
 
     @model_validator(mode="after")
     def check_data_consistency(self) -> Self:

@@ -15,6 +15,7 @@ MAX_BATCH_SIZE = 500
 class RejectionReason(StrEnum):
     INVALID = "invalid"
     PARENT_MISSING = "parentMissing"
+    STORAGE_FULL = "storageFull"
 
 
 class AppliedResult(ApiModel):

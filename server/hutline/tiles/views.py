@@ -2,6 +2,7 @@ from apiflask import APIBlueprint, FileSchema, abort
 from flask import Response, request
 
 from hutline.accounts.authentication import require_token
+from hutline.accounts.rate_limits import limit_per_account
 from hutline.tiles.errors import TilesNotConfiguredError
 from hutline.tiles.extension import get_tile_source
 from hutline.tiles.schemas import TileMetadata
@@ -27,8 +28,9 @@ def get_tile_metadata() -> TileMetadata:
 
 @blueprint.get("/tiles/<int:z>/<int:x>/<int:y>")
 @require_token
+@limit_per_account("TILE_REQUESTS_PER_HOUR")
 @blueprint.output(FileSchema(), content_type="image/*")
-@blueprint.doc(operation_id="getTile", security="BearerAuth", responses=[502, 503])
+@blueprint.doc(operation_id="getTile", security="BearerAuth", responses=[429, 502, 503])
 def get_tile(z: int, x: int, y: int) -> Response:
     """Get one raster tile in the XYZ scheme."""
     source = get_tile_source()
