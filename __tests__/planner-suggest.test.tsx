@@ -60,6 +60,28 @@ describe('Suggest', () => {
     expect(getEndKms(getPlan())).toEqual([10, 36, 60, 80]);
   });
 
+  it('offers to merge a very short last day into the day before', async () => {
+    const pois = [25, 50, 75, 99].map((routeKm) => buildPoi({ routeKm }));
+    const { getPlan } = await renderPlanner({
+      ...AUGUST_PLAN,
+      routeOptions: { stageEndKms: [20, 40, 60, 80, 100], pois },
+    });
+    await pressButton('Suggest');
+
+    await pressButton('Finish on day 4');
+
+    expect(getEndKms(getPlan())).toEqual([25, 50, 75, 100]);
+  });
+
+  it('does not offer to merge a last day of normal length', async () => {
+    await renderPlanner(AUGUST_PLAN);
+
+    await pressButton('Suggest');
+
+    await screen.findByText('Suggested nights');
+    expect(screen.queryByRole('button', { name: /^Finish on day/ })).toBeNull();
+  });
+
   it('marks a booked night that does not qualify', async () => {
     const booking = buildBooking({ poiId: routeOptions.pois[0].id });
     await renderPlanner({ ...AUGUST_PLAN, stageOverrides: { 0: { booking } } });

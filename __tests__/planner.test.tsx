@@ -69,6 +69,15 @@ describe('stages', () => {
     expect(screen.getByText('Start → Hut 30')).toBeOnTheScreen();
   });
 
+  it('merges the last day with the one before', async () => {
+    const { getPlan } = await renderPlanner();
+    await pressButton(/→ Finish/);
+
+    await pressButton('Merge with the day before');
+
+    expect(getEndKms(getPlan())).toEqual([15, 45]);
+  });
+
   it('undoes the last edit', async () => {
     const { getPlan } = await renderPlanner();
     await chooseDayAction('Merge with the next day');

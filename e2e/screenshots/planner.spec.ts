@@ -98,6 +98,14 @@ test('suggest', async ({ page }) => {
   await captureScreen(page, 'planner-suggest-closed');
 });
 
+test('suggest with a short last day', async ({ page }) => {
+  await grantPremium(page);
+  await openPlanner(page, { startDate: '2027-05-05' }, "Fishermen's Trail");
+  await pressButton(page, 'Suggest');
+  await page.getByText('Your last day is only').waitFor();
+  await captureScreen(page, 'planner-suggest-short-day', { isMain: true });
+});
+
 test('altitude', async ({ page }) => {
   await openPlanner(page, {}, 'Everest Base Camp');
   await openSetting(page, 'Number of days');

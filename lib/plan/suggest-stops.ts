@@ -26,6 +26,11 @@ type StopCandidate = BoundaryCandidate & { poi: Poi | null };
 
 const MIN_TARGET_FRACTION = 0.7;
 const MAX_TARGET_FRACTION = 1.3;
+const SHORT_LAST_STAGE_FRACTION = 0.3;
+
+function getTargetKm({ sectionDistanceKm, stages }: PlanData): number {
+  return sectionDistanceKm / stages.length;
+}
 
 function getOutcome(stage: PlanStage, poi: Poi | null, isRoundTripNight: boolean): NightOutcome {
   if (poi) return poi.id === stage.overnightPoiId ? 'unchanged' : 'moved';
@@ -44,7 +49,7 @@ export function suggestStops(plan: PlanData, source: PoiSource): Suggestion | Re
   const { stages, sectionDistanceKm } = plan;
   const dates = getStageDates(plan);
   const roundTripNights = findRoundTripNights(stages, source.pois);
-  const targetKm = sectionDistanceKm / stages.length;
+  const targetKm = getTargetKm(plan);
   const minStageKm = Math.max(targetKm * MIN_TARGET_FRACTION, MIN_STAGE_KM);
   const maxStageKm = targetKm * MAX_TARGET_FRACTION;
   const maxKeptStageKm = Math.max(maxStageKm, ...stages.map(getStageDistanceKm));
@@ -94,6 +99,12 @@ export function suggestStops(plan: PlanData, source: PoiSource): Suggestion | Re
       .slice(0, -1)
       .map(({ poi }, index) => getOutcome(stages[index], poi, roundTripNights.has(index))),
   };
+}
+
+/** The last stage needs no lodging, so `suggestStops` shortens it if that gives a night lodging. */
+export function hasShortLastStage(plan: PlanData): boolean {
+  const lastStage = plan.stages[plan.stages.length - 1];
+  return getStageDistanceKm(lastStage) < getTargetKm(plan) * SHORT_LAST_STAGE_FRACTION;
 }
 
 /** Returns the mark that `suggestion` gave a night, for as long as its stop and date are the same. */

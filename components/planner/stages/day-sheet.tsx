@@ -75,12 +75,17 @@ export function DaySheet({
     onPress: () => onOpenSheet({ kind: 'split', stageId: stage.id }),
   };
   const mergeAction: Action = {
-    label: t('planner.stage.merge'),
+    label: t(isLastDay ? 'planner.stage.mergeWithPrevious' : 'planner.stage.merge'),
     icon: 'call-merge',
-    onPress: () => applyEdit(mergeStages(plan, stageIndex), t('planner.stage.merged')),
+    isDisabled: plan.stages.length === 1,
+    onPress: () =>
+      applyEdit(
+        mergeStages(plan, isLastDay ? stageIndex - 1 : stageIndex),
+        t('planner.stage.merged'),
+      ),
   };
   const moveActions = getMoveActions(t, day, (toIndex) => moveStage(stageIndex, toIndex));
-  const actions = [editAction, splitAction, ...(isLastDay ? [] : [mergeAction]), ...moveActions];
+  const actions = [editAction, splitAction, mergeAction, ...moveActions];
 
   function runAction(onPress: () => void): void {
     onClose();

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AltitudeBanner } from '@/components/planner/altitude-banner';
 import { DayLengthBars } from '@/components/planner/day-length-bars';
+import { ShortLastDayBanner } from '@/components/planner/suggest/short-last-day-banner';
 import { SuggestionRow } from '@/components/planner/suggest/suggestion-row';
 import { usePlanEditor } from '@/components/planner/use-plan-editor';
 import type { PlannerSheetProps } from '@/components/planner/use-planner-sheet';
@@ -73,6 +74,7 @@ export function SuggestionSheet({
       onClose={onClose}
     >
       <AltitudeBanner days={days} />
+      <ShortLastDayBanner loadedPlan={loadedPlan} onMerge={onClose} />
       {hasChanges ? (
         <View style={styles.charts}>
           {charts.map(({ title, distancesKm }) => (

@@ -63,6 +63,7 @@ export const planner = {
     editStart: 'Edit start point',
     split: 'Split into two days',
     merge: 'Merge with the next day',
+    mergeWithPrevious: 'Merge with the day before',
     merged: 'Days merged',
   },
   split: {
@@ -158,6 +159,9 @@ export const planner = {
     stayKept: 'Two-night stay kept',
     bookingKept: 'Booking kept',
     unchanged: 'No listed lodging gives a better balance, so your nights are unchanged.',
+    shortLastDay: 'Your last day is only {{distance}}',
+    shortLastDayAdvice: 'Walk {{distance}} the day before and you save a night.',
+    finishEarlier: 'Finish on day {{number}}',
     availability: 'Opening months are typical. Check with each place before you go.',
     undo: 'Undo changes',
     keep: 'Keep',

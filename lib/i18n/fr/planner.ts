@@ -66,6 +66,7 @@ export const planner: typeof english = {
     editStart: 'Modifier le point de départ',
     split: 'Scinder en deux jours',
     merge: 'Fusionner avec le jour suivant',
+    mergeWithPrevious: 'Fusionner avec le jour précédent',
     merged: 'Étapes fusionnées',
   },
   split: {
@@ -162,6 +163,9 @@ export const planner: typeof english = {
     bookingKept: 'Réservation conservée',
     unchanged:
       'Aucun hébergement répertorié n’offre un meilleur équilibre : vos nuits sont inchangées.',
+    shortLastDay: 'Votre dernier jour ne fait que {{distance}}',
+    shortLastDayAdvice: 'Marchez {{distance}} la veille pour économiser une nuit.',
+    finishEarlier: 'Arriver le jour {{number}}',
     availability: 'Les mois d’ouverture sont indicatifs. Vérifiez auprès de chaque hébergement.',
     undo: 'Tout annuler',
     keep: 'Conserver',
