@@ -4,7 +4,7 @@ import { createDevice, type Device } from '@/__tests__/support/device';
 import { buildGpxLine, buildGpxText, buildGpxWaypoint } from '@/__tests__/support/gpx-factories';
 import { renderApp } from '@/__tests__/support/render-app';
 import { buildId, buildRouteDetail, ROUTE_ID } from '@/__tests__/support/route-factories';
-import { pressButton, pressByRole } from '@/__tests__/support/screen-actions';
+import { advanceTime, pressButton, pressByRole } from '@/__tests__/support/screen-actions';
 import { parseGpx } from '@/lib/gpx/parse-gpx';
 
 const OUTLINE = buildRouteDetail({ lineToleranceM: 1000 });
@@ -14,6 +14,10 @@ async function previewFile(content: string | Uint8Array) {
   device.services.filePicker.setFile('trek.gpx', content);
   await pressButton('Choose a file');
   return device;
+}
+
+function removeAltitudes(gpxText: string) {
+  return gpxText.replace(/<ele>.*?<\/ele>/g, '');
 }
 
 function listCustomRoutes({ stores }: Device) {
@@ -48,6 +52,19 @@ describe('importing a GPX file', () => {
     expect(listCustomRoutes(device)[0].distanceKm).toBeCloseTo(8);
   });
 
+  it('shows progress for a frame before it reads the file', async () => {
+    const { stores } = await renderApp('/import-gpx');
+    const readBytes = jest.fn(async () => Buffer.from(buildGpxText()));
+    const pickedFile = { name: 'trek.gpx', sizeBytes: 1000, readBytes };
+
+    await act(async () => stores.customRoutes.setState({ pickedFile }));
+
+    expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+    expect(readBytes).not.toHaveBeenCalled();
+    await advanceTime();
+    expect(readBytes).toHaveBeenCalledTimes(1);
+  });
+
   it('saves a corrected waypoint type', async () => {
     const device = await previewFile(
       buildGpxText({ waypoints: [buildGpxWaypoint('Alp Sura', [17, 0])] }),
@@ -61,7 +78,7 @@ describe('importing a GPX file', () => {
   });
 
   it('says that ascent is unknown without elevation', async () => {
-    await previewFile(buildGpxText().replace(/<ele>.*?<\/ele>/g, ''));
+    await previewFile(removeAltitudes(buildGpxText()));
 
     expect(await screen.findByText(/ascent is unknown/)).toBeOnTheScreen();
   });
@@ -76,6 +93,35 @@ describe('importing a GPX file', () => {
     await previewFile(content);
 
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  });
+});
+
+describe('importing two days and a side trip from their finish', () => {
+  const text = buildGpxText({
+    lines: [
+      buildGpxLine('Valley', [0, 0], [12, 0]),
+      buildGpxLine('Ridge', [12, 0], [30, 0]),
+      buildGpxLine('Summit', [30, 0], [30, 5]),
+    ],
+  });
+
+  async function saveAfterToggling(...trackNames: RegExp[]) {
+    const device = await previewFile(text);
+    for (const name of trackNames) await pressByRole('checkbox', name);
+    await pressButton('Save trek');
+    return listCustomRoutes(device)[0].stageEndKms.map(Math.round);
+  }
+
+  it('leaves out the unchecked side trip', async () => {
+    expect(await saveAfterToggling(/Summit/)).toEqual([12, 30]);
+  });
+
+  it('restores a track that is checked again', async () => {
+    expect(await saveAfterToggling(/Summit/, /Summit/)).toEqual([12, 30, 35]);
+  });
+
+  it('refuses to leave out the only remaining track', async () => {
+    expect(await saveAfterToggling(/Summit/, /Ridge/, /Valley/)).toEqual([12]);
   });
 });
 
@@ -111,13 +157,13 @@ describe('an imported route', () => {
 });
 
 describe('adding an exact track', () => {
-  async function previewTrack(startKm: number, endKm: number) {
+  async function previewTrack(startKm: number, endKm: number, { hasAltitudes = true } = {}) {
     const device = await renderApp(
       `/route/${ROUTE_ID}`,
       await createDevice({ routeDetails: [OUTLINE] }),
     );
-    const lines = [buildGpxLine('Track', [startKm, 0], [endKm, 0])];
-    device.services.filePicker.setFile('track.gpx', buildGpxText({ lines }));
+    const text = buildGpxText({ lines: [buildGpxLine('Track', [startKm, 0], [endKm, 0])] });
+    device.services.filePicker.setFile('track.gpx', hasAltitudes ? text : removeAltitudes(text));
     await pressButton('Add an exact track');
   }
 
@@ -127,6 +173,25 @@ describe('adding an exact track', () => {
     await pressButton('Use this track');
 
     expect(await screen.findByText('Using your exact track')).toBeOnTheScreen();
+  });
+
+  it('previews the outline’s ascent as approximate when the track has no altitudes', async () => {
+    await previewTrack(0, 45, { hasAltitudes: false });
+
+    await screen.findByText('This track follows the trek');
+    expect(screen.getByText(/≈1,800/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    { hasAltitudes: false, expectedAscent: /↑\s≈600\sm/ },
+    { hasAltitudes: true, expectedAscent: /↑\s150\sm/ },
+  ])('shows $expectedAscent on each planned day', async ({ hasAltitudes, expectedAscent }) => {
+    await previewTrack(0, 45, { hasAltitudes });
+    await pressButton('Use this track');
+
+    await pressButton('Plan this trek');
+
+    expect(await screen.findAllByText(expectedAscent)).toHaveLength(3);
   });
 
   it('refuses a track of another region with the reason', async () => {

@@ -25,7 +25,7 @@ export function CandidatePicker({
 
   function getLabel(candidate: RouteCandidate): string {
     if (candidate.isWholeFile) return t('gpx.import.wholeFile');
-    const number = candidates.indexOf(candidate) + 1;
+    const number = candidate.lineIndexes[0] + 1;
     const name = candidate.name ?? t('gpx.import.unnamedTrack', { number });
     const count = candidate.trackEndKms.length - 1;
     return count > 0 ? t('gpx.import.joinedTracks', { name, count }) : name;

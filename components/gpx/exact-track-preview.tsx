@@ -21,7 +21,6 @@ interface ExactTrackPreviewProps {
   /** Aligned with `outline`. */
   track: RouteLine;
   isReversed: boolean;
-  hasOutlineAltitudes: boolean;
   maxGapM: number;
 }
 
@@ -30,7 +29,6 @@ export function ExactTrackPreview({
   fileName,
   track,
   isReversed,
-  hasOutlineAltitudes,
   maxGapM,
 }: ExactTrackPreviewProps): ReactElement {
   const { t } = useTranslation();
@@ -51,7 +49,8 @@ export function ExactTrackPreview({
 
   return (
     <TrackPreview
-      draft={{ name: route.name, line: track, pois: [], stageEndKms }}
+      draft={{ name: route.name, line: route.line, pois: [], stageEndKms }}
+      isAscentApproximate={route.hasOutlineAltitudes}
       fileName={fileName}
       maxGapM={maxGapM}
       backgroundLines={[{ id: 'outline', points: outline.line.points, style: 'muted' }]}
@@ -80,7 +79,9 @@ export function ExactTrackPreview({
       saveLabel={t('gpx.exact.use')}
       onSave={saveTrack}
     >
-      {hasOutlineAltitudes && <Banner role="note" message={t('gpx.exact.outlineAltitudesNote')} />}
+      {route.hasOutlineAltitudes && (
+        <Banner role="note" message={t('gpx.exact.outlineAltitudesNote')} />
+      )}
       {isReversed && (
         <Banner role="note" icon="swap-horizontal" message={t('gpx.exact.reversedNote')} />
       )}

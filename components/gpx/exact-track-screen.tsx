@@ -64,7 +64,6 @@ function TrackAlignmentResult({
       fileName={file.fileName}
       track={alignment.line}
       isReversed={alignment.isReversed}
-      hasOutlineAltitudes={alignment.hasOutlineAltitudes}
       maxGapM={candidate.maxGapM}
     />
   );

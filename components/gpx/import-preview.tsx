@@ -3,11 +3,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CandidatePicker } from '@/components/gpx/candidate-picker';
+import { JoinedTrackList } from '@/components/gpx/joined-track-list';
 import { PoiTypeList } from '@/components/gpx/poi-type-list';
 import { StageOptionsSection } from '@/components/gpx/stage-options-section';
 import { TrackPreview } from '@/components/gpx/track-preview';
 import type { GpxFile } from '@/components/gpx/use-gpx-file';
 import { useRouteDraft } from '@/components/gpx/use-route-draft';
+import { useTrackSelection } from '@/components/gpx/use-track-selection';
 import type { MapLine } from '@/components/map/map-types';
 import { Banner } from '@/components/ui/banner';
 import { IconButton } from '@/components/ui/icon-button';
@@ -23,9 +25,11 @@ export function ImportPreview({ file }: { file: GpxFile }): ReactElement {
   const format = useFormatter();
   const { customRoutes } = useStores();
   const editor = useRouteDraft(file);
+  const trackSelection = useTrackSelection(file, editor.selectCandidate);
   const [isRenaming, setIsRenaming] = useState(false);
   const { draft, candidate, distantCount, excessCount } = editor;
-  const otherLines = file.candidates
+  const { candidates } = trackSelection;
+  const otherLines = candidates
     .filter((other) => other !== candidate && !other.isWholeFile)
     .map(({ line }, index): MapLine => ({
       id: `other-${index}`,
@@ -54,9 +58,9 @@ export function ImportPreview({ file }: { file: GpxFile }): ReactElement {
           />
         }
         notice={
-          file.candidates.length > 1 && (
+          candidates.length > 1 && (
             <CandidatePicker
-              candidates={file.candidates}
+              candidates={candidates}
               selectedCandidate={candidate}
               onSelect={editor.selectCandidate}
             />
@@ -65,6 +69,11 @@ export function ImportPreview({ file }: { file: GpxFile }): ReactElement {
         saveLabel={t('gpx.import.save')}
         onSave={saveRoute}
       >
+        <JoinedTrackList
+          lines={file.document.lines}
+          candidate={candidate}
+          selection={trackSelection}
+        />
         <StageOptionsSection
           hasTrackStages={editor.hasTrackStages}
           options={editor.stageOptions}

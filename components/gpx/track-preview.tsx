@@ -29,6 +29,7 @@ const NOTABLE_GAP_M = 250;
 
 interface TrackPreviewProps {
   draft: Omit<CustomRouteDraft, 'id'>;
+  isAscentApproximate?: boolean;
   fileName: string;
   maxGapM: number;
   /** Drawn under the track. */
@@ -44,6 +45,7 @@ interface TrackPreviewProps {
 
 export function TrackPreview({
   draft: { name, line, pois, stageEndKms },
+  isAscentApproximate,
   fileName,
   maxGapM,
   backgroundLines,
@@ -66,7 +68,7 @@ export function TrackPreview({
     ...buildPoiMarkers(pois.filter(isOvernightPoi)),
   ];
   const ascent = line.hasElevation
-    ? format.getElevationMeasure(line.ascentM)
+    ? format.getElevationMeasure(line.ascentM, { isApproximate: isAscentApproximate })
     : { value: t('gpx.unknownAscent') };
 
   function saveTrack(): void {

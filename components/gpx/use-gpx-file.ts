@@ -22,8 +22,16 @@ export type GpxFileState =
   | { status: 'error'; fileName: string; failure: GpxFileFailure }
   | { status: 'ready'; file: GpxFile };
 
+/** A frame callback runs before its frame is painted, and a timer set from it runs after. */
+function waitForPaint(): Promise<void> {
+  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 0)));
+}
+
+/** For a large file, each step blocks JavaScript for seconds, so the screen updates before it. */
 async function loadGpxFile(pickedFile: PickedFile): Promise<GpxFile> {
+  await waitForPaint();
   const document = await readGpxFile(pickedFile);
+  await waitForPaint();
   return { fileName: pickedFile.name, document, candidates: findRouteCandidates(document) };
 }
 

@@ -12,6 +12,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { POI_STYLES } from '@/components/ui/poi-style';
 import { StatRow, type Stat } from '@/components/ui/stat-row';
 import { spacing, type Tone } from '@/constants/theme';
+import { isAscentApproximate } from '@/lib/catalog/ascent-precision';
 import { joinDetails } from '@/lib/format/join-details';
 import { UNKNOWN_MEASURE, type Measure } from '@/lib/format/measure-formatter';
 import { formatDayTitle } from '@/lib/navigation/navigation-text';
@@ -70,7 +71,7 @@ export function DayOverview({
 
   function getAscentMeasure(): Measure {
     if (!planRoute.line.hasElevation) return UNKNOWN_MEASURE;
-    const isApproximate = planRoute.lineToleranceM > 0;
+    const isApproximate = isAscentApproximate(planRoute);
     return format.getElevationMeasure(guidance.remainingAscentM, { isApproximate });
   }
 

@@ -123,6 +123,24 @@ test('GPX import', async ({ page }) => {
   await captureScreen(page, 'gpx-custom-routes');
 });
 
+test('GPX import of joined tracks', async ({ page }) => {
+  await openApp(page);
+  const document = convertToGpx(await getRouteDetail(page, 'Fern Valley Traverse'));
+  const [{ points }] = document.lines;
+  const pointCount = Math.ceil(points.length / 3);
+  const lines = ['Day 1', 'Day 2', 'Side trip to the lookout'].map((name, index) => ({
+    name,
+    points: points.slice(index * pointCount, (index + 1) * pointCount),
+  }));
+  await navigateTo(page, '/import-gpx');
+  await chooseFile(page, 'Choose a file', 'fern-valley.gpx', writeGpx({ ...document, lines }));
+  await page.getByRole('button', { name: 'Save trek' }).waitFor();
+  await expandSheet(page);
+
+  await page.getByRole('checkbox', { name: 'Side trip to the lookout' }).click();
+  await captureScreen(page, 'gpx-import-joined', { isMain: true });
+});
+
 test('exact track', async ({ page }) => {
   await openApp(page);
   const outline = await getRouteDetail(page, 'Tour du Mont Blanc');

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Route } from '@/lib/api/generated/types.gen';
+import { isAscentApproximate, type AscentPrecision } from '@/lib/catalog/ascent-precision';
 import { type DayRange, MONTHS, REMOTENESS_LEVELS } from '@/lib/catalog/route-traits';
 import type { Formatter } from '@/lib/format/formatter';
 import { joinDetails } from '@/lib/format/join-details';
@@ -23,17 +24,21 @@ export function formatLocation(format: Formatter, { region, countryCode }: Route
   return joinDetails([region, format.formatCountry(countryCode)]);
 }
 
-/** An ascent or descent on `route`: a dash when unknown, rounded and marked "≈" on an outline. */
+/** An ascent or descent on `route`: a dash when unknown, rounded and marked "≈" if approximate. */
 export function getElevationChangeMeasure(
   format: Formatter,
-  route: Route,
+  route: Route & AscentPrecision,
   metres: number,
 ): Measure {
   if (route.profileM.length === 0) return UNKNOWN_MEASURE;
-  return format.getElevationMeasure(metres, { isApproximate: route.lineToleranceM > 0 });
+  return format.getElevationMeasure(metres, { isApproximate: isAscentApproximate(route) });
 }
 
-export function formatElevationChange(format: Formatter, route: Route, metres: number): string {
+export function formatElevationChange(
+  format: Formatter,
+  route: Route & AscentPrecision,
+  metres: number,
+): string {
   const { value, unit } = getElevationChangeMeasure(format, route, metres);
   return `${value} ${unit}`.trim();
 }

@@ -1,5 +1,4 @@
 import { min, range, sum } from 'd3-array';
-import { scaleLinear } from 'd3-scale';
 
 import type { LoadedRoute } from '@/lib/catalog/loaded-route';
 import { locateOnTrack } from '@/lib/custom-route/exact-track';
@@ -14,7 +13,7 @@ export type TrackMismatch =
   | { reason: 'partial' | 'tooLong'; trackKm: number };
 
 export type TrackAlignment =
-  | { status: 'aligned'; line: RouteLine; isReversed: boolean; hasOutlineAltitudes: boolean }
+  | { status: 'aligned'; line: RouteLine; isReversed: boolean }
   | { status: 'rejected'; mismatch: TrackMismatch };
 
 const SAMPLE_FRACTIONS = range(101).map((index) => index / 100);
@@ -67,31 +66,7 @@ export function alignTrack(outline: LoadedRoute, track: RouteLine): TrackAlignme
   if (line.distanceKm > outline.distanceKm * MAX_LENGTH_RATIO) {
     return rejectTrack({ reason: 'tooLong', trackKm: track.distanceKm });
   }
-  const hasOutlineAltitudes = !line.hasElevation && outline.line.hasElevation;
-  const alignedLine = hasOutlineAltitudes ? addOutlineAltitudes(line, outline.line) : line;
-  return { status: 'aligned', line: alignedLine, isReversed, hasOutlineAltitudes };
-}
-
-/** Without altitudes, a track would turn known climbs into flat walking times. */
-function addOutlineAltitudes(track: RouteLine, outlineLine: RouteLine): RouteLine {
-  const anchors = outlineLine.points.flatMap((point, index) => {
-    if (point.altM === null) return [];
-    const fraction = outlineLine.cumulativeDistancesKm[index] / outlineLine.distanceKm;
-    return { routeKm: locateOnTrack(track, point, fraction).routeKm, altM: point.altM };
-  });
-  anchors.sort((first, second) => first.routeKm - second.routeKm);
-  const getAltitudeM = scaleLinear(
-    anchors.map(({ routeKm }) => routeKm),
-    anchors.map(({ altM }) => altM),
-  ).clamp(true);
-  const { points, cumulativeDistancesKm } = track;
-  return createRouteLine(
-    points.map((point, index) => ({
-      ...point,
-      altM: Math.round(getAltitudeM(cumulativeDistancesKm[index])),
-    })),
-    cumulativeDistancesKm,
-  );
+  return { status: 'aligned', line, isReversed };
 }
 
 function rejectTrack(mismatch: TrackMismatch): TrackAlignment {

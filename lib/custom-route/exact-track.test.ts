@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { CUSTOM_ROUTE_FIXTURE } from '@/__tests__/support/custom-route-fixture';
 import { buildPolyline, buildRouteLine, type Vertex } from '@/__tests__/support/gpx-factories';
 import { buildBooking, buildPlan } from '@/__tests__/support/plan-factories';
 import {
@@ -10,7 +11,7 @@ import {
 } from '@/__tests__/support/route-factories';
 import type { LoadedRoute } from '@/lib/catalog/loaded-route';
 import { alignTrack } from '@/lib/custom-route/align-track';
-import { applyExactTrack } from '@/lib/custom-route/exact-track';
+import { applyExactTrack, summarizeExactTrack } from '@/lib/custom-route/exact-track';
 import { createRouteLine } from '@/lib/geo/route-line';
 import { resolvePlan } from '@/lib/plan/resolve-plan';
 
@@ -79,6 +80,16 @@ describe('applyExactTrack', () => {
     const outline = buildClosedOutline([0, 0], [8, 0], [20, 0], [8, 0], [0, 0]);
 
     expect(getEndKms(applyTrack(outline, [0, 0], [20, 0], [0, 0]))).toEqual([8, 20, 32, 40]);
+  });
+});
+
+describe('summarizeExactTrack', () => {
+  it('keeps the ascent of the outline when the track has no altitudes', () => {
+    expect(summarizeExactTrack(OUTLINE, CUSTOM_ROUTE_FIXTURE.data)).toMatchObject({
+      distanceKm: 10,
+      ascentM: 1800,
+      hasOutlineAltitudes: true,
+    });
   });
 });
 

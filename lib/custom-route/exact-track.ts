@@ -1,6 +1,8 @@
 import { greatest, least, sort } from 'd3-array';
+import { scaleLinear } from 'd3-scale';
 
 import type { Poi, Route, RouteStage } from '@/lib/api/generated/types.gen';
+import type { AscentPrecision } from '@/lib/catalog/ascent-precision';
 import type { LoadedRoute } from '@/lib/catalog/loaded-route';
 import { findLinePasses } from '@/lib/custom-route/line-passes';
 import {
@@ -12,7 +14,7 @@ import {
 import type { LatLon } from '@/lib/geo/geo-point';
 import { getPointAtKm } from '@/lib/geo/line-queries';
 import type { Projection } from '@/lib/geo/project-point';
-import type { RouteLine } from '@/lib/geo/route-line';
+import { createRouteLine, type RouteLine } from '@/lib/geo/route-line';
 import { clamp } from '@/lib/math';
 import { MIN_STAGE_KM } from '@/lib/plan/plan-limits';
 import { MAX_DETOUR_M } from '@/lib/plan/plan-pois';
@@ -29,9 +31,14 @@ export function findExactTrack(
   return greatest(tracks, (track) => track.createdAt);
 }
 
-export function summarizeExactTrack(route: Route, exactTrack: CustomRoute): Route {
+export function summarizeExactTrack(
+  route: Route,
+  exactTrack: CustomRoute,
+): Route & AscentPrecision {
   const { distanceKm, ascentM, descentM, profileM } = exactTrack;
-  return { ...route, distanceKm, ascentM, descentM, profileM, lineToleranceM: 0 };
+  const summary = { ...route, distanceKm, lineToleranceM: 0 };
+  if (profileM.length === 0) return { ...summary, hasOutlineAltitudes: true };
+  return { ...summary, ascentM, descentM, profileM };
 }
 
 /** Of the times that `track` passes `point`, returns the one nearest to `fraction` of its length. */
@@ -52,17 +59,20 @@ export function applyExactTrack(outline: LoadedRoute, track: RouteLine): LoadedR
     return { ...poi, routeKm, distanceFromLineM: Math.round(distanceM) };
   });
   const stageEndKms = locateStageEnds(outline, track, pois);
+  const hasOutlineAltitudes = !track.hasElevation && outline.line.hasElevation;
+  const line = hasOutlineAltitudes ? addOutlineAltitudes(track, outline.line) : track;
   return {
     ...outline,
-    ...getLineStats(track),
-    ...getGeometryFields(track),
+    ...getLineStats(line),
+    ...getGeometryFields(line),
     pois: sort(pois, (poi) => poi.routeKm),
     stages: outline.stages.map((stage, index) => ({
       ...stage,
-      ...getStageStats(track, stageEndKms, index),
+      ...getStageStats(line, stageEndKms, index),
     })),
     longestStageKm: getLongestStageKm(stageEndKms),
     lineToleranceM: 0,
+    hasOutlineAltitudes,
     source: 'exactTrack',
   };
 }
@@ -71,6 +81,28 @@ export function applyExactTrack(outline: LoadedRoute, track: RouteLine): LoadedR
 export function findBypassedStops({ stages, pois }: LoadedRoute): Poi[] {
   const stopIds = new Set(stages.map((stage) => stage.toPoiId));
   return pois.filter((poi) => stopIds.has(poi.id) && poi.distanceFromLineM > MAX_DETOUR_M);
+}
+
+/** Without altitudes, a track would turn known climbs into flat walking times. */
+function addOutlineAltitudes(track: RouteLine, outlineLine: RouteLine): RouteLine {
+  const anchors = outlineLine.points.flatMap((point, index) => {
+    if (point.altM === null) return [];
+    const fraction = outlineLine.cumulativeDistancesKm[index] / outlineLine.distanceKm;
+    return { routeKm: locateOnTrack(track, point, fraction).routeKm, altM: point.altM };
+  });
+  anchors.sort((first, second) => first.routeKm - second.routeKm);
+  const getAltitudeM = scaleLinear(
+    anchors.map(({ routeKm }) => routeKm),
+    anchors.map(({ altM }) => altM),
+  ).clamp(true);
+  const { points, cumulativeDistancesKm } = track;
+  return createRouteLine(
+    points.map((point, index) => ({
+      ...point,
+      altM: Math.round(getAltitudeM(cumulativeDistancesKm[index])),
+    })),
+    cumulativeDistancesKm,
+  );
 }
 
 function locateStageEnds(outline: LoadedRoute, track: RouteLine, trackPois: Poi[]): number[] {

@@ -63,6 +63,14 @@ describe('findRouteCandidates', () => {
     expect(getDistancesKm(DAY_1, buildGpxLine('Lookout', [10, 0], [10, 2]))).toEqual([12, 10]);
   });
 
+  it('joins the last day once a longer side trip from its start is excluded', () => {
+    const lines = [DAY_1, buildGpxLine('Summit', [10, 0], [10, 12]), DAY_2];
+
+    const [{ lineIndexes }] = findRouteCandidates(buildGpxDocument({ lines }), [1]);
+
+    expect(lineIndexes).toEqual([0, 2]);
+  });
+
   it('bridges 1 km between two days', () => {
     const [candidate] = findCandidates(DAY_1, buildGpxLine('Day 2', [11, 0], [20, 0]));
 

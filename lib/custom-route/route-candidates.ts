@@ -20,6 +20,8 @@ export interface RouteCandidate {
   /** The name of its first track. */
   name: string | null;
   line: RouteLine;
+  /** The indexes of its tracks in the document's `lines`. */
+  lineIndexes: number[];
   /** Where each of its tracks ends; the last value is `line.distanceKm`. */
   trackEndKms: number[];
   /** The longest straight line that was added between two tracks. */
@@ -34,8 +36,13 @@ export const MAX_ROUTE_KM = 10_000;
 const MIN_DOMINANT_SHARE = 0.75;
 
 /** Returns at least one candidate, the most likely first. Throws `GpxError`. */
-export function findRouteCandidates(document: GpxDocument): RouteCandidate[] {
-  const parts = document.lines.flatMap(splitIntoParts);
+export function findRouteCandidates(
+  document: GpxDocument,
+  excludedLineIndexes: readonly number[] = [],
+): RouteCandidate[] {
+  const parts = document.lines.flatMap((line, lineIndex) =>
+    excludedLineIndexes.includes(lineIndex) ? [] : splitIntoParts(line, lineIndex),
+  );
   if (parts.length === 0) throw new GpxError('noLine', 'document has no line of 2 or more points');
   assertCount('track count', parts.length, MAX_TRACK_COUNT);
   assertCount('waypoint count', document.waypoints.length, MAX_WAYPOINT_COUNT);
@@ -110,5 +117,6 @@ function createCandidate(chain: TrackChain, isWholeFile: boolean): RouteCandidat
     }
   }
   const maxGapM = max(getGapsM(chain)) ?? 0;
-  return { name: chain[0].name, line, trackEndKms, maxGapM, isWholeFile };
+  const lineIndexes = [...new Set(chain.map((part) => part.lineIndex))];
+  return { name: chain[0].name, line, lineIndexes, trackEndKms, maxGapM, isWholeFile };
 }

@@ -7,11 +7,12 @@ import type { Formatter } from '@/lib/format/formatter';
 import { joinUnbreakableDetails } from '@/lib/format/join-details';
 import type { EditRefusal } from '@/lib/plan/edit-result';
 import type { ItineraryDay, StageStats } from '@/lib/plan/itinerary';
+import { isAscentApproximate, type AscentPrecision } from '@/lib/catalog/ascent-precision';
 import { getEndDate, getTotalDayCount } from '@/lib/plan/plan-dates';
 import { MAX_STAGE_COUNT, MIN_STAGE_KM } from '@/lib/plan/plan-limits';
 import type { PlanRoute } from '@/lib/plan/plan-route';
 
-type LineQuality = Pick<PlanRoute, 'line' | 'lineToleranceM'>;
+type LineQuality = Pick<PlanRoute, 'line'> & AscentPrecision;
 
 export interface DayHeading {
   title: string;
@@ -65,7 +66,7 @@ export function createPlanLabels(t: TFunction, format: Formatter): PlanLabels {
   }
 
   function formatElevationChange(arrow: string, metres: number, quality: LineQuality): string {
-    return `${arrow} ${format.formatElevation(metres, { isApproximate: quality.lineToleranceM > 0 })}`;
+    return `${arrow} ${format.formatElevation(metres, { isApproximate: isAscentApproximate(quality) })}`;
   }
 
   function formatAscent(ascentM: number, quality: LineQuality): string {

@@ -1,4 +1,5 @@
 import type { PlanData, PlanStage, Poi } from '@/lib/api/generated/types.gen';
+import type { AscentPrecision } from '@/lib/catalog/ascent-precision';
 import type { LoadedRoute } from '@/lib/catalog/loaded-route';
 import type { RouteLine } from '@/lib/geo/route-line';
 import { buildSectionPois, isWholeRoute, type PlanSection } from '@/lib/plan/plan-section';
@@ -6,7 +7,7 @@ import { resolvePlan } from '@/lib/plan/resolve-plan';
 import { buildSectionLine } from '@/lib/plan/section-line';
 
 /** A route as a plan walks it. Every kilometre counts from the plan's start. */
-export interface PlanRoute {
+export interface PlanRoute extends AscentPrecision {
   routeId: string;
   line: RouteLine;
   /** In walking order. */
@@ -45,6 +46,7 @@ export function buildPlanRoute(route: LoadedRoute, plan: PlanData): PlanRoute {
     ...getSectionGeometry(route, resolvedPlan),
     stages: resolvedPlan.stages,
     lineToleranceM: route.lineToleranceM,
+    hasOutlineAltitudes: route.hasOutlineAltitudes,
     isLoop: route.isLoop && isWholeRoute(resolvedPlan),
   };
 }

@@ -75,6 +75,8 @@ export const gpx: typeof english = {
     joinedTracks_one: '{{name}} + {{count}} autre trace',
     joinedTracks_other: '{{name}} + {{count}} autres traces',
     chooseTrack: '1 trace sur {{total}} dans ce fichier',
+    joinedTitle: 'Traces de ce trek',
+    trackRequired: 'Sans cette trace, il ne reste plus de trek.',
     daysTitle: 'Jours',
     byTrack: 'Un par trace',
     byDistance: 'Par distance',
