@@ -52,7 +52,8 @@ export function useMapOverlays(
 
   const { planRoute } = guidedPlan.loadedPlan;
   const { day, routeKm } = guidedPlan.guidance;
-  const routeLines = buildStageLines(planRoute, { startKm: routeKm, endKm: day.stage.endKm });
+  const { endKm } = day.stage;
+  const routeLines = buildStageLines(planRoute, { startKm: Math.min(routeKm, endKm), endKm });
   return {
     lines: [...routeLines, ...trackOverlays.lines],
     markers: buildDayMarkers(planRoute, day, labels.formatStopName(day)),

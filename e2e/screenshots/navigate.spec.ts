@@ -130,6 +130,20 @@ test('Navigate on an outline', async ({ page }) => {
   await captureScreen(page, 'navigate-outline-details');
 });
 
+test('Navigate beside the stop of an outline', async ({ page }) => {
+  await openThirdDay(page, 'Tour du Mont Blanc');
+  await startFirstRecording(page);
+  await pressControl(page, 'Skip to the end of the day');
+  await expectAppText(page, 'Day 3 is done');
+  await pressControl(page, 'No GPS');
+  await page.evaluate(() => {
+    const { stores, services } = window.hutline;
+    const fix = stores.recording.getState().recording!.sequence.state.filter.lastAcceptedFix!;
+    return services.location.emitFixes([{ ...fix, t: fix.t + 300_000, lon: fix.lon + 0.004 }]);
+  });
+  await captureWithText(page, /Your stop is/, 'beside-stop', true);
+});
+
 test('Navigate at the end of a trek', async ({ page }) => {
   await createPlan(page, 'Marmot Circuit', { startDate: '2027-08-06' });
   await navigateTo(page, '/navigate');

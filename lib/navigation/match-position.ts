@@ -22,17 +22,25 @@ export function getMatchCostM(candidate: Projection, previousRouteKm: number): n
 /**
  * Locates `fix` on the line. Where the line passes several times, as on a loop, an out-and-back
  * or switchbacks, the pass that continues from `previousRouteKm` wins over the nearest one.
+ * Every segment within `lineToleranceM` is a candidate, because its path may run through `fix`.
  */
 export function matchPosition(
   routeLine: RouteLine,
   fix: LatLon,
   previousRouteKm: number,
+  lineToleranceM = 0,
 ): PositionMatch {
+  const candidates = findNearProjections(routeLine, fix, CANDIDATE_MARGIN_M + lineToleranceM);
+  const crossTrackDistanceM = candidates.reduce(
+    (minM, { distanceM }) => Math.min(minM, distanceM),
+    Infinity,
+  );
+  const maxDistanceM = Math.max(crossTrackDistanceM, lineToleranceM) + CANDIDATE_MARGIN_M;
+
   let routeKm = previousRouteKm;
   let lowestCostM = Infinity;
-  let crossTrackDistanceM = Infinity;
-  for (const candidate of findNearProjections(routeLine, fix, CANDIDATE_MARGIN_M)) {
-    crossTrackDistanceM = Math.min(crossTrackDistanceM, candidate.distanceM);
+  for (const candidate of candidates) {
+    if (candidate.distanceM > maxDistanceM) continue;
     const costM = getMatchCostM(candidate, previousRouteKm);
     if (costM < lowestCostM) {
       lowestCostM = costM;

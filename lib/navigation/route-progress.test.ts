@@ -125,6 +125,21 @@ describe('advanceProgress', () => {
     },
   );
 
+  it('on an outline, switches to the return pass soon after a turn 50 m early', () => {
+    const positions = [...buildWalk(0, 4.95), ...buildWalk(4.95, 4.6)];
+
+    const routeKms = trackRouteKms(OUT_AND_BACK, positions, { lineToleranceM: 2500 });
+
+    expect(routeKms.at(-1)).toBeCloseTo(5.4, 3);
+  });
+
+  it('on an outline, stays on its pass when the path bends nearer to the way back', () => {
+    const line = buildLineThrough([[0], [30], [30, 500], [0, 500]]);
+    const positions = [[0, 0], ...buildWalk(0, 2).map(([routeKm]) => [routeKm, 400])];
+
+    expect(trackRouteKms(line, positions, { lineToleranceM: 1000 }).at(-1)).toBeCloseTo(2, 2);
+  });
+
   it('ignores a distant part of the route while off the path', () => {
     expect(trackRouteKms(LOOP, [[1, 3000]])).toEqual([0]);
   });

@@ -65,12 +65,17 @@ function followPath(
   routeKm: number,
 ): RouteProgress {
   const furthestKm = Math.max(progress.furthestKm ?? routeKm, routeKm);
-  // A bend of the real path projects backward onto an outline, by up to its tolerance.
-  const minRetreatKm = PASS_SWITCH_RETREAT_KM + lineToleranceM / 1000;
-  if (furthestKm - routeKm < minRetreatKm) return { routeKm, furthestKm };
+  const retreatKm = furthestKm - routeKm;
+  if (retreatKm < PASS_SWITCH_RETREAT_KM) return { routeKm, furthestKm };
 
   const oppositeKm = findOppositePassKm(line, position, routeKm);
   if (oppositeKm === null) return { routeKm, furthestKm };
+
+  // A bend of the real path projects backward onto an outline, by up to its tolerance. Near the
+  // line's own turning point, a turn is more likely than a bend, and a wrong switch skips little.
+  const skippedKm = Math.abs(oppositeKm - furthestKm - retreatKm);
+  const bendAllowanceKm = Math.min(lineToleranceM / 1000, skippedKm);
+  if (retreatKm < PASS_SWITCH_RETREAT_KM + bendAllowanceKm) return { routeKm, furthestKm };
   return { routeKm: oppositeKm, furthestKm: oppositeKm };
 }
 
@@ -93,7 +98,12 @@ export function advanceProgress(
   movedM: number,
 ): ProgressUpdate {
   const { line, lineToleranceM, isLoop } = route;
-  const { routeKm, crossTrackDistanceM } = matchPosition(line, position, progress.routeKm);
+  const { routeKm, crossTrackDistanceM } = matchPosition(
+    line,
+    position,
+    progress.routeKm,
+    lineToleranceM,
+  );
   const pathDistanceM = Math.max(0, crossTrackDistanceM - lineToleranceM);
   const stepKm = routeKm - progress.routeKm;
 
