@@ -15,6 +15,7 @@ import { getPointAtKm } from '@/lib/geo/line-queries';
 import type { LiveCamera } from '@/lib/map/live-camera';
 import { buildHandlePath } from '@/lib/map/snap-handle';
 import type { Viewport } from '@/lib/map/viewport';
+import type { MarkerFootprint } from '@/lib/map/visible-markers';
 
 const TOUCH_AREA_SIZE = 52;
 const KNOB_SIZE = 38;
@@ -22,6 +23,10 @@ const KNOB_SIZE = 38;
 interface DraggableHandlesProps {
   handles: MapHandle[];
   viewport: Viewport;
+}
+
+export function getHandleFootprint({ line, km }: MapHandle): MarkerFootprint {
+  return { ...getPointAtKm(line, km), diameter: KNOB_SIZE };
 }
 
 /** Draws the handles over either renderer, from the viewport that it reports. */

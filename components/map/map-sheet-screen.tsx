@@ -26,6 +26,7 @@ import { MapBackButton, MapButtonColumn } from '@/components/map/map-buttons';
 import { MapTopBar } from '@/components/map/map-top-bar';
 import type { RouteMapHandle } from '@/components/map/map-types';
 import { RouteMap, type RouteMapProps } from '@/components/map/route-map';
+import { hasOutline } from '@/components/map/route-overlays';
 import { ScrubPointContext } from '@/components/map/scrub-point-context';
 import { SheetFooter } from '@/components/map/sheet-footer';
 import {
@@ -137,6 +138,7 @@ export function MapSheetScreen({
     topBarHeight: topBarSize.height,
     sheetHeight: position === 'low' ? heights.low : heights.middle,
     hasBanner: Boolean(banner),
+    hasOutlineLabel: hasOutline(map.lines),
     hasSideButtons: Boolean(mapButtons),
   });
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getAdjustableProps } from '@/components/map/adjustable-props';
-import { DraggableHandles } from '@/components/map/draggable-handles';
+import { DraggableHandles, getHandleFootprint } from '@/components/map/draggable-handles';
 import {
   styleAccuracyCircle,
   styleLine,
@@ -17,6 +17,8 @@ import type {
   MapPosition,
   RouteMapHandle,
 } from '@/components/map/map-types';
+import { OutlineLabel } from '@/components/map/outline-label';
+import { hasOutline } from '@/components/map/route-overlays';
 import { ScrubPointContext } from '@/components/map/scrub-point-context';
 import { TileMap } from '@/components/map/tile-map/tile-map';
 import { useLayoutSize } from '@/components/map/use-layout-size';
@@ -30,9 +32,6 @@ import type { PlatformMapProps } from '@/services/platform-map';
 import { usePlatformComponents } from '@/stores/stores-context';
 import { useIsOffline } from '@/stores/use-is-offline';
 import { useOfflineTiles } from '@/stores/use-offline-tiles';
-
-/** Clears the scale bar, or the logo of a platform map. */
-const OUTLINE_LABEL_OFFSET = 34;
 
 export interface RouteMapProps {
   /** The route whose downloaded tiles to show, if it has any. */
@@ -117,12 +116,11 @@ export function RouteMap({
           <TileMap {...rendererProps} tileSource={offlineTiles} />
         )}
       </View>
-      {lines.some((line) => line.style === 'outline') && (
-        <Pill
-          variant="glass"
-          icon="vector-polyline"
-          label={t('map.outline')}
-          style={[styles.outlineLabel, { bottom: insets.bottom + OUTLINE_LABEL_OFFSET }]}
+      {hasOutline(lines) && (
+        <OutlineLabel
+          markers={[...rendererProps.markers, ...(handles ?? []).map(getHandleFootprint)]}
+          viewport={viewport}
+          insets={insets}
         />
       )}
       {isOffline && !offlineTiles && (
@@ -162,5 +160,4 @@ const styles = StyleSheet.create({
   },
   locked: { pointerEvents: 'box-only' },
   offlineLabel: { position: 'absolute', right: spacing.lg, maxWidth: '55%', pointerEvents: 'none' },
-  outlineLabel: { position: 'absolute', left: spacing.lg, pointerEvents: 'none' },
 });

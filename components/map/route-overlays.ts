@@ -30,6 +30,10 @@ export function buildRouteMapLine(route: DrawableRoute, rangeKm?: KmRange): MapL
   };
 }
 
+export function hasOutline(lines: readonly MapLine[]): boolean {
+  return lines.some((line) => line.style === 'outline');
+}
+
 /** Builds one stage, highlighted over the rest of its route. */
 export function buildStageLines(route: DrawableRoute, stage: KmRange): MapLine[] {
   return [

@@ -7,12 +7,14 @@ export interface MapOverlays {
   topBarHeight: number;
   sheetHeight: number;
   hasBanner: boolean;
+  hasOutlineLabel: boolean;
   hasSideButtons: boolean;
 }
 
 /** A fitted route has padding of its own, which may reach this far under a button. */
 const PADDING_OVERLAP = 16;
 const LEGEND_CLEARANCE = 8;
+const OUTLINE_LABEL_CLEARANCE = 48;
 const SIDE_BUTTONS_WIDTH = 44;
 const CORNER_BUTTONS_WIDTH = 84;
 
@@ -21,7 +23,8 @@ export function getMapAreas(overlays: MapOverlays): { insets: MapInsets; fitArea
   const { safeAreaTop, topBarHeight, sheetHeight, hasBanner, hasSideButtons } = overlays;
   const top = Math.max(safeAreaTop, Math.round(topBarHeight) - PADDING_OVERLAP);
   const insets = { top, right: 0, bottom: sheetHeight, left: 0 };
-  const bottom = sheetHeight + LEGEND_CLEARANCE;
+  const bottom =
+    sheetHeight + (overlays.hasOutlineLabel ? OUTLINE_LABEL_CLEARANCE : LEGEND_CLEARANCE);
   const underTopBar = { top, right: hasSideButtons ? SIDE_BUTTONS_WIDTH : 0, bottom, left: 0 };
   const betweenCornerButtons = {
     top: safeAreaTop - PADDING_OVERLAP / 2,
