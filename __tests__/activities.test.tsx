@@ -4,7 +4,7 @@ import { ACTIVITY_ID, saveOneHourActivity } from '@/__tests__/support/activity-f
 import { createDevice } from '@/__tests__/support/device';
 import { renderApp, restartApp } from '@/__tests__/support/render-app';
 import { buildId } from '@/__tests__/support/route-factories';
-import { pressButton } from '@/__tests__/support/screen-actions';
+import { getNativeRole, pressButton } from '@/__tests__/support/screen-actions';
 
 async function renderWithActivity(url: string, overrides = {}) {
   const device = await createDevice();
@@ -16,7 +16,9 @@ describe('activities list', () => {
   it('leads to Navigate when it is empty', async () => {
     await renderApp('/activities');
     await pressButton('Record a hike');
-    expect(await screen.findByRole('tab', { name: 'Navigate', selected: true })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole(getNativeRole('tab'), { name: 'Navigate', selected: true }),
+    ).toBeOnTheScreen();
   });
 
   it('totals the distance of all activities', async () => {

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createDevice } from '@/__tests__/support/device';
 import { buildCatalog, buildPreferences } from '@/__tests__/support/discover-factories';
 import { renderApp, restartApp } from '@/__tests__/support/render-app';
-import { pressButton, pressByRole } from '@/__tests__/support/screen-actions';
+import { getNativeRole, pressButton, pressByRole } from '@/__tests__/support/screen-actions';
 import { getPreferences } from '@/stores/get-preferences';
 
 const routeDetails = buildCatalog();
@@ -21,7 +21,7 @@ function getListedNames() {
 }
 
 function enterQuery(query: string) {
-  fireEvent.changeText(screen.getByRole('searchbox'), query);
+  fireEvent.changeText(screen.getByRole(getNativeRole('searchbox')), query);
 }
 
 async function completePickers() {

@@ -9,6 +9,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ModalSheet } from '@/components/ui/modal-sheet';
 import { ModalSheetProvider } from '@/components/ui/modal-sheet-provider';
+import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Stepper } from '@/components/ui/stepper';
 import { TextField } from '@/components/ui/text-field';
 import { TextPromptSheet } from '@/components/ui/text-prompt-sheet';
@@ -35,6 +36,47 @@ describe('Button', () => {
     await pressButton('Send');
 
     expect(onPress).not.toHaveBeenCalled();
+  });
+});
+
+describe('native roles', () => {
+  const isIos = Platform.OS === 'ios';
+
+  function renderSegments(optionRole: 'tab' | 'radio') {
+    const options = [{ value: 1, label: 'Stages' }];
+    return renderControl(
+      <SegmentedControl
+        label="Section"
+        {...{ optionRole, options }}
+        value={1}
+        onChange={jest.fn()}
+      />,
+    );
+  }
+
+  it('makes a tab a selected button on iOS', async () => {
+    await renderSegments('tab');
+
+    expect(screen.getByRole(isIos ? 'button' : 'tab', { selected: true })).toBeOnTheScreen();
+  });
+
+  it('makes a tab list a tab bar on iOS', async () => {
+    await renderSegments('tab');
+
+    const { role, accessibilityRole } = screen.getByLabelText('Section').props;
+    expect(role ?? accessibilityRole).toBe(isIos ? 'tabbar' : 'tablist');
+  });
+
+  it('keeps a radio group from being flattened', async () => {
+    await renderSegments('radio');
+
+    expect(screen.getByLabelText('Section')).toHaveProp('collapsable', false);
+  });
+
+  it('makes a search box a search field on iOS', async () => {
+    await renderControl(<TextField label="Search" role="searchbox" />);
+
+    expect(screen.getByRole(isIos ? 'search' : 'searchbox')).toBeOnTheScreen();
   });
 });
 

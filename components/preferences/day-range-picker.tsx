@@ -6,6 +6,7 @@ import { useGridCellStyle } from '@/components/preferences/use-grid-cell-style';
 import { Chip } from '@/components/ui/chip';
 import { ListGroup } from '@/components/ui/list-group';
 import { Stepper } from '@/components/ui/stepper';
+import { getRoleProps } from '@/components/ui/role-props';
 import { spacing } from '@/constants/theme';
 import { formatDayRange } from '@/lib/catalog/route-labels';
 import { type DayRange, MAX_DAYS, MIN_DAYS } from '@/lib/catalog/route-traits';
@@ -37,7 +38,11 @@ export function DayRangePicker({
 
   return (
     <View style={styles.picker}>
-      <View role="radiogroup" aria-label={t('onboarding.duration')} style={styles.presets}>
+      <View
+        {...getRoleProps('radiogroup')}
+        aria-label={t('onboarding.duration')}
+        style={styles.presets}
+      >
         {PRESETS.map((preset) => (
           <Chip
             key={preset.minDays}

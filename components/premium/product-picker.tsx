@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { CheckMark } from '@/components/ui/check-mark';
 import { Pill } from '@/components/ui/pill';
+import { getRoleProps } from '@/components/ui/role-props';
 import { spacing, useTheme } from '@/constants/theme';
 import type { Product } from '@/services/billing';
 
@@ -29,7 +30,7 @@ export function ProductPicker({
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <View role="radiogroup" aria-label={t('premium.name')} style={styles.products}>
+    <View {...getRoleProps('radiogroup')} aria-label={t('premium.name')} style={styles.products}>
       {products.map((product) => {
         const isSelected = product.id === selectedProduct.id;
         const percent = getSavingPercent(product, products);

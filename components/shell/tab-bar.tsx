@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { RecordingIndicator } from '@/components/navigate/recording-indicator';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
+import { getRoleProps } from '@/components/ui/role-props';
 import { Touchable } from '@/components/ui/touchable';
 import { fonts, spacing, useTheme } from '@/constants/theme';
 
@@ -32,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   return (
     <View style={{ backgroundColor: colors.surface, paddingBottom: insets.bottom }}>
       {selectedRoute.name !== 'navigate' && <RecordingIndicator />}
-      <View role="tablist" style={[styles.tabs, { borderColor: colors.border }]}>
+      <View {...getRoleProps('tablist')} style={[styles.tabs, { borderColor: colors.border }]}>
         {TABS.map(({ routeName, labelKey, icon }) => {
           const isSelected = routeName === selectedRoute.name;
           const color = isSelected ? 'primary' : 'textMuted';

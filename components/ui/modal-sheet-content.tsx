@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
+import { getRoleProps } from '@/components/ui/role-props';
 import { useKeyboardHeight } from '@/components/ui/use-keyboard-height';
 import { radii, spacing, useTheme } from '@/constants/theme';
 
@@ -50,7 +51,7 @@ export function ModalSheetContent({
 
   return (
     <View
-      role="dialog"
+      {...getRoleProps('dialog')}
       aria-label={title}
       aria-hidden={!isOpen}
       onAccessibilityEscape={onClose}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { getRoleProps } from '@/components/ui/role-props';
 import { Touchable } from '@/components/ui/touchable';
 import { fonts, radii, shadows, spacing, TOUCH_TARGET_SIZE, useTheme } from '@/constants/theme';
 
@@ -30,7 +31,7 @@ export function SegmentedControl<Value extends string | number>({
 
   return (
     <View
-      role={isTabList ? 'tablist' : 'radiogroup'}
+      {...getRoleProps(isTabList ? 'tablist' : 'radiogroup')}
       aria-label={label}
       style={[styles.track, { backgroundColor: colors.controlTrack }, style]}
     >

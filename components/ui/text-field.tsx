@@ -13,6 +13,7 @@ import {
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
+import { getRoleProps } from '@/components/ui/role-props';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { fonts, radii, spacing, TOUCH_TARGET_SIZE, useTheme } from '@/constants/theme';
 
@@ -39,6 +40,7 @@ export function TextField({
   icon,
   suffix,
   trailing,
+  role,
   style,
   onFocus,
   onBlur,
@@ -92,6 +94,7 @@ export function TextField({
       >
         {icon && <Icon name={icon} color="textMuted" />}
         <TextInput
+          {...(role && getRoleProps(role))}
           aria-label={label}
           accessibilityHint={error ?? hint}
           keyboardAppearance={scheme}

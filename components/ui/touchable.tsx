@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { getRoleProps } from '@/components/ui/role-props';
 import { useServices } from '@/stores/stores-context';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled'> {
@@ -21,6 +22,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled
 
 /** The base of every control: a button role and the shared pressed and disabled states. */
 export function Touchable({
+  role = 'button',
   style,
   isDisabled = false,
   isBusy = false,
@@ -37,7 +39,7 @@ export function Touchable({
 
   return (
     <Pressable
-      role="button"
+      {...getRoleProps(role)}
       onPress={handlePress}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
