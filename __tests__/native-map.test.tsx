@@ -275,3 +275,35 @@ describe('overlays', () => {
     expect(mockSelectAnnotation).toHaveBeenCalledTimes(isIos ? 1 : 0);
   });
 });
+
+describe('at the antimeridian', () => {
+  const location = { lat: 0, lon: 181 };
+  const expectedCoordinates = { longitude: expect.closeTo(-179) };
+
+  it('wraps the longitude of the camera', () => {
+    render(<NativePlatformMap {...buildProps({ target: buildViewport(12, location) })} />);
+
+    expect(getMap().props.cameraPosition.coordinates).toMatchObject(expectedCoordinates);
+  });
+
+  it('wraps the longitude of a marker', async () => {
+    render(<NativePlatformMap {...buildProps({ markers: [buildMarker(location)] })} />);
+
+    await exportMarkerImage();
+
+    const [marker] = getMap().props[isIos ? 'annotations' : 'markers'];
+    expect(marker.coordinates).toMatchObject(expectedCoordinates);
+  });
+
+  it('draws a line as one polyline on each side', () => {
+    const strokes = [{ color: '#b0452a', width: 4 }];
+    const lines = [{ id: 'route', points: [{ lat: 0, lon: 179 }, location], strokes }];
+
+    render(<NativePlatformMap {...buildProps({ lines })} />);
+
+    expect(getMap().props.polylines).toMatchObject([
+      { coordinates: [{ longitude: 179 }, { longitude: 180 }] },
+      { coordinates: [{ longitude: -180 }, { longitude: -179 }] },
+    ]);
+  });
+});

@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 
 import { convertToLiveCamera, getScreenDistance, type LiveCamera } from '@/lib/map/live-camera';
-import type { Viewport } from '@/lib/map/viewport';
+import { unwrapWorldX, type Viewport } from '@/lib/map/viewport';
 import { CAMERA_ANIMATION_MS } from '@/services/platform-map';
 
 /** In points. An animation over a longer distance would show only a blur. */
@@ -18,7 +18,7 @@ export function useLiveCamera(target: Viewport): SharedValue<LiveCamera> {
     previousTarget.current = target;
     const isResized = width !== target.width || height !== target.height;
     const from = camera.get();
-    const to = convertToLiveCamera(target);
+    const to = convertToLiveCamera({ ...target, x: unwrapWorldX(target.x, from.x) });
     const distance = Math.min(getScreenDistance(from, to), getScreenDistance(to, from));
     camera.set(
       isResized || distance > MAX_ANIMATED_DISTANCE

@@ -50,6 +50,25 @@ describe('buildLinePath', () => {
     ).toBe('');
   });
 
+  it.each([
+    { lons: [179.99, -179.99], centerLon: 180 },
+    { lons: [179.99, -179.99], centerLon: -180 },
+    { lons: [179.99, 180.01], centerLon: -180 },
+    { lons: [-180.01, -179.99], centerLon: 180 },
+  ])('draws $lons the short way in a viewport at $centerLon', ({ lons, centerLon }) => {
+    const points = lons.map((lon) => ({ lat: 0, lon }));
+
+    const path = buildLinePath(points, buildViewport(12, { lat: 0, lon: centerLon }));
+
+    expect(path).toBe('M170.9 400L229.1 400');
+  });
+
+  it('is empty for a line on the opposite side of the world', () => {
+    const points = [-172.1, -171.9].map((lon) => ({ lat: 46, lon }));
+
+    expect(buildLinePath(points, viewport)).toBe('');
+  });
+
   it('is empty for a single point', () => {
     expect(buildPathThrough([[10, 10]])).toBe('');
   });

@@ -5,10 +5,11 @@ import {
   convertToLiveCamera,
   convertToViewport,
   getLayerTransform,
+  getScreenOffset,
   panCamera,
   scaleCamera,
 } from '@/lib/map/live-camera';
-import { convertFromScreen, convertToScreen } from '@/lib/map/viewport';
+import { convertFromScreen, convertToScreen, convertToWorld } from '@/lib/map/viewport';
 
 const ZOOM_RANGE = { minZoom: 6, maxZoom: 17 };
 const viewport = buildViewport(12, { lat: 46, lon: 8 });
@@ -42,5 +43,19 @@ describe('getLayerTransform', () => {
       { translateY: expect.closeTo(-10) },
       { scale: 1 },
     ]);
+  });
+});
+
+describe('at the antimeridian', () => {
+  const taveuniCamera = convertToLiveCamera(buildViewport(12, { lat: 0, lon: 180 }));
+
+  it('pans across it', () => {
+    const pannedCamera = panCamera(taveuniCamera, { x: -100, y: 0 });
+
+    expect(getScreenOffset(pannedCamera, taveuniCamera).x).toBeCloseTo(-100);
+  });
+
+  it.each([180.01, -179.99])('pins longitude %d just east of it', (lon) => {
+    expect(getScreenOffset(taveuniCamera, convertToWorld({ lat: 0, lon })).x).toBeCloseTo(29.13);
   });
 });

@@ -1,6 +1,7 @@
 import {
   getWorldSize,
   TILE_SIZE,
+  unwrapWorldX,
   type Point,
   type Size,
   type Viewport,
@@ -30,11 +31,11 @@ export function convertToViewport({ x, y, resolution }: LiveCamera, size: Size):
   return { x, y, zoom: -Math.log2(resolution * TILE_SIZE), width: size.width, height: size.height };
 }
 
-/** Moves the map's content by `offset` screen points, keeping the centre inside the world. */
+/** Moves the map's content by `offset` screen points, keeping the centre between the poles. */
 export function panCamera(camera: LiveCamera, offset: Point): LiveCamera {
   'worklet';
   return {
-    x: clamp(camera.x - offset.x * camera.resolution, 0, 1),
+    x: camera.x - offset.x * camera.resolution,
     y: clamp(camera.y - offset.y * camera.resolution, 0, 1),
     resolution: camera.resolution,
   };
@@ -61,18 +62,19 @@ export function scaleCamera(
   };
 }
 
-/** Returns the screen offset of a world point from the view's centre. */
+/** Returns the screen offset of a world point's nearest copy from the view's centre. */
 export function getScreenOffset(camera: LiveCamera, world: Point): Point {
   'worklet';
   return {
-    x: (world.x - camera.x) / camera.resolution,
+    x: (unwrapWorldX(world.x, camera.x) - camera.x) / camera.resolution,
     y: (world.y - camera.y) / camera.resolution,
   };
 }
 
 export function getScreenDistance(camera: LiveCamera, world: Point): number {
   'worklet';
-  return Math.hypot(world.x - camera.x, world.y - camera.y) / camera.resolution;
+  const { x, y } = getScreenOffset(camera, world);
+  return Math.hypot(x, y);
 }
 
 /** Returns the transform that shows a view drawn for `drawnCamera` as `camera` sees it. */

@@ -2,9 +2,11 @@ import { bisectRight } from 'd3-array';
 
 import { RADIANS_PER_DEGREE, type LatLon } from '@/lib/geo/geo-point';
 import {
-  convertToScreen,
+  convertToWorld,
+  convertWorldToScreen,
   getDistanceOutside,
   getWorldSize,
+  unwrapWorldX,
   type Point,
   type Viewport,
 } from '@/lib/map/viewport';
@@ -31,10 +33,13 @@ export function sampleLine(points: readonly LatLon[], viewport: Viewport): LineS
 
   const worldLengths = getCumulativeWorldLengths(points);
   const worldSize = getWorldSize(viewport.zoom);
+  // Every point takes the same copy of the world, or a segment would span the whole of it.
+  const middleX = unwrapWorldX(convertToWorld(points[points.length >> 1]).x, viewport.x);
   const samples: LineSample[] = [];
   let index = 0;
   while (index < points.length) {
-    const point = convertToScreen(viewport, points[index]);
+    const { x, y } = convertToWorld(points[index]);
+    const point = convertWorldToScreen(viewport, { x: unwrapWorldX(x, middleX), y });
     samples.push({ x: point.x, y: point.y, index });
 
     const step = VISIBLE_STEP + getDistanceOutside(viewport, point) * OFFSCREEN_STEP_RATIO;

@@ -9,6 +9,14 @@ import {
   NO_INSETS,
 } from '@/lib/map/viewport';
 
+describe('convertToScreen', () => {
+  it.each([180.01, -179.99])('puts longitude %d just east of the antimeridian', (lon) => {
+    const viewport = buildViewport(12, { lat: 0, lon: 180 });
+
+    expect(convertToScreen(viewport, { lat: 0, lon }).x).toBeCloseTo(229.13);
+  });
+});
+
 describe('convertFromScreen', () => {
   it('inverts convertToScreen', () => {
     const viewport = buildViewport(13.4, { lat: -41.7, lon: 146 });

@@ -19,7 +19,10 @@ export interface MapInsets {
   left: number;
 }
 
-/** A north-up view. `x` and `y` are its centre in world coordinates: Web Mercator in [0, 1]. */
+/**
+ * A north-up view. `x` and `y` are its centre in world coordinates: Web Mercator in [0, 1].
+ * Beyond the antimeridian, `x` may leave that range.
+ */
 export interface Viewport extends Point, Size {
   /** The world is `TILE_SIZE * 2 ** zoom` points wide. */
   zoom: number;
@@ -56,13 +59,24 @@ export function getWorldSize(zoom: number): number {
   return TILE_SIZE * 2 ** zoom;
 }
 
-export function convertToScreen(viewport: Viewport, location: LatLon): Point {
-  const world = convertToWorld(location);
+/** The world repeats along x. Returns the copy of `x` that is nearest to `referenceX`. */
+export function unwrapWorldX(x: number, referenceX: number): number {
+  'worklet';
+  return x + Math.round(referenceX - x);
+}
+
+export function convertWorldToScreen(viewport: Viewport, world: Point): Point {
   const worldSize = getWorldSize(viewport.zoom);
   return {
     x: (world.x - viewport.x) * worldSize + viewport.width / 2,
     y: (world.y - viewport.y) * worldSize + viewport.height / 2,
   };
+}
+
+/** Projects the copy of `location` that is nearest to the viewport. */
+export function convertToScreen(viewport: Viewport, location: LatLon): Point {
+  const { x, y } = convertToWorld(location);
+  return convertWorldToScreen(viewport, { x: unwrapWorldX(x, viewport.x), y });
 }
 
 export function convertScreenToWorld(viewport: Viewport, point: Point): Point {

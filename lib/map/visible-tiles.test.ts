@@ -56,6 +56,13 @@ describe('selectTiles', () => {
     expect(getLevels(selectTiles(buildSource(), buildViewport(6, CHAMONIX)))).toEqual([8]);
   });
 
+  it.each([180, -180])('lists the columns on both sides of longitude %d', (lon) => {
+    const tiles = selectTiles(buildSource(), buildViewport(12, { lat: 0, lon }));
+
+    const columns = new Set(tiles.filter(({ z }) => z === 12).map(({ x }) => x));
+    expect([...columns]).toEqual([4095, 0]);
+  });
+
   it('lists no tile outside the world', () => {
     const source = { ...buildSource(), minZoom: 0 };
 
@@ -66,6 +73,12 @@ describe('selectTiles', () => {
 });
 
 describe('getTileFrame', () => {
+  it('draws the first column east of the last', () => {
+    const viewport = buildViewport(8, { lat: 0, lon: 180 });
+
+    expect([255, 0].map((x) => getTileFrame({ z: 8, x, y: 128 }, viewport).x)).toEqual([72, 328]);
+  });
+
   it('doubles a tile for each zoom level above its own', () => {
     const frame = getTileFrame({ z: 1, x: 1, y: 1 }, buildViewport(2));
 

@@ -1,8 +1,10 @@
 import {
+  convertWorldToScreen,
   expandViewport,
   getWorldSize,
   MAX_ZOOM,
   MIN_ZOOM,
+  unwrapWorldX,
   type Point,
   type Viewport,
   type ZoomRange,
@@ -60,13 +62,12 @@ export function selectTiles(
 
 /** Returns the centre and side length of `tile` in the screen coordinates of `viewport`. */
 export function getTileFrame(tile: TileCoordinate, viewport: Viewport): Point & { size: number } {
-  const worldSize = getWorldSize(viewport.zoom);
-  const size = worldSize / 2 ** tile.z;
-  return {
-    x: (tile.x + 0.5) * size - viewport.x * worldSize + viewport.width / 2,
-    y: (tile.y + 0.5) * size - viewport.y * worldSize + viewport.height / 2,
-    size,
-  };
+  const tilesPerSide = 2 ** tile.z;
+  const center = convertWorldToScreen(viewport, {
+    x: unwrapWorldX((tile.x + 0.5) / tilesPerSide, viewport.x),
+    y: (tile.y + 0.5) / tilesPerSide,
+  });
+  return { ...center, size: getWorldSize(viewport.zoom) / tilesPerSide };
 }
 
 function getTileLevel(source: TileSource, viewport: Viewport): number | null {
@@ -81,9 +82,9 @@ function listTiles(source: TileSource, viewport: Viewport, z: number): VisibleTi
   const [minX, maxX] = getTileSpan(viewport.x, viewport.width / worldSize, z);
   const [minY, maxY] = getTileSpan(viewport.y, viewport.height / worldSize, z);
   const tiles: VisibleTile[] = [];
-  for (let y = minY; y <= maxY; y++) {
+  for (let y = Math.max(minY, 0); y <= Math.min(maxY, 2 ** z - 1); y++) {
     for (let x = minX; x <= maxX; x++) {
-      const tile = findTileOrAncestor(source, { z, x, y });
+      const tile = findTileOrAncestor(source, { z, x: wrapTileX(x, z), y });
       if (tile) tiles.push(tile);
     }
   }
@@ -92,8 +93,13 @@ function listTiles(source: TileSource, viewport: Viewport, z: number): VisibleTi
 
 function getTileSpan(worldCenter: number, worldExtent: number, z: number): number[] {
   return [worldCenter - worldExtent / 2, worldCenter + worldExtent / 2].map((edge) =>
-    clamp(Math.floor(edge * 2 ** z), 0, 2 ** z - 1),
+    Math.floor(edge * 2 ** z),
   );
+}
+
+/** Returns the column within the world that `x` repeats. */
+function wrapTileX(x: number, z: number): number {
+  return x - Math.floor(x / 2 ** z) * 2 ** z;
 }
 
 function findTileOrAncestor(source: TileSource, { z, x, y }: TileCoordinate): VisibleTile | null {

@@ -2,8 +2,10 @@ import type { ImageRef } from 'expo-image';
 import type { CameraMoveEvent, CameraPosition, Coordinates } from 'expo-maps';
 
 import type { LatLon } from '@/lib/geo/geo-point';
+import { wrapLongitude } from '@/lib/geo/longitude';
 import type { NativeCamera } from '@/lib/map/native-camera';
 import { sampleLine } from '@/lib/map/sample-line';
+import { splitAtAntimeridian } from '@/lib/map/split-at-antimeridian';
 import type { Viewport } from '@/lib/map/viewport';
 import type {
   PlatformMapProps,
@@ -36,7 +38,7 @@ interface Circle {
 }
 
 export function convertToCoordinates({ lat, lon }: LatLon): Coordinates {
-  return { latitude: lat, longitude: lon };
+  return { latitude: lat, longitude: wrapLongitude(lon) };
 }
 
 export function convertToCameraPosition({ center, zoom }: NativeCamera): CameraPosition {
@@ -48,21 +50,25 @@ export function parseCameraEvent({ coordinates, zoom }: CameraMoveEvent): Native
   return { center: { lat: latitude, lon: longitude }, zoom };
 }
 
-/** Builds one polyline for each stroke. `widthScale` converts points to the platform's unit. */
+/** Builds the polylines of each stroke. `widthScale` converts points to the platform's unit. */
 export function buildPolylines(
   lines: StyledLine[],
   viewport: Viewport,
   widthScale: number,
 ): Polyline[] {
   return lines.flatMap(({ id, points, strokes }) => {
-    const samples = sampleLine(points, viewport);
-    const coordinates = samples.map(({ index }) => convertToCoordinates(points[index]));
-    return strokes.map(({ color, width }, index) => ({
-      id: `${id}:${index}`,
-      coordinates,
-      color,
-      width: width * widthScale,
-    }));
+    // MapKit would join longitudes 179 and -179 the long way round the world.
+    const parts = splitAtAntimeridian(
+      sampleLine(points, viewport).map(({ index }) => points[index]),
+    );
+    return strokes.flatMap(({ color, width }, strokeIndex) =>
+      parts.map((part, partIndex) => ({
+        id: `${id}:${strokeIndex}:${partIndex}`,
+        coordinates: part.map(convertToCoordinates),
+        color,
+        width: width * widthScale,
+      })),
+    );
   });
 }
 
