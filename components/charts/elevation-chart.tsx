@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
+import Svg from 'react-native-svg';
 
 import { ChartAxes } from '@/components/charts/chart-axes';
+import { ChartDots } from '@/components/charts/chart-dots';
 import { ChartScrubber, type ScrubOptions } from '@/components/charts/chart-scrubber';
 import { ChartSeries } from '@/components/charts/chart-series';
 import { useLayoutSize } from '@/components/map/use-layout-size';
-import { useTheme, type Tone } from '@/constants/theme';
+import type { Tone } from '@/constants/theme';
 import { getElevationTicks } from '@/lib/charts/axes';
 import { createChartScales, getValueRange } from '@/lib/charts/chart-geometry';
-import { getSeriesValue, type SeriesPoint } from '@/lib/charts/series';
+import type { SeriesPoint } from '@/lib/charts/series';
 import { useFormatter } from '@/stores/use-formatter';
 
 /** About one bucket for every 3 points of a phone's width. */
@@ -22,7 +23,6 @@ const MARGINS_WITHOUT_AXES = { left: 5, top: 6, right: 5, bottom: 0 };
 const MIN_ELEVATION_RANGE_M = 200;
 /** The fastest speed reaches this share of the plot's height. */
 const SPEED_HEIGHT_RATIO = 0.55;
-const MAX_DOT_RADIUS = 4.5;
 
 export interface ChartProfile {
   /** Altitudes in metres; 2 or more. */
@@ -55,7 +55,6 @@ export function ElevationChart({
   dotKms = [],
   scrub,
 }: ElevationChartProps): ReactElement {
-  const { colors } = useTheme();
   const format = useFormatter();
   const [{ width }, handleLayout] = useLayoutSize({ width: ESTIMATED_WIDTH, height });
   const margins = hasAxes ? MARGINS_WITH_AXES : MARGINS_WITHOUT_AXES;
@@ -70,7 +69,6 @@ export function ElevationChart({
   const scales = createChartScales(plot, distanceKm, elevationRangeM);
   const mainPoints = profiles.length > 0 ? profiles[0].points : speeds;
   const speedRange = [0, getValueRange(speeds)[1] / SPEED_HEIGHT_RATIO];
-  const dotRadius = Math.min(MAX_DOT_RADIUS, (plot.right - plot.left) / dotKms.length / 2.2);
 
   return (
     <View style={{ height }} onLayout={handleLayout}>
@@ -101,18 +99,7 @@ export function ElevationChart({
               fillOpacity={0}
             />
           )}
-          {dotKms.map((km, index) => (
-            <Circle
-              key={index}
-              testID="chart-dot"
-              cx={scales.x(km)}
-              cy={scales.y(getSeriesValue(mainPoints, km))}
-              r={dotRadius}
-              fill={colors.info}
-              stroke={colors.surface}
-              strokeWidth={dotRadius / 3}
-            />
-          ))}
+          <ChartDots kms={dotKms} points={mainPoints} scales={scales} />
         </Svg>
       </View>
       {scrub && <ChartScrubber {...scrub} label={label} points={mainPoints} scales={scales} />}

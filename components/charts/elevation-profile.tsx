@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ChartPlaceholder } from '@/components/charts/chart-placeholder';
 import { ELEVATION_BUCKET_COUNT, ElevationChart } from '@/components/charts/elevation-chart';
 import { getValueRange } from '@/lib/charts/chart-geometry';
-import { buildElevationSeries } from '@/lib/charts/series';
+import { buildElevationSeries, type SeriesPoint } from '@/lib/charts/series';
 import { joinDetails } from '@/lib/format/join-details';
-import { getAltitudeAtKm, getPointAtKm } from '@/lib/geo/line-queries';
+import { getAltitudeAtKm, getPointAtKm, type KmRange } from '@/lib/geo/line-queries';
 import type { RouteLine } from '@/lib/geo/route-line';
 import { useFormatter } from '@/stores/use-formatter';
 
@@ -25,21 +25,27 @@ interface ElevationProfileProps {
   onScrub?: (km: number | null) => void;
 }
 
-export function ElevationProfile({
+export function ElevationProfile(props: ElevationProfileProps): ReactElement {
+  const { t } = useTranslation();
+  const { line, startKm = 0 } = props;
+  const endKm = props.endKm ?? line.distanceKm;
+  const points = buildElevationSeries(line, { startKm, endKm }, ELEVATION_BUCKET_COUNT);
+  if (points.length === 0) return <ChartPlaceholder message={t('map.chart.noElevation')} />;
+  return <ProfileChart {...props} startKm={startKm} endKm={endKm} points={points} />;
+}
+
+function ProfileChart({
   line,
-  startKm = 0,
-  endKm: requestedEndKm,
+  points,
+  startKm,
+  endKm,
   nightKms = [],
   positionKm = null,
   variant,
   onScrub,
-}: ElevationProfileProps): ReactElement {
+}: ElevationProfileProps & KmRange & { points: SeriesPoint[] }): ReactElement {
   const { t } = useTranslation();
   const format = useFormatter();
-  const endKm = requestedEndKm ?? line.distanceKm;
-  const points = buildElevationSeries(line, { startKm, endKm }, ELEVATION_BUCKET_COUNT);
-  if (points.length === 0) return <ChartPlaceholder message={t('map.chart.noElevation')} />;
-
   const [min, max] = getValueRange(points).map((altM) => format.formatElevation(altM));
   const dotKms = [...nightKms, ...(positionKm === null ? [] : [positionKm])]
     .filter((km) => km >= startKm && km <= endKm)
