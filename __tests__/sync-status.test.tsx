@@ -1,14 +1,20 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { ACTIVITY_ID } from '@/__tests__/support/activity-factories';
+import { failRequest } from '@/__tests__/support/device';
 import { renderApp } from '@/__tests__/support/render-app';
 import { pressButton } from '@/__tests__/support/screen-actions';
 import {
   createDevicePair,
   createSignedInDevice,
   getPlanTitles,
+  saveActivity,
   savePlan,
   syncDevices,
+  syncFirstPage,
 } from '@/__tests__/support/sync-devices';
+import { FIRST_LOGIN } from '@/__tests__/support/sync-factories';
+import { createInMemoryBackend } from '@/dev/backend/in-memory-backend';
 
 describe('the sync status', () => {
   it('counts the changes that wait while offline', async () => {
@@ -64,14 +70,54 @@ describe('signing out', () => {
   });
 });
 
+describe('deleting the account and keeping its data', () => {
+  async function openDeletionWithPartialTrack() {
+    const { phone, tablet } = await createDevicePair(createInMemoryBackend({ pageSize: 2 }));
+    await saveActivity(phone, 1001);
+    await syncDevices(phone);
+    await syncFirstPage(tablet);
+    tablet.services.backend.setInterceptor(({ path }, respond) =>
+      path === '/sync' ? failRequest() : respond(),
+    );
+    tablet.services.network.setOnline(true);
+    await renderApp('/profile', tablet);
+    await pressButton('Delete account');
+    await fireEvent.changeText(await screen.findByLabelText('Password'), FIRST_LOGIN.password);
+    return tablet;
+  }
+
+  it('first completes a partly downloaded track', async () => {
+    const { services, stores } = await openDeletionWithPartialTrack();
+    services.backend.setInterceptor(null);
+
+    await pressButton('Delete my account');
+
+    expect(await screen.findByText('Take your treks with you')).toBeOnTheScreen();
+    expect((await stores.tracks.readPoints(ACTIVITY_ID)).length).toBe(1001);
+  });
+
+  it('deletes nothing if that download fails', async () => {
+    const { services } = await openDeletionWithPartialTrack();
+
+    await pressButton('Delete my account');
+
+    expect(await screen.findByText(/Can’t reach Hutline/)).toBeOnTheScreen();
+    expect(services.backend.requestLog).not.toContain('DELETE /account');
+  });
+});
+
 describe('plan edits that lost a conflict', () => {
-  async function renderConflict() {
+  async function createConflict() {
     const { phone, tablet } = await createDevicePair();
     await savePlan(phone, { title: 'Mine' });
     jest.useFakeTimers({ now: Date.now() + 1000 });
     await savePlan(tablet, { title: 'Theirs' });
     await syncDevices(tablet, phone);
-    return renderApp('/plans', phone);
+    return phone;
+  }
+
+  async function renderConflict() {
+    return renderApp('/plans', await createConflict());
   }
 
   it('can be kept as a copy', async () => {
@@ -81,6 +127,16 @@ describe('plan edits that lost a conflict', () => {
 
     expect(await screen.findByText('Mine (copy)')).toBeOnTheScreen();
     expect(screen.getByText('Theirs')).toBeOnTheScreen();
+  });
+
+  it('count as unsynced changes when removing the data from the phone', async () => {
+    const { services } = await renderApp('/profile', await createConflict());
+
+    await pressButton('Sign out');
+    await pressButton('Remove from this phone');
+
+    expect(await screen.findByText('Take your treks with you')).toBeOnTheScreen();
+    expect(services.dialogs.requests[1].message).toMatch('1 change hasn’t synced');
   });
 
   it('can be discarded', async () => {

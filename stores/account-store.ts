@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createApiClient, type ApiClient } from '@/lib/api/api-client';
-import { SignedOutError } from '@/lib/api/api-errors';
+import { hasErrorCode, SignedOutError, UnreachableError } from '@/lib/api/api-errors';
 import type {
   LoginRequest,
   RegisterRequest,
@@ -21,6 +21,8 @@ const STORAGE_KEY = 'account';
 const DAY_MS = 86_400_000;
 /** A token lasts 90 days, so one in use is renewed weekly. */
 const MIN_TOKEN_LIFETIME_MS = 83 * DAY_MS;
+/** A 401 within this time of an unanswered deletion means that the deletion took effect. */
+const DELETION_CONFIRMATION_WINDOW_MS = 10 * 60_000;
 
 const storedAccountSchema = z.object({
   userId: z.string(),
@@ -74,6 +76,8 @@ export function createAccountStore({
   const credentialCache = createCredentialCache(services.tokenStore);
   /** Keeps a device whose clock is weeks ahead from renewing on every sync. */
   let nextRenewalMs = 0;
+  /** Only one that keeps the data: a 401 can have other causes, so it never erases anything. */
+  let unansweredDeletion: { session: Session; deadlineMs: number } | null = null;
 
   return createStore<AccountState>((set, get) => {
     async function getCredentials(): Promise<TokenResponse> {
@@ -123,9 +127,22 @@ export function createAccountStore({
       set({ lastAccount: null });
     }
 
+    async function completeDeletion(session: Session, localData: LocalDataChoice): Promise<void> {
+      await endSession(localData);
+      await removeAccount(session, localData);
+    }
+
     async function handleRefusedToken(token: string): Promise<void> {
       // A late response to an earlier session's request must not end the current session.
-      if ((await credentialCache.read())?.token === token) await endSession('expired');
+      if ((await credentialCache.read())?.token !== token) return;
+      if (
+        unansweredDeletion?.session === get().session &&
+        Date.now() < unansweredDeletion.deadlineMs
+      ) {
+        await completeDeletion(unansweredDeletion.session, 'keep');
+      } else {
+        await endSession('expired');
+      }
     }
 
     const api = createApiClient({
@@ -179,9 +196,17 @@ export function createAccountStore({
       async deleteAccount(password, localData) {
         const { session } = get();
         if (!session) throw new SignedOutError();
-        await api.deleteAccount({ password });
-        await endSession(localData);
-        await removeAccount(session, localData);
+        try {
+          await api.deleteAccount({ password });
+        } catch (error) {
+          if (error instanceof UnreachableError && localData === 'keep') {
+            const deadlineMs = Date.now() + DELETION_CONFIRMATION_WINDOW_MS;
+            unansweredDeletion = { session, deadlineMs };
+          }
+          if (hasErrorCode(error, 'wrongPassword')) unansweredDeletion = null;
+          throw error;
+        }
+        await completeDeletion(session, localData);
       },
 
       async eraseLastAccount() {

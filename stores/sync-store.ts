@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { UnreachableError } from '@/lib/api/api-errors';
 import type { RecordKey } from '@/lib/records/record-relations';
 import type { UnresolvedConflict } from '@/lib/sync/sync-summary';
 import { queueFailedRecord } from '@/lib/sync/upload-queue';
@@ -16,6 +17,8 @@ interface SyncState extends SyncProgress {
   load(): Promise<void>;
   /** Never rejects: `phase` reports the outcome. Does nothing without a session. */
   syncNow(): Promise<void>;
+  /** Like `syncNow`, but rejects with `UnreachableError` if the run did not complete. */
+  syncOrThrow(): Promise<void>;
   retryRecord(key: RecordKey): Promise<void>;
   /** Saves the losing edits as a new plan whose id is `conflict.id`. */
   keepConflictCopy(conflict: UnresolvedConflict, title: string): Promise<void>;
@@ -58,6 +61,12 @@ export function createSyncStore(dependencies: SyncDependencies): SyncStore {
       },
 
       syncNow: async () => syncSession?.syncNow(),
+
+      async syncOrThrow() {
+        await get().syncNow();
+        const { phase } = get();
+        if (phase !== 'idle') throw new UnreachableError('/sync', `phase is ${phase}`);
+      },
 
       async retryRecord(key) {
         await commit((transaction) => queueFailedRecord(transaction, key));

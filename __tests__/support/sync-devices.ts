@@ -1,5 +1,5 @@
 import { ACTIVITY_ID, buildActivityData } from '@/__tests__/support/activity-factories';
-import { createDevice, restartDevice, type Device } from '@/__tests__/support/device';
+import { createDevice, failRequest, restartDevice, type Device } from '@/__tests__/support/device';
 import { PLAN_ID } from '@/__tests__/support/plan-factories';
 import {
   FIRST_LOGIN,
@@ -32,6 +32,17 @@ export async function syncWithLostResponse(device: Device) {
     const response = respond();
     if (method === 'POST') throw new Error('The response was lost');
     return response;
+  });
+  await syncDevices(device);
+  backend.setInterceptor(null);
+}
+
+/** The connection is lost after the first page of the pull. */
+export async function syncFirstPage(device: Device) {
+  const { backend } = device.services;
+  backend.setInterceptor((_request, respond) => {
+    backend.setInterceptor(failRequest);
+    return respond();
   });
   await syncDevices(device);
   backend.setInterceptor(null);

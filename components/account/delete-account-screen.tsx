@@ -17,7 +17,7 @@ import { useStores } from '@/stores/stores-context';
 
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
-  const { account } = useStores();
+  const { account, sync } = useStores();
   const session = useStore(account, (state) => state.session);
   const showToast = useToast();
   // Kept in state, so that the text stays whole while the screen closes after the deletion.
@@ -27,6 +27,8 @@ export function DeleteAccountScreen(): ReactElement {
     schema: zDeleteAccountRequest,
     defaultValues: { password: '' },
     sendRequest: async ({ password }) => {
+      // A track that is only partly downloaded would otherwise stay incomplete for good.
+      if (localData === 'keep') await sync.getState().syncOrThrow();
       await account.getState().deleteAccount(password, localData);
       showToast(t('account.deletion.done'));
     },

@@ -9,7 +9,7 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { spacing } from '@/constants/theme';
 import { useStores } from '@/stores/stores-context';
-import { useSyncSummary } from '@/stores/use-sync-summary';
+import { useConflicts, useSyncSummary } from '@/stores/use-sync-summary';
 
 interface SignedOutSectionProps {
   email: string;
@@ -21,9 +21,10 @@ export function SignedOutSection({ email, isExpired }: SignedOutSectionProps): R
   const router = useRouter();
   const { account, services } = useStores();
   const { pendingCount, failedRecords } = useSyncSummary();
+  const conflicts = useConflicts();
 
   async function confirmErase(): Promise<void> {
-    const count = pendingCount + failedRecords.length;
+    const count = pendingCount + failedRecords.length + conflicts.length;
     const warning = count > 0 ? `${t('account.signedOut.eraseUnsynced', { count })} ` : '';
     const isConfirmed = await services.dialogs.confirm({
       title: t('account.signedOut.eraseTitle'),

@@ -14,6 +14,7 @@ function respondRateLimited(route: Route) {
 }
 
 function respondStorageFull(route: Route) {
+  if (route.request().method() !== 'POST') return route.continue();
   const { records, since } = route.request().postDataJSON();
   const results = records.map(() => ({ status: 'rejected', reason: 'storageFull', detail: '' }));
   return route.fulfill({ json: { results, cursor: since } });

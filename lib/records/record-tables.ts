@@ -31,6 +31,10 @@ export function listEntries(tables: RecordTables): RecordEntry[] {
   return RECORD_TYPES.flatMap((type) => [...tables[type].values()]);
 }
 
+export function hasTrackRecord(tables: RecordTables, trackId: string): boolean {
+  return tables.activity.has(trackId) || tables.customRoute.has(trackId);
+}
+
 /** Leaves `initialTables` unchanged. A table that `operation` does not write keeps its identity. */
 export function runTransaction(
   initialTables: RecordTables,

@@ -23,6 +23,8 @@ export interface VersionedStorage {
   /** Writes run in call order. Resolves to false on failure, which `status` reports. */
   write(key: string, value: unknown): Promise<boolean>;
   remove(key: string): Promise<boolean>;
+  /** Removes the quarantined values whose original key starts with `prefix`. */
+  removeQuarantined(prefix: string): Promise<void>;
   retryFailedWrites(): Promise<void>;
 }
 
@@ -107,6 +109,12 @@ export function createVersionedStorage(keyValueStore: KeyValueStore): VersionedS
       return enqueueWrite(() => storeText(key, text));
     },
     remove: (key) => enqueueWrite(() => storeText(key, null)),
+    async removeQuarantined(prefix) {
+      for (const key of await keyValueStore.getAllKeys()) {
+        if (!key.startsWith(QUARANTINE_PREFIX) || !key.includes(`/${prefix}`)) continue;
+        await enqueueWrite(() => storeText(key, null));
+      }
+    },
     retryFailedWrites: () =>
       enqueueWrite(async () => {
         for (const [key, text] of [...failedTexts]) await storeText(key, text);

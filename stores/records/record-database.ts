@@ -34,7 +34,7 @@ interface RecordDatabaseState extends OwnerRecords {
 /** The current owner's records. Other owners' records stay in storage and are never loaded. */
 export type RecordDatabase = StoreApi<RecordDatabaseState>;
 
-function getOwnerPrefix(ownerId: string | null): string {
+export function getOwnerPrefix(ownerId: string | null): string {
   return `record/${ownerId ?? 'guest'}/`;
 }
 

@@ -1,14 +1,16 @@
 import { z } from 'zod';
 
-import { listEntries } from '@/lib/records/record-tables';
+import { hasTrackRecord, listEntries } from '@/lib/records/record-tables';
 import { transferEntries } from '@/lib/records/transfer-entries';
+import type { TrackFiles } from '@/stores/persistence/track-files';
 import type { VersionedStorage } from '@/stores/persistence/versioned-storage';
 import {
+  getOwnerPrefix,
   getRecordStorageKey,
   readOwnerRecords,
   type RecordDatabase,
 } from '@/stores/records/record-database';
-import { getCheckpointKey } from '@/stores/records/sync-checkpoint';
+import { getCheckpointKey, readCheckpoint } from '@/stores/records/sync-checkpoint';
 
 const STORAGE_KEY = 'owner';
 
@@ -31,6 +33,7 @@ export interface RecordOwnership {
 
 export function createRecordOwnership(
   storage: VersionedStorage,
+  tracks: TrackFiles,
   database: RecordDatabase,
 ): RecordOwnership {
   async function writeOwnership(
@@ -60,6 +63,15 @@ export function createRecordOwnership(
     if (removals.every(Boolean)) await writeOwnership(ownerId, ownerId);
   }
 
+  /** Also deletes the tracks whose record never arrived, which only the checkpoint lists. */
+  async function removeCheckpoint(userId: string): Promise<void> {
+    const { earlyTrackIds } = await readCheckpoint(storage, userId);
+    for (const trackId of earlyTrackIds) {
+      if (!hasTrackRecord(database.getState().tables, trackId)) await tracks.deleteTrack(trackId);
+    }
+    await storage.remove(getCheckpointKey(userId));
+  }
+
   return {
     async load() {
       const ownership = await storage.read(STORAGE_KEY, ownershipSchema);
@@ -77,13 +89,14 @@ export function createRecordOwnership(
     },
 
     async closeAccount(userId, localData) {
-      await storage.remove(getCheckpointKey(userId));
+      await removeCheckpoint(userId);
       const { ownerId, tables, commit } = database.getState();
       if (ownerId !== userId) return;
       if (localData === 'erase') {
         await commit((transaction) => {
           for (const { record } of listEntries(tables)) transaction.deleteEntry(record);
         });
+        await storage.removeQuarantined(getOwnerPrefix(userId));
       }
       await transferRecords(null);
     },

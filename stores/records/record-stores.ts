@@ -37,7 +37,7 @@ interface Dependencies {
 export function createRecordStores({ services, storage, tracks }: Dependencies): RecordStores {
   const { createId } = services;
   const database = createRecordDatabase(storage, tracks);
-  const ownership = createRecordOwnership(storage, database);
+  const ownership = createRecordOwnership(storage, tracks, database);
   const owner = createStore<OwnerState>(() => ({ ownerId: null, isErasing: false }));
 
   database.subscribe(({ ownerId }, previous) => {

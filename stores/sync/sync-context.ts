@@ -1,7 +1,11 @@
 import type { ApiClient } from '@/lib/api/api-client';
 import { SignedOutError } from '@/lib/api/api-errors';
 import type { TrackChunkData } from '@/lib/api/generated/types.gen';
-import type { RecordTables, RecordTransaction } from '@/lib/records/record-tables';
+import {
+  hasTrackRecord,
+  type RecordTables,
+  type RecordTransaction,
+} from '@/lib/records/record-tables';
 import type { TrackFiles } from '@/stores/persistence/track-files';
 import type { VersionedStorage } from '@/stores/persistence/versioned-storage';
 import type { RecordStores } from '@/stores/records/record-stores';
@@ -56,9 +60,26 @@ export async function createSyncContext({
     return storage.status.getState().failedWriteCount > 0;
   }
 
+  async function saveCheckpoint(changes: Partial<SyncCheckpoint>): Promise<void> {
+    await storage.retryFailedWrites();
+    assertSessionActive();
+    checkpoint = { ...checkpoint, ...changes };
+    if (checkpoint.cursor === null || !hasFailedWrites()) {
+      await storage.write(getCheckpointKey(userId), checkpoint);
+    }
+  }
+
+  async function registerEarlyTrack(trackId: string): Promise<void> {
+    const { tables } = records.database.getState();
+    if (hasTrackRecord(tables, trackId) || checkpoint.earlyTrackIds.includes(trackId)) return;
+    const remainingIds = checkpoint.earlyTrackIds.filter((id) => !hasTrackRecord(tables, id));
+    await saveCheckpoint({ earlyTrackIds: [...remainingIds, trackId] });
+  }
+
   return {
     api,
     signal,
+    saveCheckpoint,
     hasFailedWrites,
     readChunk: tracks.readChunk,
     getCursor: () => checkpoint.cursor,
@@ -73,16 +94,8 @@ export async function createSyncContext({
       await records.database.getState().commit(operation);
     },
 
-    async saveCheckpoint(changes) {
-      await storage.retryFailedWrites();
-      assertSessionActive();
-      checkpoint = { ...checkpoint, ...changes };
-      if (checkpoint.cursor === null || !hasFailedWrites()) {
-        await storage.write(getCheckpointKey(userId), checkpoint);
-      }
-    },
-
     async writeChunk({ parentId, chunkIndex, points }) {
+      await registerEarlyTrack(parentId);
       assertSessionActive();
       await tracks.writeChunk(parentId, chunkIndex, points);
       records.trackRevisions.setState((revisions) => ({
