@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createDevice } from '@/__tests__/support/device';
 import { buildCatalog, buildPreferences } from '@/__tests__/support/discover-factories';
@@ -164,6 +165,15 @@ describe('Discover', () => {
     await pressByRole('radio', 'Low');
 
     expect(screen.getByRole('button', { name: 'Show 1 trek' })).toBeOnTheScreen();
+  });
+
+  it('announces the result count to a screen reader', async () => {
+    await renderDiscover();
+    await pressButton('Fitness');
+
+    await pressByRole('radio', 'Low');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Show 1 trek');
   });
 
   it('lists a saved trek after a restart', async () => {

@@ -7,6 +7,7 @@ import { PickerSection } from '@/components/preferences/picker-section';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { ModalSheet } from '@/components/ui/modal-sheet';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import {
   clearFilters,
   FILTER_NAMES,
@@ -31,6 +32,8 @@ export function FilterSheet({ scope, resultCount, onClose }: FilterSheetProps): 
   const isSingle = scope !== null && scope !== 'all';
   const names = isSingle ? [scope] : FILTER_NAMES;
   const canReset = getActiveFilterNames(filters).some((name) => names.includes(name));
+  const resultLabel = t('discover.filters.show', { count: resultCount });
+  useAnnouncement(scope === null ? undefined : resultLabel);
 
   return (
     <ModalSheet
@@ -45,11 +48,7 @@ export function FilterSheet({ scope, resultCount, onClose }: FilterSheetProps): 
             isDisabled={!canReset}
             onPress={() => updateFilters(clearFilters(filters, names))}
           />
-          <Button
-            aria-live="polite"
-            label={t('discover.filters.show', { count: resultCount })}
-            onPress={onClose}
-          />
+          <Button label={resultLabel} onPress={onClose} />
         </ButtonRow>
       }
     >
