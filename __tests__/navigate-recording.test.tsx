@@ -47,7 +47,7 @@ describe('Navigate while recording', () => {
     await pressButton('Start');
     await emitFixes({ services }, [buildFix()]);
 
-    await pressButton('Alerts cannot sound');
+    await pressButton('Alerts can’t sound');
 
     expect(services.links.openedTargets).toEqual(['settings']);
   });

@@ -23,7 +23,7 @@ describe('paywall', () => {
     const { services } = await renderApp('/paywall');
     services.billing.controls.setState({ outcome: 'failed' });
     await pressButton('Buy Premium');
-    expect(await screen.findByText(/did not go through/)).toBeOnTheScreen();
+    expect(await screen.findByText(/didn’t go through/)).toBeOnTheScreen();
   });
 
   it('loads the prices on retry after the store was unreachable', async () => {

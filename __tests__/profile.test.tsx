@@ -36,6 +36,6 @@ describe('profile', () => {
     const { services } = await renderApp('/profile');
     services.disk.freeBytes = 0;
     await selectOption(/Units/, /Imperial/);
-    expect(await screen.findByText('Your latest changes are not saved')).toBeOnTheScreen();
+    expect(await screen.findByText('Your latest changes aren’t saved')).toBeOnTheScreen();
   });
 });

@@ -155,7 +155,7 @@ describe('Route detail', () => {
   it('reports an unknown route id', async () => {
     await renderApp(`/route/${buildId(404)}`);
 
-    expect(await screen.findByText('This trek could not be opened')).toBeOnTheScreen();
+    expect(await screen.findByText('This trek couldn’t be opened')).toBeOnTheScreen();
   });
 });
 

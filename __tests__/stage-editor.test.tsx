@@ -228,5 +228,5 @@ describe('leaving the editor', () => {
 it('explains a stage index that is not in the plan', async () => {
   await renderEditor(7);
 
-  expect(screen.getByText('This day is not in the plan')).toBeOnTheScreen();
+  expect(screen.getByText('This day isn’t in the plan')).toBeOnTheScreen();
 });

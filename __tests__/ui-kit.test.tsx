@@ -177,7 +177,7 @@ describe('TextPromptSheet', () => {
 
     await pressButton('Save');
 
-    expect(screen.getByText('This cannot be empty.')).toBeOnTheScreen();
+    expect(screen.getByText('This can’t be empty.')).toBeOnTheScreen();
     expect(onSubmit).not.toHaveBeenCalled();
   });
 

@@ -91,7 +91,7 @@ test('Navigate with a poor signal', async ({ page }) => {
   await getAppButton(page, 'I understand').click();
   await captureWithText(page, 'Waiting for GPS', 'waiting');
   await pressControl(page, 'Good GPS');
-  await captureWithText(page, 'You are not on the route yet', 'far');
+  await captureWithText(page, 'You aren’t on the route yet', 'far');
   await pressControl(page, 'Skip 2 km');
   await pressControl(page, 'Weak GPS');
   await captureWithText(page, 'Weak GPS', 'weak-gps');

@@ -13,6 +13,6 @@ export const activities = {
   deleteMessage: 'Its track and figures are deleted for good.',
   missingTitle: 'This activity is gone',
   missingMessage: 'It was deleted here or on another device.',
-  unreadableTrack: 'The track could not be read from this phone’s storage.',
-  incompleteTrack: 'The whole track is not on this phone yet. It arrives with the next sync.',
+  unreadableTrack: 'The track couldn’t be read from this phone’s storage.',
+  incompleteTrack: 'The whole track isn’t on this phone yet. It arrives with the next sync.',
 };

@@ -19,8 +19,8 @@ export const navigation = {
   nextDay: 'Next: Day {{number}} · {{distance}}',
   sunsetAt: 'Sunset {{time}}',
   afterSunset: 'You would arrive after sunset ({{time}})',
-  routeError: 'The route of this plan could not be loaded. You can still record your hike.',
-  startFailed: 'GPS tracking could not start. Try again.',
+  routeError: 'The route of this plan couldn’t be loaded. You can still record your hike.',
+  startFailed: 'GPS tracking couldn’t start. Try again.',
   nothingRecorded: 'Nothing was recorded, so no activity was saved.',
   stopFailed: 'There is no room to save this hike. Free some space, then press Stop again.',
   free: {
@@ -56,13 +56,13 @@ export const navigation = {
     outlineMessage: 'This line is an outline, so it sounds only beyond {{distance}}',
     locked: 'Unlock off-route alert',
     lockedMessage: 'With Premium, a sound warns you when you leave the path',
-    muted: 'Alerts cannot sound',
+    muted: 'Alerts can’t sound',
     mutedMessage: 'Allow notifications to hear it with the phone in your pocket',
   },
   banner: {
     offRoute: 'You are off the route',
     pathCourse: 'The path is {{course}}',
-    farFromRoute: 'You are not on the route yet',
+    farFromRoute: 'You aren’t on the route yet',
     routeCourse: 'It is {{course}}',
     stopCourse: 'Your stop is {{course}}',
     namedCourse: '{{name}} is {{course}}',
@@ -78,7 +78,7 @@ export const navigation = {
     interrupted: 'Paused after a restart',
     interruptedMessage: 'Your track is safe. Press Resume.',
     diskFull: 'Your phone is full',
-    diskFullMessage: 'The track is not being saved. Free some space and do not close Hutline.',
+    diskFullMessage: 'The track isn’t being saved. Free some space and don’t close Hutline.',
   },
   course: {
     north: '{{distance}} to the north',
@@ -92,7 +92,7 @@ export const navigation = {
   },
   access: {
     openSettings: 'Open settings',
-    hint: 'Your hike cannot be recorded.',
+    hint: 'Your hike can’t be recorded.',
     denied: {
       title: 'Location access is off',
       message:

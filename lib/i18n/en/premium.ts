@@ -25,7 +25,7 @@ export const premium = {
   nothingToRestore: 'This store account has no active subscription',
   loadingPrices: 'Loading prices',
   error: {
-    unreachable: 'The store cannot be reached. Check your connection and try again.',
-    failed: 'The purchase did not go through. Check your payment method and try again.',
+    unreachable: 'The store can’t be reached. Check your connection and try again.',
+    failed: 'The purchase didn’t go through. Check your payment method and try again.',
   },
 };

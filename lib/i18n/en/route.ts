@@ -3,8 +3,8 @@ export const route = {
   unsave: 'Remove {{name}} from saved treks',
   plan: 'Plan this trek',
   yourPlans: 'Your plans for this trek',
-  loadErrorTitle: 'This trek could not be opened',
-  loadError: 'Its details are not on this phone. Check your connection and try again.',
+  loadErrorTitle: 'This trek couldn’t be opened',
+  loadError: 'Its details aren’t on this phone. Check your connection and try again.',
   loop: 'Round trip',
   oneWay: 'One way',
   sample: 'Sample',
@@ -20,7 +20,7 @@ export const route = {
   about: 'About this trek',
   permits: 'Permits and booking',
   officialSite: 'Official website',
-  linkError: 'The website could not be opened.',
+  linkError: 'The website couldn’t be opened.',
   confirmNote:
     'Opening dates, rules and timetables change. Confirm them with each hut and transport operator before you go.',
   match: {

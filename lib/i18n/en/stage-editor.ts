@@ -27,10 +27,10 @@ export const stageEditor = {
     show: 'Show end',
   },
   discardTitle: 'Discard your changes?',
-  discardMessage: 'What you changed for this day has not been saved.',
+  discardMessage: 'What you changed for this day hasn’t been saved.',
   discard: 'Discard',
   keepEditing: 'Keep editing',
-  missingTitle: 'This day is not in the plan',
+  missingTitle: 'This day isn’t in the plan',
   missingMessage: 'It may have been merged with another one.',
   showPlan: 'See the plan',
 };
