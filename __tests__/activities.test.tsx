@@ -50,6 +50,6 @@ describe('activity detail', () => {
 
   it('says when part of the track has not been synced yet', async () => {
     await renderWithActivity(`/activity/${ACTIVITY_ID}`, { pointCount: 2000 });
-    expect(await screen.findByText(/not on this phone yet/)).toBeOnTheScreen();
+    expect(await screen.findByText(/isn’t on this phone yet/)).toBeOnTheScreen();
   });
 });
