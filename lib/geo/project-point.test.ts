@@ -110,4 +110,17 @@ describe('findNearProjections', () => {
 
     expect(projections.map(({ segmentIndex }) => segmentIndex).sort()).toEqual([0, 2]);
   });
+
+  it.each([0, 24, 26, 500])('applies the whole margin at %i m from the line', (nearestM) => {
+    const line = buildLine([
+      [-2000, nearestM],
+      [2000, nearestM],
+      [2000, -nearestM - 59],
+      [-2000, -nearestM - 59],
+    ]);
+
+    const projections = findNearProjections(line, buildPoint(0, 0), 60);
+
+    expect(projections.map(({ segmentIndex }) => segmentIndex).sort()).toEqual([0, 2]);
+  });
 });

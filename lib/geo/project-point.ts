@@ -32,6 +32,8 @@ interface ProjectionQuery {
 
 /** Covers rounding, and the difference between planar and great-circle distances. */
 const SEARCH_PADDING_M = 1;
+/** Most fixes are this close to the line. */
+const CLOSE_DISTANCE_M = 25;
 /** Further from the line the result is approximate, which keeps the search small. */
 const EXACT_SEARCH_LIMIT_M = 10_000;
 /** Distances this close are equal, as on the two passes of an out-and-back. */
@@ -67,7 +69,7 @@ function createQuery(line: RouteLine, { lat, lon }: LatLon, rangeKm?: KmRange): 
   };
 }
 
-/** The segment with the nearest bounding box gives an upper bound for the search radius. */
+/** Returns at least the segments within `marginM` of the nearest distance. */
 function findCandidates(query: ProjectionQuery, marginM: number): Projection[] {
   const { line, target, start, end } = query;
   const { tree, lonScale: treeLonScale } = line.getSegmentIndex();
@@ -77,6 +79,15 @@ function findCandidates(query: ProjectionQuery, marginM: number): Projection[] {
     return segmentIndex >= start.segmentIndex && segmentIndex <= end.segmentIndex;
   }
 
+  // Close to the line, one box search is enough and costs less than a nearest-neighbour search.
+  const dy = (CLOSE_DISTANCE_M + marginM + SEARCH_PADDING_M) / METRES_PER_LATITUDE_DEGREE;
+  const dx = (dy * treeLonScale) / query.lonScale;
+  const boxCandidates = tree
+    .search(treeX - dx, target.lat - dy, treeX + dx, target.lat + dy, isInRange)
+    .map((segmentIndex) => projectOntoSegment(query, segmentIndex));
+  if (boxCandidates.some(({ distanceM }) => distanceM <= CLOSE_DISTANCE_M)) return boxCandidates;
+
+  // The segment with the nearest bounding box gives an upper bound for the search radius.
   const [nearestBoxIndex] = tree.neighbors(treeX, target.lat, 1, Infinity, isInRange);
   const { point, distanceM } = projectOntoSegment(query, nearestBoxIndex);
   const lonScale = distanceM <= EXACT_SEARCH_LIMIT_M ? query.lonScale : treeLonScale;
