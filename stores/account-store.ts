@@ -196,6 +196,7 @@ export function createAccountStore({
       async deleteAccount(password, localData) {
         const { session } = get();
         if (!session) throw new SignedOutError();
+        if (localData === 'erase') unansweredDeletion = null;
         try {
           await api.deleteAccount({ password });
         } catch (error) {

@@ -101,6 +101,17 @@ describe('an account deletion that got no response', () => {
     expect(device.stores.account.getState().lastAccount?.email).toBe('first@example.com');
   });
 
+  it('gives nothing to the guest once the hiker has chosen to erase', async () => {
+    const device = await deleteWithInterceptor('keep', loseResponse);
+    const { deleteAccount, createAccount } = device.stores.account.getState();
+    await expect(deleteAccount(FIRST_LOGIN.password, 'erase')).rejects.toThrow('401');
+    await vi.advanceTimersByTimeAsync(0);
+
+    await createAccount(SECOND_LOGIN);
+
+    expect(getPlanTitles(device)).toEqual([]);
+  });
+
   it('erases nothing on a 401', async () => {
     const device = await deleteWithInterceptor('erase', failRequest);
 
