@@ -49,6 +49,18 @@ describe('erasing an account from the device', () => {
 
     expect([...values.keys()].filter((key) => key.includes(PLAN_ID))).toEqual([]);
   });
+
+  it('erases the track of a quarantined activity', async () => {
+    const { phone } = await createDevicePair();
+    await saveActivity(phone, 10);
+    const { values, files } = phone.services.disk;
+    const { ownerId } = phone.stores.records.owner.getState();
+    values.set(`record/${ownerId}/activity/${ACTIVITY_ID}`, '{"');
+
+    await eraseAccount(await restartSyncedDevice(phone));
+
+    expect([...files.keys()]).toEqual([]);
+  });
 });
 
 describe('an account deletion that got no response', () => {

@@ -23,8 +23,8 @@ export interface VersionedStorage {
   /** Writes run in call order. Resolves to false on failure, which `status` reports. */
   write(key: string, value: unknown): Promise<boolean>;
   remove(key: string): Promise<boolean>;
-  /** Removes the quarantined values whose original key starts with `prefix`. */
-  removeQuarantined(prefix: string): Promise<void>;
+  /** Resolves to the keys of the quarantined values whose original key starts with `prefix`. */
+  listQuarantinedKeys(prefix: string): Promise<string[]>;
   retryFailedWrites(): Promise<void>;
 }
 
@@ -109,11 +109,9 @@ export function createVersionedStorage(keyValueStore: KeyValueStore): VersionedS
       return enqueueWrite(() => storeText(key, text));
     },
     remove: (key) => enqueueWrite(() => storeText(key, null)),
-    async removeQuarantined(prefix) {
-      for (const key of await keyValueStore.getAllKeys()) {
-        if (!key.startsWith(QUARANTINE_PREFIX) || !key.includes(`/${prefix}`)) continue;
-        await enqueueWrite(() => storeText(key, null));
-      }
+    async listQuarantinedKeys(prefix) {
+      const keys = await keyValueStore.getAllKeys();
+      return keys.filter((key) => key.startsWith(QUARANTINE_PREFIX) && key.includes(`/${prefix}`));
     },
     retryFailedWrites: () =>
       enqueueWrite(async () => {

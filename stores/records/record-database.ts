@@ -42,6 +42,11 @@ export function getRecordStorageKey(ownerId: string | null, { type, id }: Record
   return `${getOwnerPrefix(ownerId)}${type}/${id}`;
 }
 
+export function parseRecordStorageKey(storageKey: string): RecordKey {
+  const [type, id] = storageKey.split('/').slice(-2);
+  return { type, id } as RecordKey;
+}
+
 export async function readOwnerRecords(
   storage: VersionedStorage,
   ownerId: string | null,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { hasTrack } from '@/lib/records/record-relations';
 import { hasTrackRecord, listEntries } from '@/lib/records/record-tables';
 import { transferEntries } from '@/lib/records/transfer-entries';
 import type { TrackFiles } from '@/stores/persistence/track-files';
@@ -7,6 +8,7 @@ import type { VersionedStorage } from '@/stores/persistence/versioned-storage';
 import {
   getOwnerPrefix,
   getRecordStorageKey,
+  parseRecordStorageKey,
   readOwnerRecords,
   type RecordDatabase,
 } from '@/stores/records/record-database';
@@ -72,6 +74,14 @@ export function createRecordOwnership(
     await storage.remove(getCheckpointKey(userId));
   }
 
+  async function eraseQuarantinedRecords(userId: string): Promise<void> {
+    for (const storageKey of await storage.listQuarantinedKeys(getOwnerPrefix(userId))) {
+      const key = parseRecordStorageKey(storageKey);
+      if (hasTrack(key)) await tracks.deleteTrack(key.id);
+      await storage.remove(storageKey);
+    }
+  }
+
   return {
     async load() {
       const ownership = await storage.read(STORAGE_KEY, ownershipSchema);
@@ -96,7 +106,7 @@ export function createRecordOwnership(
         await commit((transaction) => {
           for (const { record } of listEntries(tables)) transaction.deleteEntry(record);
         });
-        await storage.removeQuarantined(getOwnerPrefix(userId));
+        await eraseQuarantinedRecords(userId);
       }
       await transferRecords(null);
     },
