@@ -28,7 +28,7 @@ interface SyncState extends SyncProgress {
 export type SyncStore = StoreApi<SyncState>;
 
 export function createSyncStore(dependencies: SyncDependencies): SyncStore {
-  const { services, storage, records, account } = dependencies;
+  const { services, storage, network, records, account } = dependencies;
   const { commit } = records.database.getState();
   let syncSession: SyncSession | null = null;
 
@@ -65,7 +65,9 @@ export function createSyncStore(dependencies: SyncDependencies): SyncStore {
       async syncOrThrow() {
         await get().syncNow();
         const { phase } = get();
-        if (phase !== 'idle') throw new UnreachableError('/sync', `phase is ${phase}`);
+        const { isDeviceOnline } = network.getState();
+        if (phase === 'idle' && isDeviceOnline) return;
+        throw new UnreachableError('/sync', { phase, isDeviceOnline });
       },
 
       async retryRecord(key) {

@@ -156,3 +156,12 @@ describe('an unreachable server', () => {
     expect(stores.network.getState().isServerReachable).toBe(true);
   });
 });
+
+describe('syncOrThrow', () => {
+  it('rejects while the device is offline, when no run starts', async () => {
+    const device = await createSignedInDevice();
+    setOffline(device);
+
+    await expect(device.stores.sync.getState().syncOrThrow()).rejects.toThrow('no valid response');
+  });
+});
