@@ -18,6 +18,7 @@ import {
   zRejectionReason,
   zSavedRouteRecord,
 } from '@/lib/api/generated/zod.gen';
+import { convertToVersionVector } from '@/lib/records/version-vector';
 
 /** Every record but a track chunk, whose points are stored in files. */
 export type LocalRecord = Exclude<SyncRecord, { type: 'trackChunk' }>;
@@ -72,11 +73,11 @@ const storedEntrySchema = z.object({
   ),
 });
 
-/** A queued plan edit stored with `ancestorIds` has no vector. It becomes a writer of its own. */
+/** A queued plan edit stored with `ancestorIds` has no `versionVector`. */
 function migrateEntry({ ancestorIds, ...entry }: z.infer<typeof storedEntrySchema>): RecordEntry {
   const { record } = entry;
   if (record.type !== 'plan' || !ancestorIds?.length) return entry;
-  const versionVector = [{ writerId: record.mutationId, updatedAt: record.updatedAt }];
+  const versionVector = convertToVersionVector(record, ancestorIds);
   return { ...entry, record: { ...record, versionVector } };
 }
 

@@ -7,11 +7,20 @@ const MAX_VECTOR_LENGTH = 100;
 /** Versions without a vector count as the sequential edits of this writer. */
 const UNKNOWN_WRITER_ID = '00000000-0000-0000-0000-000000000000';
 
-type PlanVersion = Pick<PlanRecord, 'updatedAt' | 'versionVector'>;
+type PlanVersion = Pick<PlanRecord, 'updatedAt' | 'mutationId' | 'versionVector'>;
 
 /** The first element is the version itself. */
 function getVersionVector({ versionVector, updatedAt }: PlanVersion): WriterVersion[] {
   return versionVector?.length ? versionVector : [{ writerId: UNKNOWN_WRITER_ID, updatedAt }];
+}
+
+/** For an edit that was stored with the `mutationId`s of its ancestors. Each id becomes a writer. */
+export function convertToVersionVector(
+  { mutationId, updatedAt }: PlanVersion,
+  ancestorIds: string[],
+): WriterVersion[] {
+  const writerIds = [mutationId, ...ancestorIds].slice(0, MAX_VECTOR_LENGTH);
+  return writerIds.map((writerId) => ({ writerId, updatedAt }));
 }
 
 /** Returns `winner` with a vector that also supersedes `loser` and all that it superseded. */
@@ -31,7 +40,9 @@ export function supersedeVersion(winner: PlanRecord, loser: PlanVersion): PlanRe
 /** True if `winner` was made from `version`, or by a device that had already resolved it. */
 export function isSupersededBy(version: PlanVersion, winner: PlanVersion): boolean {
   const [{ writerId, updatedAt }] = getVersionVector(version);
+  // A vector from `convertToVersionVector` lists `version` under its `mutationId`.
+  const writerIds = [writerId, version.mutationId];
   return getVersionVector(winner).some(
-    (other) => other.writerId === writerId && other.updatedAt >= updatedAt,
+    (other) => writerIds.includes(other.writerId) && other.updatedAt >= updatedAt,
   );
 }

@@ -187,4 +187,18 @@ describe('a plan stored without a version vector', () => {
     expect(getPlanTitles(phone)).toEqual(['Later']);
     expect(getOfferedTitles(phone, tablet)).toEqual(['Earlier']);
   });
+
+  it('raises no conflict with its own upload whose response was lost', async () => {
+    const { backend, phone } = await createPairWithPlan();
+    await renamePlan(phone, 'First');
+    await syncWithLostResponse(phone);
+    await renamePlan(phone, 'Second');
+    const uploadedPlan = backend.listRecords(FIRST_LOGIN.email).find(({ id }) => id === PLAN_ID);
+    delete uploadedPlan.versionVector;
+
+    const restartedPhone = await restartWithoutVector(phone, [uploadedPlan.mutationId]);
+    await syncDevices(restartedPhone);
+
+    expect(getOfferedTitles(restartedPhone)).toEqual([]);
+  });
 });
