@@ -1,8 +1,8 @@
-import { wrapLongitude } from '@/lib/geo/longitude';
 import type { TFunction } from 'i18next';
 
 import type { Formatter } from '@/lib/format/formatter';
 import { joinDetails } from '@/lib/format/join-details';
+import { wrapLongitude } from '@/lib/geo/longitude';
 import { getStopPoint, type ItineraryDay } from '@/lib/plan/itinerary';
 import type { LoadedPlan } from '@/lib/plan/loaded-plan';
 import { createPlanLabels, type DayHeading } from '@/lib/plan/plan-labels';

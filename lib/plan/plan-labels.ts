@@ -2,12 +2,12 @@ import type { TFunction } from 'i18next';
 
 import type { Booking, PlanData, Poi } from '@/lib/api/generated/types.gen';
 import { addDays } from '@/lib/calendar-date';
+import { isAscentApproximate, type AscentPrecision } from '@/lib/catalog/ascent-precision';
 import { MONTHS } from '@/lib/catalog/route-traits';
 import type { Formatter } from '@/lib/format/formatter';
 import { joinUnbreakableDetails } from '@/lib/format/join-details';
 import type { EditRefusal } from '@/lib/plan/edit-result';
 import type { ItineraryDay, StageStats } from '@/lib/plan/itinerary';
-import { isAscentApproximate, type AscentPrecision } from '@/lib/catalog/ascent-precision';
 import { getEndDate, getTotalDayCount } from '@/lib/plan/plan-dates';
 import { MAX_STAGE_COUNT, MIN_STAGE_KM } from '@/lib/plan/plan-limits';
 import type { PlanRoute } from '@/lib/plan/plan-route';
