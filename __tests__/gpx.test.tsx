@@ -125,6 +125,37 @@ describe('importing two days and a side trip from their finish', () => {
   });
 });
 
+describe('unchecking a track', () => {
+  it('keeps the line that the hiker chose', async () => {
+    const lines = [
+      buildGpxLine('Main', [0, 0], [30, 0]),
+      buildGpxLine('Coast', [90, 0], [98, 0]),
+      buildGpxLine('Cape', [98, 0], [104, 0]),
+    ];
+    const device = await previewFile(buildGpxText({ lines }));
+    await pressButton(/1 of 2/);
+    await pressByRole('radio', /Coast/);
+
+    await pressByRole('checkbox', /Cape/);
+    await pressButton('Save trek');
+
+    expect(listCustomRoutes(device)[0].distanceKm).toBeCloseTo(8);
+  });
+
+  it('keeps a corrected waypoint type', async () => {
+    const lines = [buildGpxLine('Main', [0, 0], [20, 0]), buildGpxLine('Summit', [20, 0], [30, 0])];
+    const waypoints = [buildGpxWaypoint('Alp Sura', [17, 0])];
+    const device = await previewFile(buildGpxText({ lines, waypoints }));
+    await pressButton(/Viewpoint · km 17/);
+    await pressByRole('radio', 'Hut');
+
+    await pressByRole('checkbox', /Summit/);
+    await pressButton('Save trek');
+
+    expect(listCustomRoutes(device)[0].pois.map(({ type }) => type)).toEqual(['hut']);
+  });
+});
+
 describe('an imported route', () => {
   async function importRoute() {
     const device = await previewFile(buildGpxText());

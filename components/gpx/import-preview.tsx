@@ -25,7 +25,7 @@ export function ImportPreview({ file }: { file: GpxFile }): ReactElement {
   const format = useFormatter();
   const { customRoutes } = useStores();
   const editor = useRouteDraft(file);
-  const trackSelection = useTrackSelection(file, editor.selectCandidate);
+  const trackSelection = useTrackSelection(file, editor.candidate, editor.selectCandidate);
   const [isRenaming, setIsRenaming] = useState(false);
   const { draft, candidate, distantCount, excessCount } = editor;
   const { candidates } = trackSelection;

@@ -5,12 +5,9 @@ import type { GpxFile } from '@/components/gpx/use-gpx-file';
 import type { Poi, PoiType } from '@/lib/api/generated/types.gen';
 import type { RouteCandidate } from '@/lib/custom-route/route-candidates';
 import { type CustomRouteDraft, suggestRouteName } from '@/lib/custom-route/route-draft';
+import { getLocationKey } from '@/lib/custom-route/route-fields';
 import { getStageEndsFromDailyLimit, getStageEndsFromTracks } from '@/lib/custom-route/stage-ends';
-import {
-  changePoiType,
-  createWaypointPois,
-  type WaypointPois,
-} from '@/lib/custom-route/waypoint-pois';
+import { createWaypointPois, type WaypointPois } from '@/lib/custom-route/waypoint-pois';
 import { DEFAULT_MAX_DAILY_KM } from '@/lib/plan/plan-limits';
 import { useServices } from '@/stores/stores-context';
 
@@ -46,13 +43,19 @@ export function useRouteDraft({ document, candidates, fileName }: GpxFile): Rout
 
   const [selection, setSelection] = useState(() => createSelection(candidates[0]));
   const [enteredName, setName] = useState<string | null>(null);
+  // By location key, because each candidate has its own POIs.
+  const [chosenTypes, setChosenTypes] = useState<Partial<Record<string, PoiType>>>({});
   const [stageOptions, setStageOptions] = useState<StageOptions>({
     source: 'tracks',
     maxDailyKm: DEFAULT_MAX_DAILY_KM,
   });
 
-  const { candidate, pois } = selection;
+  const { candidate } = selection;
   const { line } = candidate;
+  const pois = selection.pois.map((poi) => ({
+    ...poi,
+    type: chosenTypes[getLocationKey(poi)] ?? poi.type,
+  }));
   const name =
     enteredName ??
     suggestRouteName(document.name, candidate, fileName) ??
@@ -66,6 +69,7 @@ export function useRouteDraft({ document, candidates, fileName }: GpxFile): Rout
 
   return {
     ...selection,
+    pois,
     draft: { id: routeId, name, line, pois, stageEndKms },
     hasTrackStages,
     stageOptions,
@@ -74,6 +78,6 @@ export function useRouteDraft({ document, candidates, fileName }: GpxFile): Rout
     selectCandidate(nextCandidate) {
       if (nextCandidate !== candidate) setSelection(createSelection(nextCandidate));
     },
-    setPoiType: (poi, type) => setSelection({ ...selection, pois: changePoiType(pois, poi, type) }),
+    setPoiType: (poi, type) => setChosenTypes({ ...chosenTypes, [getLocationKey(poi)]: type }),
   };
 }

@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { GpxFile } from '@/components/gpx/use-gpx-file';
 import { useToast } from '@/components/ui/use-toast';
-import { findRouteCandidates, type RouteCandidate } from '@/lib/custom-route/route-candidates';
+import {
+  findClosestCandidate,
+  findRouteCandidates,
+  type RouteCandidate,
+} from '@/lib/custom-route/route-candidates';
 import { GpxError } from '@/lib/gpx/gpx-error';
 
 export interface TrackSelection {
@@ -14,9 +18,10 @@ export interface TrackSelection {
   toggleTrack(lineIndex: number): void;
 }
 
-/** `onChange` receives the most likely of the new candidates. */
+/** `onChange` receives the new candidate that is closest to `candidate`. */
 export function useTrackSelection(
   file: GpxFile,
+  candidate: RouteCandidate,
   onChange: (candidate: RouteCandidate) => void,
 ): TrackSelection {
   const { t } = useTranslation();
@@ -32,7 +37,7 @@ export function useTrackSelection(
       const nextCandidates = findRouteCandidates(file.document, nextIndexes);
       setCandidates(nextCandidates);
       setExcludedLineIndexes(nextIndexes);
-      onChange(nextCandidates[0]);
+      onChange(findClosestCandidate(nextCandidates, [...candidate.lineIndexes, lineIndex]));
     } catch (error) {
       if (!(error instanceof GpxError)) throw error;
       showToast(t('gpx.import.trackRequired'));

@@ -1,4 +1,4 @@
-import { max, sum } from 'd3-array';
+import { max, maxIndex, sum } from 'd3-array';
 
 import {
   buildTrackChains,
@@ -62,6 +62,17 @@ export function findRouteCandidates(
     distanceKm < MIN_STAGE_KM ? 'tooShort' : 'tooLong',
     `distanceKm must be within [${MIN_STAGE_KM}, ${MAX_ROUTE_KM}], got ${distanceKm}`,
   );
+}
+
+/** Returns the candidate with the most tracks in `lineIndexes` and the fewest others. */
+export function findClosestCandidate(
+  candidates: RouteCandidate[],
+  lineIndexes: number[],
+): RouteCandidate {
+  const scores = candidates.map((candidate) =>
+    sum(candidate.lineIndexes, (lineIndex) => (lineIndexes.includes(lineIndex) ? 1 : -1)),
+  );
+  return candidates[maxIndex(scores)];
 }
 
 function assertCount(label: string, count: number, maxCount: number): void {
