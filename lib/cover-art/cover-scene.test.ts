@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import bundledRoutes from '@/assets/catalog/routes.gen.json';
 import { LANDSCAPES } from '@/lib/catalog/route-traits';
 import { buildCoverScene } from '@/lib/cover-art/cover-scene';
 
@@ -22,6 +23,15 @@ describe('buildCoverScene', () => {
     expect(buildCoverScene(PROFILE_M, 'forest', 'a')).not.toEqual(
       buildCoverScene([0, 500], 'forest', 'a'),
     );
+  });
+
+  it('selects a different palette for each bundled route', () => {
+    const skyColors = bundledRoutes.map(({ profileM, landscapes, id }) => {
+      const [sky] = buildCoverScene(profileM, landscapes[0], id);
+      return sky.color;
+    });
+
+    expect(skyColors).toEqual([...new Set(skyColors)]);
   });
 
   it.each(LANDSCAPES)('draws %s with finite coordinates from degenerate profiles', (landscape) => {

@@ -20,10 +20,10 @@ export const COVER_PALETTES: Record<Landscape, CoverPalette[]> = {
   mountains: [
     createPalette(['#a3c6d9', '#fbe7c6'], ['#93a5c0', '#66869e', '#41696f', '#234440']),
     createPalette(['#fbe9c0', '#f2b877'], ['#cf9a7c', '#9c7566', '#62584f', '#333a35']),
-    createPalette(['#a9cfcb', '#fbd9bd'], ['#d09c94', '#8c8695', '#4f6a76', '#27434b']),
+    createPalette(['#8fbfe0', '#e6f0e8'], ['#94a9bd', '#6d927f', '#4c7452', '#294832']),
     createPalette(['#f8dcb6', '#eda283'], ['#c99496', '#93768c', '#5b5873', '#2f3e4d']),
     createPalette(['#b9b0d6', '#fbcfb4'], ['#a98db3', '#76699b', '#4a4a79', '#272c4c']),
-    createPalette(['#8fbfe0', '#e6f0e8'], ['#94a9bd', '#6d927f', '#4c7452', '#294832']),
+    createPalette(['#a9cfcb', '#fbd9bd'], ['#d09c94', '#8c8695', '#4f6a76', '#27434b']),
     createPalette(['#f3c9c4', '#fde6c8'], ['#b79cad', '#7f86a0', '#4d647b', '#263c4c']),
     createPalette(['#c5d6d8', '#f7e9c9'], ['#a8a49c', '#87886a', '#5e6847', '#333f2e']),
     createPalette(['#f6d08f', '#ea9168'], ['#bb7a73', '#865565', '#523a55', '#2a2438']),
