@@ -16,6 +16,8 @@ import { clamp } from '@/lib/math';
 const LAKE_HORIZON_Y = 114;
 const SEA_HORIZON_Y = 88;
 const SEA_COLORS = { color: '#86b9bd', bottomColor: '#2c6a80' };
+/** Inside a square crop, between a route card's match pill and the sun. */
+const CRATER_X_RANGE = { min: 165, max: 195 };
 
 interface SceneInput {
   ridges: Point[][];
@@ -140,7 +142,8 @@ function createCoast({ ridges, palette, sunCenter, random }: SceneInput): Shape[
 
 function createVolcanic(input: SceneInput): Shape[] {
   const { ridges, random } = input;
-  const crater: Point = [getSummit(ridges[0])[0], random(42, 48)];
+  const craterX = clamp(getSummit(ridges[0])[0], CRATER_X_RANGE.min, CRATER_X_RANGE.max);
+  const crater: Point = [craterX, random(42, 48)];
   const cone = scaleRidge(ridges[0], 104, () => 0.55).map(([x, y]): Point => {
     const distance = Math.abs(x - crater[0]);
     const drop = distance < 9 ? (9 - distance) * 0.3 : 78 * (1 - Math.exp((9 - distance) / 70));
