@@ -12,6 +12,7 @@ import {
   getRoutePosition,
   ROUTE_ID,
 } from '@/__tests__/support/route-factories';
+import { ElevationChart } from '@/components/charts/elevation-chart';
 import { ElevationProfile } from '@/components/charts/elevation-profile';
 import { RouteMap, type RouteMapProps } from '@/components/map/route-map';
 import { buildPoiMarkers, buildRouteMapLine } from '@/components/map/route-overlays';
@@ -185,5 +186,38 @@ describe('ElevationProfile', () => {
     await renderOnDevice(<ElevationProfile line={line} variant="full" />, await createDevice());
 
     expect(screen.getByText('No elevation data')).toBeOnTheScreen();
+  });
+});
+
+describe('ElevationChart', () => {
+  /** The plot spans y = 100 at its bottom to y = 8 at its top. */
+  async function renderLastDot(props) {
+    const chart = (
+      <ElevationChart label="Chart" height={122} hasAxes dotKms={[props.distanceKm]} {...props} />
+    );
+    await renderOnDevice(chart, await createDevice());
+    return queryDrawn('chart-dot')[0];
+  }
+
+  it('draws 100 m over 200 km at a quarter of the plot height', async () => {
+    const points = [
+      { km: 0, value: 0 },
+      { km: 200, value: 100 },
+    ];
+
+    const dot = await renderLastDot({ profiles: [{ points, tone: 'primary' }], distanceKm: 200 });
+
+    expect(dot.props.cy).toBe(77);
+  });
+
+  it('follows the speed scale when there is no profile', async () => {
+    const speeds = [
+      { km: 0, value: 2 },
+      { km: 4, value: 5 },
+    ];
+
+    const dot = await renderLastDot({ profiles: [], speeds, distanceKm: 4 });
+
+    expect(dot.props.cy).toBeCloseTo(49.4);
   });
 });

@@ -21,6 +21,8 @@ const MARGINS_WITH_AXES = { left: 44, top: 8, right: 2, bottom: 22 };
 const MARGINS_WITHOUT_AXES = { left: 5, top: 6, right: 5, bottom: 0 };
 /** Without axes, a smaller range is not stretched: a flat day must not look like a mountain. */
 const MIN_ELEVATION_RANGE_M = 200;
+/** Limits vertical exaggeration, so that a long coastal walk does not look alpine. */
+const MIN_ELEVATION_RANGE_M_PER_KM = 2;
 /** The fastest speed reaches this share of the plot's height. */
 const SPEED_HEIGHT_RATIO = 0.55;
 
@@ -60,15 +62,17 @@ export function ElevationChart({
   const margins = hasAxes ? MARGINS_WITH_AXES : MARGINS_WITHOUT_AXES;
   const plot = { ...margins, right: width - margins.right, bottom: height - margins.bottom };
 
-  const [minM, maxM] = getValueRange(profiles.flatMap((profile) => profile.points));
+  const [minM, highestM] = getValueRange(profiles.flatMap((profile) => profile.points));
+  const maxM = Math.max(highestM, minM + distanceKm * MIN_ELEVATION_RANGE_M_PER_KM);
   const ticks = getElevationTicks(format.convertFromM(minM), format.convertFromM(maxM));
   const rangeM = Math.max(maxM - minM, MIN_ELEVATION_RANGE_M);
   const elevationRangeM = hasAxes
     ? [ticks[0], ticks[ticks.length - 1]].map(format.convertToM)
     : [minM - rangeM / 4, minM + rangeM];
   const scales = createChartScales(plot, distanceKm, elevationRangeM);
-  const mainPoints = profiles.length > 0 ? profiles[0].points : speeds;
   const speedRange = [0, getValueRange(speeds)[1] / SPEED_HEIGHT_RATIO];
+  const speedSeries = { points: speeds, scales: createChartScales(plot, distanceKm, speedRange) };
+  const mainSeries = profiles.length > 0 ? { points: profiles[0].points, scales } : speedSeries;
 
   return (
     <View style={{ height }} onLayout={handleLayout}>
@@ -91,18 +95,11 @@ export function ElevationChart({
               fillOpacity={0.32 / profiles.length}
             />
           ))}
-          {speeds.length > 0 && (
-            <ChartSeries
-              points={speeds}
-              scales={createChartScales(plot, distanceKm, speedRange)}
-              tone="info"
-              fillOpacity={0}
-            />
-          )}
-          <ChartDots kms={dotKms} points={mainPoints} scales={scales} />
+          {speeds.length > 0 && <ChartSeries {...speedSeries} tone="info" fillOpacity={0} />}
+          <ChartDots {...mainSeries} kms={dotKms} />
         </Svg>
       </View>
-      {scrub && <ChartScrubber {...scrub} label={label} points={mainPoints} scales={scales} />}
+      {scrub && <ChartScrubber {...scrub} {...mainSeries} label={label} />}
     </View>
   );
 }
