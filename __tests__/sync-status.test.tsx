@@ -52,6 +52,17 @@ describe('the sync status', () => {
 
     expect(await screen.findByText('Up to date')).toBeOnTheScreen();
   });
+
+  it('advises deleting, not editing, when the account is full', async () => {
+    const { phone } = await createDevicePair(createInMemoryBackend({ storageLimitBytes: 0 }));
+    await savePlan(phone);
+    await syncDevices(phone);
+
+    await renderApp('/profile', phone);
+
+    expect(screen.getByText(/Delete old activities/)).toBeOnTheScreen();
+    expect(screen.queryByText(/Edit them/)).not.toBeOnTheScreen();
+  });
 });
 
 describe('signing out', () => {

@@ -38,8 +38,12 @@ export function FailedRecordList({
 }): ReactElement | null {
   const { t } = useTranslation();
   if (failedRecords.length === 0) return null;
+  const isStorageFull = failedRecords.some(({ reason }) => reason === 'storageFull');
   return (
-    <ListGroup title={t('account.failed.title')} footnote={t('account.failed.footnote')}>
+    <ListGroup
+      title={t('account.failed.title')}
+      footnote={t(isStorageFull ? 'account.failed.storageFullFootnote' : 'account.failed.footnote')}
+    >
       {failedRecords.map((record) => (
         <FailedRecordRow key={`${record.type}/${record.id}`} record={record} />
       ))}

@@ -94,6 +94,8 @@ export const account = {
   failed: {
     title: 'Not synced',
     footnote: 'These stay on this phone. Edit them or try again.',
+    storageFullFootnote:
+      'These stay on this phone. Delete old activities to make room, and they’ll sync by themselves.',
     retryItem: 'Try again: {{name}}',
     type: {
       plan: 'Plan',
@@ -107,7 +109,7 @@ export const account = {
     reason: {
       invalid: 'Has a detail we can’t store',
       parentMissing: 'Part of it is missing from your account',
-      storageFull: 'Your account is full. Delete old activities to make room.',
+      storageFull: 'Your account is full',
     },
   },
   conflict: {

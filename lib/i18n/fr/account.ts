@@ -99,6 +99,8 @@ export const account: typeof english = {
   failed: {
     title: 'Non synchronisés',
     footnote: 'Ces éléments restent sur ce téléphone. Modifiez-les ou réessayez.',
+    storageFullFootnote:
+      'Ces éléments restent sur ce téléphone. Supprimez d’anciennes activités pour qu’ils se synchronisent.',
     retryItem: 'Réessayer : {{name}}',
     type: {
       plan: 'Projet',
@@ -112,7 +114,7 @@ export const account: typeof english = {
     reason: {
       invalid: 'Une information a été refusée',
       parentMissing: 'Il en manque une partie dans votre compte',
-      storageFull: 'Votre compte est plein. Supprimez d’anciennes activités.',
+      storageFull: 'Votre compte est plein',
     },
   },
   conflict: {
