@@ -7,6 +7,7 @@ import {
   downloadMap,
   interceptTiles,
   listTilePaths,
+  respondRateLimited,
 } from '@/__tests__/support/offline-device';
 import { renderApp, restartApp } from '@/__tests__/support/render-app';
 import { buildRouteDetail, ROUTE_ID } from '@/__tests__/support/route-factories';
@@ -143,6 +144,16 @@ describe('Offline maps screen', () => {
     await pressButton('Try again');
 
     expect(await screen.findByText('Ready')).toBeOnTheScreen();
+  });
+
+  it('shows a rate-limited download as waiting', async () => {
+    const device = await renderApp('/offline-maps', await createDownloadDevice(routeDetails));
+    interceptTiles(device, 10, respondRateLimited);
+
+    await act(async () => void downloadMap(device, ROUTE_ID));
+
+    expect(await screen.findByText(/hourly limit/)).toBeOnTheScreen();
+    expect(screen.getByText('Waiting')).toBeOnTheScreen();
   });
 
   it('deletes a map and its tiles', async () => {

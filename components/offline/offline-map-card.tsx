@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { MAP_STATUS_STYLES } from '@/components/offline/map-status-style';
 import { PendingAreaPanel } from '@/components/offline/pending-area-panel';
@@ -13,6 +14,7 @@ import { Pill } from '@/components/ui/pill';
 import { spacing } from '@/constants/theme';
 import { joinDetails } from '@/lib/format/join-details';
 import { BYTES_PER_MB } from '@/lib/format/units';
+import { useStores } from '@/stores/stores-context';
 import { useFormatter } from '@/stores/use-formatter';
 import { useOfflineMap } from '@/stores/use-offline-map';
 import { useRoute } from '@/stores/use-routes';
@@ -23,6 +25,8 @@ export function OfflineMapCard({ download }: { download: MapDownload }): ReactEl
   const format = useFormatter();
   const route = useRoute(download.routeId);
   const { status, readyArea, pendingArea } = useOfflineMap(download.routeId);
+  const rateLimitedUntil = useStore(useStores().offlineAreas, (state) => state.rateLimitedUntil);
+  const badgeStatus = status === 'downloading' && rateLimitedUntil ? 'queued' : status;
   const sizeMb = (readyArea ?? pendingArea)?.sizeMb ?? 0;
   const date = readyArea?.downloadedAt ? format.formatDate(readyArea.downloadedAt) : null;
 
@@ -37,7 +41,7 @@ export function OfflineMapCard({ download }: { download: MapDownload }): ReactEl
           <AppText variant="secondary" color="textMuted">
             {joinDetails([format.formatFileSize(sizeMb * BYTES_PER_MB), date])}
           </AppText>
-          <Pill label={t(`offline.badge.${status}`)} {...MAP_STATUS_STYLES[status]} />
+          <Pill label={t(`offline.badge.${badgeStatus}`)} {...MAP_STATUS_STYLES[badgeStatus]} />
         </View>
       </View>
       {pendingArea && (
