@@ -69,7 +69,7 @@ export const gpx = {
     joinedTracks_other: '{{name}} + {{count}} more tracks',
     chooseTrack: '1 of {{total}} tracks in this file',
     joinedTitle: 'Tracks in this trek',
-    trackRequired: 'Without this track there is no trek left.',
+    trackRequired: 'Without this track, there’s no trek left.',
     daysTitle: 'Days',
     byTrack: 'One per track',
     byDistance: 'By distance',

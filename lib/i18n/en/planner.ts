@@ -160,7 +160,7 @@ export const planner = {
     bookingKept: 'Booking kept',
     unchanged: 'No listed lodging gives a better balance, so your nights are unchanged.',
     shortLastDay: 'Your last day is only {{distance}}',
-    shortLastDayAdvice: 'Walk {{distance}} the day before and you save a night.',
+    shortLastDayAdvice: 'Walk {{distance}} the day before to save a night.',
     finishEarlier: 'Finish on day {{number}}',
     availability: 'Opening months are typical. Check with each place before you go.',
     undo: 'Undo changes',
