@@ -39,5 +39,5 @@ test('account limits', async ({ page }) => {
   await page.getByRole('button', { name: 'Download map' }).click();
   await page.getByRole('button', { name: 'Download', exact: true }).click();
   await page.getByRole('dialog').getByText('hourly limit').waitFor({ timeout: 120_000 });
-  await captureScreen(page, 'offline-download-rate-limited');
+  await captureScreen(page, 'offline-download-rate-limited', { isMain: true });
 });

@@ -6,18 +6,28 @@ import { captureScreen } from '@/e2e/support/capture-screen';
 import { API_URL } from '@/e2e/support/environment';
 import { pressButton } from '@/e2e/support/screen-actions';
 
-/** Uploads a version from the future, as another device with a fast clock would. */
-function uploadLaterVersion(page: Page, planId: string) {
-  return page.evaluate(async (id) => {
-    const { account, records, services, sync } = window.hutline.stores;
-    await sync.getState().syncNow();
-    const data = { ...records.plan.getState().items[id], maxDailyKm: 17 };
-    const updatedAt = new Date(Date.now() + 60_000).toISOString();
-    const version = { updatedAt, mutationId: services.createId(), deleted: false };
-    const { api } = account.getState();
-    const { cursor: since } = await api.pullRecords(null);
-    await api.pushRecords({ since, records: [{ type: 'plan', id, ...version, data }] });
-  }, planId);
+function buildLogin() {
+  return {
+    email: `ana.${crypto.randomUUID().slice(0, 4)}@example.com`,
+    password: 'first-password',
+  };
+}
+
+/** Uploads an edit as another device would, with a clock that is ahead by `clockOffsetMs`. */
+function uploadRemoteEdit(page: Page, planId: string, clockOffsetMs: number) {
+  return page.evaluate(
+    async ({ id, offsetMs }) => {
+      const { account, records, services, sync } = window.hutline.stores;
+      await sync.getState().syncNow();
+      const data = { ...records.plan.getState().items[id], maxDailyKm: 17 };
+      const updatedAt = new Date(Date.now() + offsetMs).toISOString();
+      const version = { updatedAt, mutationId: services.createId(), deleted: false };
+      const { api } = account.getState();
+      const { cursor: since } = await api.pullRecords(null);
+      await api.pushRecords({ since, records: [{ type: 'plan', id, ...version, data }] });
+    },
+    { id: planId, offsetMs: clockOffsetMs },
+  );
 }
 
 function removeFirstStage(page: Page, planId: string) {
@@ -54,14 +64,10 @@ test('account forms', async ({ page }) => {
 });
 
 test('account states', async ({ page }) => {
-  const login = {
-    email: `ana.${crypto.randomUUID().slice(0, 4)}@example.com`,
-    password: 'first-password',
-  };
   await openApp(page);
   const conflictPlanId = await createPlan(page, 'Marmot Circuit');
   const invalidPlanId = await createPlan(page, 'Fern Valley Traverse');
-  await submitCredentials(page, 'Create account', login);
+  await submitCredentials(page, 'Create account', buildLogin());
   await page.getByText('Signed in as').waitFor({ state: 'hidden' });
   await captureScreen(page, 'account-signed-in', { isMain: true });
 
@@ -69,7 +75,7 @@ test('account states', async ({ page }) => {
   await captureScreen(page, 'account-delete', { isMain: true });
   await pressButton(page, 'Back');
 
-  await uploadLaterVersion(page, conflictPlanId);
+  await uploadRemoteEdit(page, conflictPlanId, 60_000);
   await setOnline(page, false);
   await removeFirstStage(page, conflictPlanId);
   await removeFirstStage(page, invalidPlanId);
@@ -91,4 +97,20 @@ test('account states', async ({ page }) => {
   await captureScreen(page, 'account-expired', { isMain: true });
   await pressButton(page, 'Sign in');
   await captureScreen(page, 'account-sign-in-again');
+});
+
+test('conflict that the other device lost', async ({ page }) => {
+  await openApp(page);
+  const planId = await createPlan(page, 'Marmot Circuit');
+  await submitCredentials(page, 'Create account', buildLogin());
+  await page.getByText('Signed in as').waitFor({ state: 'hidden' });
+
+  await uploadRemoteEdit(page, planId, 0);
+  await page.evaluate((id) => {
+    const { items, save } = window.hutline.stores.records.plan.getState();
+    return save(id, { ...items[id], maxDailyKm: 25 });
+  }, planId);
+  await navigateTo(page, '/plans');
+  await page.getByText('also changed on another device').last().waitFor();
+  await captureScreen(page, 'account-conflict-other-device', { isMain: true });
 });

@@ -38,6 +38,12 @@ test('onboarding', async ({ page }) => {
   await captureScreen(page, 'preferences');
 });
 
+test('every cover', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 5000 });
+  await openApp(page);
+  await captureScreen(page, 'discover-all');
+});
+
 test('search and filters', async ({ page }) => {
   await openApp(page);
   await pressButton(page, 'Filters');
@@ -107,6 +113,12 @@ test('route detail', async ({ page }) => {
   await captureScreen(page, 'route-poi-on-map');
   await page.getByRole('button', { name: /^Day 3,/ }).dispatchEvent('click');
   await captureScreen(page, 'route-stage-on-map');
+});
+
+test('route with little relief', async ({ page }) => {
+  await openApp(page);
+  await navigateTo(page, `/route/${await getRouteId(page, "Fishermen's Trail")}`);
+  await captureScreen(page, 'route-low-relief');
 });
 
 test('GPX trek with a long name and no altitudes', async ({ page }) => {

@@ -139,6 +139,10 @@ test('GPX import of joined tracks', async ({ page }) => {
 
   await page.getByRole('checkbox', { name: 'Side trip to the lookout' }).click();
   await captureScreen(page, 'gpx-import-joined', { isMain: true });
+
+  await page.getByRole('checkbox', { name: 'Day 2' }).click();
+  await page.getByRole('checkbox', { name: 'Day 1' }).click();
+  await captureScreen(page, 'gpx-import-last-track');
 });
 
 test('exact track', async ({ page }) => {
@@ -169,4 +173,19 @@ test('exact track', async ({ page }) => {
   await expandSheet(page);
   await scrollToEnd(page);
   await captureScreen(page, 'exact-track-active');
+});
+
+test('exact track without altitudes', async ({ page }) => {
+  await openApp(page);
+  const outline = await getRouteDetail(page, 'Tour du Mont Blanc');
+  const document = addBends(convertToGpx(outline));
+  const points = document.lines[0].points.map((point) => ({ ...point, altM: null }));
+  const text = writeGpx({ ...document, lines: [{ name: null, points }] });
+  await navigateTo(page, `/route/${outline.id}`);
+  await expandSheet(page);
+
+  await chooseFile(page, 'Add an exact track', 'tmb-2027.gpx', text);
+  await page.getByText('This track follows the trek').waitFor();
+  await expandSheet(page);
+  await captureScreen(page, 'exact-track-no-elevation');
 });

@@ -41,6 +41,8 @@ test('stages', async ({ page }) => {
   await pressButton(page, 'Close');
   await page.getByText('About this trek').scrollIntoViewIfNeeded();
   await captureScreen(page, 'planner-end');
+  await pressButton(page, /→ Marmot Bridge/);
+  await captureScreen(page, 'planner-last-day');
 });
 
 test('nights', async ({ page }) => {
