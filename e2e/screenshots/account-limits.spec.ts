@@ -3,6 +3,7 @@ import { test, type Route } from '@playwright/test';
 import { createPlan, getRouteId, navigateTo, openApp } from '@/e2e/support/app';
 import { captureScreen } from '@/e2e/support/capture-screen';
 import { API_URL } from '@/e2e/support/environment';
+import { getSettledCenter } from '@/e2e/support/gestures';
 import { enableMapDownloads } from '@/e2e/support/offline-maps';
 import { pressButton } from '@/e2e/support/screen-actions';
 
@@ -37,7 +38,9 @@ test('account limits', async ({ page }) => {
   await page.route(`${API_URL}/tiles/14/**`, respondRateLimited);
   await navigateTo(page, `/route/${await getRouteId(page, 'Cinder Peak and Back')}`);
   await page.getByRole('button', { name: 'Download map' }).click();
-  await page.getByRole('button', { name: 'Download', exact: true }).click();
+  const downloadButton = page.getByRole('button', { name: 'Download', exact: true });
+  await getSettledCenter(downloadButton);
+  await downloadButton.click();
   await page.getByRole('dialog').getByText('hourly limit').waitFor({ timeout: 120_000 });
   await captureScreen(page, 'offline-download-rate-limited', { isMain: true });
 });
