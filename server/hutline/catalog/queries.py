@@ -3,42 +3,58 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import Text, bindparam, cast, func, select
+from sqlalchemy import Text, bindparam, cast, func, select, true
 from sqlalchemy.orm import selectinload, undefer_group
 
 from hutline.catalog.errors import RouteNotFoundError
 from hutline.catalog.models import RouteRow
 from hutline.catalog.schemas import Route, RouteDetail, RoutePage, RouteWithoutLine
 from hutline.database import open_autocommit_connection, open_snapshot
+from hutline.schemas import format_timestamp
 
 UNIX_EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
-CHANGED_ROUTES = (
-    select(*(RouteRow.__table__.c[field_name] for field_name in Route.model_fields))
+# Without updated_at, which PostgreSQL would not format as the API does.
+ROUTE_MEMBERS = (
+    select(
+        *(
+            RouteRow.__table__.c[field_name].label(field.alias)
+            for field_name, field in Route.model_fields.items()
+            if field_name != "updated_at"
+        )
+    )
+    .correlate(RouteRow)
+    .lateral()
+)
+CHANGED_ROUTES_QUERY = (
+    select(cast(func.row_to_json(ROUTE_MEMBERS.table_valued()), Text), RouteRow.updated_at)
+    .join_from(RouteRow, ROUTE_MEMBERS, true())
     .where(RouteRow.updated_at > bindparam("updated_since"))
     .order_by(RouteRow.updated_at)
     .limit(bindparam("row_count"))
-    .subquery()
 )
-# Pydantic parses a JSON row faster than the driver decodes its array columns.
-CHANGED_ROUTES_JSON_QUERY = select(
-    cast(func.row_to_json(CHANGED_ROUTES.table_valued()), Text)
-).order_by(CHANGED_ROUTES.c.updated_at)
 ROUTES_WITHOUT_LINE_QUERY = select(RouteRow).options(selectinload("*"))
 LINE_JSON_QUERY = select(
     cast(RouteRow.geometry, Text), cast(func.to_json(RouteRow.cumulative_distances_km), Text)
 )
 
 
-def get_route_page(updated_since: datetime | None, limit: int) -> RoutePage:
+def get_route_page_json(updated_since: datetime | None, limit: int) -> str:
+    """Return a RoutePage. The routes stay JSON text, which saves decoding and encoding them."""
     parameters = {"updated_since": updated_since or UNIX_EPOCH, "row_count": limit + 1}
     with open_autocommit_connection() as connection:
-        rows = connection.scalars(CHANGED_ROUTES_JSON_QUERY, parameters).all()
-    routes = [Route.model_validate_json(row) for row in rows[:limit]]
-    return RoutePage(
-        routes=routes,
-        has_more=len(rows) > limit,
-        next_updated_since=routes[-1].updated_at if routes else updated_since,
+        rows = connection.execute(CHANGED_ROUTES_QUERY, parameters).all()
+    page_rows = rows[:limit]
+    routes = ",".join(
+        _append_members(route, f'"updatedAt":"{format_timestamp(updated_at)}"')
+        for route, updated_at in page_rows
     )
+    page = RoutePage(
+        routes=[],
+        has_more=len(rows) > limit,
+        next_updated_since=page_rows[-1].updated_at if page_rows else updated_since,
+    )
+    page_json = page.model_dump_json(by_alias=True, exclude={"routes"})
+    return _append_members(page_json, f'"routes":[{routes}]')
 
 
 def get_route_detail_json(route_id: UUID) -> str:
@@ -52,8 +68,8 @@ def get_route_detail_json(route_id: UUID) -> str:
             raise RouteNotFoundError(f"no route has the id {route_id}")
         route = RouteWithoutLine.model_validate(row, from_attributes=True)
         geometry, distances = session.execute(LINE_JSON_QUERY.where(RouteRow.id == route_id)).one()
-    members = route.model_dump_json(by_alias=True).removeprefix("{").removesuffix("}")
-    return f'{{{members},"geometry":{geometry},"cumulativeDistancesKm":{distances}}}'
+    line_members = f'"geometry":{geometry},"cumulativeDistancesKm":{distances}'
+    return _append_members(route.model_dump_json(by_alias=True), line_members)
 
 
 def list_active_route_details() -> list[RouteDetail]:
@@ -61,3 +77,8 @@ def list_active_route_details() -> list[RouteDetail]:
     with open_snapshot() as session:
         rows = session.scalars(query)
         return [RouteDetail.model_validate(row, from_attributes=True) for row in rows]
+
+
+def _append_members(object_json: str, members_json: str) -> str:
+    """Add `members_json` to the non-empty JSON object `object_json`."""
+    return object_json.removesuffix("}") + "," + members_json + "}"

@@ -4,7 +4,7 @@ from apiflask import APIBlueprint, abort
 from flask import Response
 
 from hutline.catalog.errors import RouteNotFoundError
-from hutline.catalog.queries import get_route_detail_json, get_route_page
+from hutline.catalog.queries import get_route_detail_json, get_route_page_json
 from hutline.catalog.schemas import RouteDetail, RoutePage, RoutePageQuery
 
 blueprint = APIBlueprint("catalog", __name__)
@@ -14,9 +14,10 @@ blueprint = APIBlueprint("catalog", __name__)
 @blueprint.input(RoutePageQuery, location="query", arg_name="query")
 @blueprint.output(RoutePage)
 @blueprint.doc(operation_id="listRoutes")
-def list_routes(query: RoutePageQuery) -> RoutePage:
+def list_routes(query: RoutePageQuery) -> Response:
     """List the routes that changed or were deleted after `updatedSince`."""
-    return get_route_page(query.updated_since, query.limit)
+    page_json = get_route_page_json(query.updated_since, query.limit)
+    return Response(page_json, mimetype="application/json")
 
 
 @blueprint.get("/routes/<uuid:route_id>")

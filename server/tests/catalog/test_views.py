@@ -10,6 +10,7 @@ from sqlalchemy import update
 from hutline.catalog.builders.route import build_route
 from hutline.catalog.importer import delete_route, import_route_directory
 from hutline.catalog.models import RouteRow
+from hutline.catalog.schemas import Route
 from hutline.database import db
 from tests.catalog.factories import WEATHER, build_row, write_track_route
 
@@ -44,6 +45,15 @@ def test_list_is_compressed_and_has_no_geometry(client, import_route):
     [route] = json.loads(gzip.decompress(response.data))["routes"]
     assert route["distanceKm"] == 10
     assert "geometry" not in route
+
+
+def test_listed_route_is_encoded_like_the_schema(client, import_route):
+    route_id = import_route("a", summary='Þórsmörk: "huts" \\ {tents}')
+    detail = client.get(f"/routes/{route_id}").json
+
+    [route] = get_page(client)["routes"]
+
+    assert route == Route.model_validate(detail).model_dump(mode="json", by_alias=True)
 
 
 def test_pages_list_each_route_once(client, import_route):
